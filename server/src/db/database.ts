@@ -1,0 +1,47 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { migrate } from './migrate';
+
+export interface Database {
+  /** Connections in the tenant role: outside a company's transaction they see no row. */
+  tenants: pg.Pool;
+  /** The login's own connections, for what belongs to no company: queue, limits and addresses. */
+  shared: pg.Pool;
+  close(): Promise<void>;
+}
+
+const { builtins } = pg.types;
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, (day) => day);
+types.setTypeParser(builtins.TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
+types.setTypeParser(builtins.INT8, Number);
+
+function openPool(url: string, log: Logger, role?: string): pg.Pool {
+  const options = `-c timezone=UTC -c jit=off ${role ? `-c role=${role}` : ''}`;
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    options,
+    connectionTimeoutMillis: 20_000,
+  });
+  // An unheard error event would end the process; the query that was running fails by itself.
+  const report = (error: Error): void =>
+    log.warn({ reason: error.message }, 'Database connection lost');
+  pool.on('error', report);
+  pool.on('connect', (client) => client.on('error', report));
+  return pool;
+}
+
+/** Connects and brings the schema up to date. */
+export async function openDatabase(url: string, log: Logger): Promise<Database> {
+  const shared = openPool(url, log);
+  const { tenantRole } = await migrate(shared);
+  const tenants = openPool(url, log, tenantRole);
+  return {
+    tenants,
+    shared,
+    close: async () => {
+      await Promise.all([tenants.end(), shared.end()]);
+    },
+  };
+}

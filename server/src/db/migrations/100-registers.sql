@@ -1,0 +1,26 @@
+create table welder_qualifications (
+  company_id uuid not null default current_company(),
+  id uuid not null default gen_random_uuid(),
+  user_id uuid not null,
+  process text not null,
+  standard text not null,
+  valid_until date not null,
+  certificate_key uuid,
+  primary key (company_id, id),
+  foreign key (company_id, user_id) references users,
+  foreign key (company_id, certificate_key) references files
+);
+call isolate('welder_qualifications');
+call audit('welder_qualifications', 'welder_qualification');
+
+create table instruments (
+  company_id uuid not null default current_company() references companies,
+  id uuid not null default gen_random_uuid(),
+  name text not null,
+  serial text not null,
+  last_calibration date not null,
+  next_calibration date not null check (next_calibration >= last_calibration),
+  primary key (company_id, id)
+);
+call isolate('instruments');
+call audit('instruments', 'instrument');

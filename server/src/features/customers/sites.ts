@@ -1,0 +1,44 @@
+import { pointAt } from '@aplomb/domain/addresses/place';
+import { storedPhone } from '@aplomb/domain/customers/phone';
+import type { NewSite, Site, SiteChanges } from '@aplomb/domain/customers/site';
+import type { Tenant } from '../../db/tenant';
+import { holdCustomer, readSite } from './queries';
+
+type Position = Pick<Site, 'lat' | 'lng' | 'precision'>;
+
+async function position(
+  { services, company }: Tenant,
+  address: string,
+  given: Partial<Position>,
+): Promise<Position> {
+  const pin = pointAt(given.lat, given.lng);
+  if (pin) return { ...pin, precision: given.precision ?? 'manual' };
+  const place = await services.geocoder.locate(address, { country: company.country });
+  return { lat: place?.lat ?? null, lng: place?.lng ?? null, precision: place?.precision ?? null };
+}
+
+export async function createSite(tenant: Tenant, site: NewSite): Promise<Site> {
+  await holdCustomer(tenant, site.customerId);
+  const contactPhone = storedPhone(site.contactPhone, tenant.company.country, 'contactPhone');
+  const placed = await position(tenant, site.address, site);
+  return tenant.db
+    .insertInto('sites')
+    .values({ ...site, ...placed, contactPhone })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateSite(tenant: Tenant, { id, ...changes }: SiteChanges): Promise<Site> {
+  const before = await readSite(tenant, id);
+  await holdCustomer(tenant, before.customerId);
+  const { address = before.address } = changes;
+  const moved = changes.lat !== undefined || address !== before.address;
+  const placed = await position(tenant, address, moved ? changes : before);
+  const contactPhone = storedPhone(changes.contactPhone, tenant.company.country, 'contactPhone');
+  return tenant.db
+    .updateTable('sites')
+    .set({ ...changes, ...placed, contactPhone })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,27 @@
+import { fileEndpoints } from '@aplomb/domain/files/endpoints';
+import { fileTypeFromBuffer } from 'file-type';
+import { slowRoute } from '../../http/route';
+import type { Feature } from '../feature';
+import { readFileFor } from './access';
+import { readBytes, removeBytes, storeBytes } from './storage';
+
+export const files: Feature = {
+  routes: [
+    slowRoute(fileEndpoints.upload, async (visit) => {
+      const facts = await storeBytes(visit, (await visit.upload()).bytes);
+      const stored = await visit.commit(({ db }) =>
+        db.insertInto('files').values(facts).returning('id as fileKey').executeTakeFirstOrThrow(),
+      );
+      const wasRepeat = stored.fileKey !== facts.id;
+      if (wasRepeat) await removeBytes(visit, facts.id);
+      return stored;
+    }),
+    slowRoute(fileEndpoints.read, async (visit, { key, size }) => {
+      const file = await visit.transact((acting) => readFileFor(acting, key));
+      const isPicture = file.kind === 'image';
+      const body = await readBytes(visit, key, isPicture ? size : undefined);
+      const picture = isPicture ? await fileTypeFromBuffer(body) : undefined;
+      return { body, contentType: picture?.mime ?? file.contentType, inline: true };
+    }),
+  ],
+};

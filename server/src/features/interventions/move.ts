@@ -1,0 +1,46 @@
+import { missingForCompletion } from '@aplomb/domain/interventions/completion';
+import type { Intervention, StatusMove } from '@aplomb/domain/interventions/intervention';
+import { jobProblems } from '@aplomb/domain/interventions/problems';
+import { checkMove, effectOfMove } from '@aplomb/domain/interventions/status';
+import type { Acting } from '../../db/tenant';
+import { holdOwnJob } from './access';
+import { bookingOf, deviceTime, recordEvent } from './events';
+import { saveJob } from './queries';
+import { recordOf } from './record';
+import type { JobColumns } from './tables';
+import { timeOnSite } from './timeOnSite';
+import { checkVersion } from './update';
+
+export async function moveJob(
+  acting: Acting,
+  { id, ...move }: StatusMove & { id: string },
+): Promise<Intervention> {
+  const before = await holdOwnJob(acting, id);
+  if (before.status === move.status) return before;
+  checkVersion(before, move.version);
+  checkMove(acting.user, before, move);
+
+  const at = deviceTime(acting, move.at);
+  const changes: Partial<JobColumns> = effectOfMove(before, move, at);
+  if (move.status === 'completed') {
+    const missing = missingForCompletion(await recordOf(acting, before), acting.company);
+    if (missing.length > 0) throw jobProblems.incomplete(missing);
+    changes.onSiteMin = await timeOnSite(acting, before, at);
+  }
+  if (changes.plannedStart !== undefined) changes.seenAt = null;
+
+  const job = await saveJob(acting, id, changes);
+  await recordEvent(acting, job, {
+    type: 'status',
+    facts: {
+      from: before.status,
+      to: move.status,
+      outcome: job.outcome,
+      before: bookingOf(before),
+      after: bookingOf(job),
+    },
+    note: changes.postponeReason ?? changes.cancelReason,
+    at,
+  });
+  return job;
+}

@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util';
+import { problems } from '@aplomb/domain/api/problem';
+import type { Intervention, InterventionChanges } from '@aplomb/domain/interventions/intervention';
+import { jobProblems } from '@aplomb/domain/interventions/problems';
+import { isClosed, statusAfterPlanning } from '@aplomb/domain/interventions/status';
+import type { Tenant } from '../../db/tenant';
+import { customerOfSite } from './create';
+import { bookingOf, recordEvent } from './events';
+import { holdJob, saveJob } from './queries';
+
+type Field = keyof Intervention;
+
+/** The timeline shows these by name, as they read on the day. */
+const shownAs: Partial<Record<Field, Field>> = {
+  customerId: 'customerName',
+  siteId: 'siteAddress',
+  technicianId: 'technicianName',
+};
+
+export function checkVersion(job: Intervention, version: number | undefined): void {
+  if (version !== undefined && version !== job.version) throw problems.staleVersion();
+}
+
+export async function updateJob(
+  tenant: Tenant,
+  { id, version, ...given }: InterventionChanges,
+): Promise<Intervention> {
+  const before = await holdJob(tenant, id);
+  checkVersion(before, version);
+  if (isClosed(before.status)) throw jobProblems.closed(before.status);
+
+  const changes = { ...given, title: given.title || before.title };
+  if (given.siteId || given.customerId) {
+    changes.customerId = await customerOfSite(
+      tenant,
+      given.siteId ?? before.siteId,
+      given.customerId,
+    );
+  }
+  const wanted = { ...before, ...changes };
+  const fields = (Object.keys(changes) as Field[]).filter(
+    (field) => !isDeepStrictEqual(before[field], wanted[field]),
+  );
+  if (fields.length === 0) return before;
+
+  const status = statusAfterPlanning(before, wanted);
+  const rebooked = fields.includes('technicianId') || fields.includes('plannedStart');
+  const job = await saveJob(tenant, id, {
+    ...changes,
+    status,
+    seenAt: rebooked ? null : before.seenAt,
+    enRouteAt: status === before.status ? before.enRouteAt : null,
+  });
+
+  const shown = fields.map((field) => shownAs[field] ?? field);
+  await recordEvent(tenant, job, {
+    type: 'changed',
+    facts: { fields, before: bookingOf(before), after: bookingOf(job) },
+    changes: Object.fromEntries(
+      shown.map((field) => [field, { from: before[field], to: job[field] }]),
+    ),
+  });
+  return job;
+}

@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { assembleServices } from './assemble';
+import { builtWebApp } from './http/webApp';
+import { serve } from './serve';
+import { readSettings } from './settings';
+
+try {
+  const services = await assembleServices(readSettings(process.env));
+  const webApp = builtWebApp(
+    fileURLToPath(new URL('../../client/dist', import.meta.url)),
+    services.settings,
+  );
+  const running = await serve(services, { webApp });
+  services.log.info(`Aplomb is at ${services.settings.PUBLIC_URL}`);
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void running.stop().then(() => process.exit(0)));
+  }
+} catch (error) {
+  console.error(`Aplomb cannot start.\n${error instanceof Error ? error.message : error}`);
+  process.exit(1);
+}

@@ -1,0 +1,60 @@
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import { inCompany } from '../db/tenant';
+import { features } from '../features';
+import { withoutValues } from '../http/requestLog';
+import type { Services } from '../services/services';
+import type { Run } from './task';
+
+const tasks = features.flatMap((feature) => feature.tasks ?? []);
+
+function taskList(services: Services): TaskList {
+  const list: TaskList = {
+    for_each_company: async (payload, { query }) => {
+      await query(
+        `select graphile_worker.add_job($1, json_build_object('companyId', id), job_key => id || ':' || $1) from companies`,
+        [(payload as { name: string }).name],
+      );
+    },
+  };
+  for (const task of tasks) {
+    list[task.name] = async (envelope, { job }) => {
+      const { companyId, payload } = envelope as { companyId: string; payload: unknown };
+      const transact: Run['transact'] = (work) => inCompany(services, { companyId }, work);
+      const isLastAttempt = job.attempts >= job.max_attempts;
+      try {
+        await task.run({ services, companyId, isLastAttempt, transact }, payload);
+      } catch (error) {
+        services.log.warn({ task: task.name, fault: withoutValues(error) }, 'Task failed');
+        throw error;
+      }
+    };
+  }
+  return list;
+}
+
+export function workerOptions(services: Services): RunnerOptions {
+  return {
+    pgPool: services.database.shared,
+    taskList: taskList(services),
+    logger: new Logger(() => (_level, message) => services.log.debug(message)),
+    noHandleSignals: true,
+  };
+}
+
+export function startWorker(services: Services): Promise<Runner> {
+  const recurring = tasks.flatMap(({ name, every }) =>
+    every ? [{ task: 'for_each_company', identifier: name, match: every, payload: { name } }] : [],
+  );
+  return run({
+    ...workerOptions(services),
+    concurrency: 6,
+    parsedCronItems: parseCronItems(recurring),
+  });
+}
