@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '@/constants/theme';
+import { Column } from './Stack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: ReactNode;
+  detail?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  selected?: boolean;
+  /** Gives the row a ground of its own, where it stands alone rather than in a long list. */
+  ground?: 'page' | 'white';
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  selected,
+  ground = 'white',
+  onPress,
+  children,
+}: PropsWithChildren<ListRowProps>): ReactNode {
+  const style = [styles.row, { backgroundColor: colors[ground] }, selected && styles.selected];
+  const content = (
+    <>
+      {leading}
+      <Column grow gap={1}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="secondary" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Tap onPress={() => onPress()} style={style}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: radii.band,
+    borderWidth: 1,
+    borderColor: colors.clear,
+  },
+  selected: { backgroundColor: colors.selected, borderColor: colors.orange },
+});

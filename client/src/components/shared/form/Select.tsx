@@ -1,0 +1,92 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, use } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { colors, radii } from '@/constants/theme';
+import { OnNight } from '../Input';
+import { type Option, Options } from '../Options';
+import { Popover } from '../Popover';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { FieldBox, FieldFrame, type Labelled } from './FieldFrame';
+import { type FieldProps, useField } from './useField';
+
+interface PickerProps extends Labelled {
+  chosen?: Omit<Option, 'value'>;
+  placeholder?: string;
+  children(close: () => void): ReactNode;
+}
+
+/** A box that shows what is chosen, and opens its children to choose again. */
+export function Picker({ chosen, placeholder, children, ...frame }: PickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [ink, faint] = use(OnNight)
+    ? (['white', 'nightText'] as const)
+    : (['strong', 'muted'] as const);
+  const shown = chosen?.label ?? placeholder ?? t('choose');
+  const box = (open: () => void): ReactNode => (
+    <Tap label={`${frame.label}: ${shown}`} onPress={open} style={{ borderRadius: radii.input }}>
+      <FieldBox error={frame.error}>
+        {chosen?.leading}
+        <Text grow numberOfLines={2} color={chosen ? ink : faint} style={{ fontSize: 15 }}>
+          {shown}
+        </Text>
+        <ChevronDown size={18} color={colors[faint]} />
+      </FieldBox>
+    </Tap>
+  );
+  return (
+    <FieldFrame {...frame}>
+      <Popover title={frame.label} trigger={box}>
+        {children}
+      </Popover>
+    </FieldFrame>
+  );
+}
+
+interface SelectProps<Value extends string> extends Labelled {
+  options: Option<Value>[];
+  value: string | null | undefined;
+  placeholder?: string;
+  onChange(value: Value): void;
+}
+
+export function Select<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...picker
+}: SelectProps<Value>): ReactNode {
+  const current = value ?? '';
+  return (
+    <Picker {...picker} chosen={options.find((option) => option.value === current)}>
+      {(close) => (
+        <Options
+          options={options}
+          chosen={[current]}
+          onPick={(picked) => {
+            close();
+            onChange(picked);
+          }}
+        />
+      )}
+    </Picker>
+  );
+}
+
+/** An option whose value is empty stands for null. */
+export function SelectField<Values extends FieldValues>({
+  form,
+  name,
+  ...select
+}: FieldProps<Values> & { options: Option[]; placeholder?: string }): ReactNode {
+  const { value, error, onChange } = useField<string, Values>({ form, name });
+  return (
+    <Select
+      {...select}
+      value={value}
+      error={error}
+      onChange={(picked) => onChange(picked || null)}
+    />
+  );
+}

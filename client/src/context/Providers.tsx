@@ -1,0 +1,41 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { followLive } from '@/api/live';
+import { queryClient } from '@/api/queries';
+import { refreshSession } from '@/api/session';
+import { deviceLanguage, i18n } from '@/i18n';
+import { useSessionState } from './session';
+
+export function Providers({ children }: PropsWithChildren): ReactNode {
+  const userId = useSessionState(({ session, expired }) =>
+    expired ? undefined : session?.user.id,
+  );
+  const language = useSessionState(({ session }) => session?.user.language ?? deviceLanguage);
+
+  useEffect(() => void i18n.changeLanguage(language), [language]);
+
+  useEffect(() => {
+    if (!userId) return;
+    // With no connection the stored session stands.
+    refreshSession().catch(() => undefined);
+    return followLive();
+  }, [userId]);
+
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => watch.remove();
+  }, []);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      </QueryClientProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import { DateTime } from 'luxon';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import DateTimePicker from 'react-native-modal-datetime-picker';
+import { Tap } from '@/components/shared/Tap';
+import { Text } from '@/components/shared/Text';
+import { useFormats } from '@/i18n/useFormats';
+
+export interface MomentInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`: a wall-clock value with no zone. Empty when unset. */
+  value: string;
+  onChange(value: string): void;
+  onFocus?(): void;
+  onBlur?(): void;
+}
+
+const patterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+export function MomentInput({ mode, label, value, onChange }: MomentInputProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const [open, setOpen] = useState(false);
+  const shown = value && mode === 'date' ? formats.date(value) : value;
+  return (
+    <>
+      <Tap label={label} aria-valuetext={shown} onPress={() => setOpen(true)} style={styles.value}>
+        <Text color={value ? 'strong' : 'muted'}>{shown || t('choose')}</Text>
+      </Tap>
+      <DateTimePicker
+        isVisible={open}
+        mode={mode}
+        is24Hour
+        locale={formats.language}
+        date={value ? DateTime.fromFormat(value, patterns[mode]).toJSDate() : undefined}
+        confirmTextIOS={t('done')}
+        cancelTextIOS={t('cancel')}
+        onCancel={() => setOpen(false)}
+        onConfirm={(picked) => {
+          setOpen(false);
+          onChange(DateTime.fromJSDate(picked).toFormat(patterns[mode], { locale: 'en' }));
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export { access } from './access';
+export { common } from './common';
+export { shell } from './shell';
