@@ -1,0 +1,3 @@
+import { requireDatabaseServer } from './databases';
+
+await requireDatabaseServer();

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { inCompany } from '@aplomb/server/db/tenant';
+import type { Services } from '@aplomb/server/services/services';
+import { seedCustomers } from './customers';
+import { type DemoFirm, demoFirms } from './firms';
+import { fillPlan } from './plan';
+import { seedStaff } from './staff';
+
+const REFILL_MS = 10 * 60_000;
+
+async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
+  const adminId = randomUUID();
+  await inCompany(services, { companyId: firm.id, userId: adminId }, async (empty) => {
+    if (empty.company) return;
+    const admin = await seedStaff(empty, firm, adminId);
+    await seedCustomers(admin);
+  });
+}
+
+export async function seedDemo(services: Services): Promise<void> {
+  for (const firm of demoFirms) {
+    await seedOnce(services, firm);
+    await fillPlan(services, firm.id);
+  }
+}
+
+/** Keeps the coming days filled, however long the server runs. */
+export function keepDemoAlive(services: Services): void {
+  setInterval(() => seedDemo(services).catch(console.error), REFILL_MS).unref();
+}

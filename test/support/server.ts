@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { assembleServices } from '@aplomb/server/assemble';
+import { builtWebApp } from '@aplomb/server/http/webApp';
+import { workerOptions } from '@aplomb/server/queue/worker';
+import { serve } from '@aplomb/server/serve';
+import { readSettings } from '@aplomb/server/settings';
+import getPort from 'get-port';
+import { runOnce } from 'graphile-worker';
+import { dropDatabase, ensureDatabase } from '../../dev/databases';
+import { nothingSent, recordedPushes, recordedTexts, startMailbox } from '../../dev/standIns';
+import { fakeGeocoder } from './fakeGeocoder';
+
+/** A clock that runs, and that a test can set. */
+function settableClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs).toISOString(),
+    set: (instant: string) => void (offsetMs = Date.parse(instant) - Date.now()),
+    advance: (minutes: number) => void (offsetMs += minutes * 60_000),
+    reset: () => void (offsetMs = 0),
+  };
+}
+
+/** The real server on a database of its own. Without `backgroundWork`, `settle` runs the queue. */
+export async function startServer({
+  backgroundWork = false,
+  realGeocoder = false,
+  environment = {},
+} = {}) {
+  const name = `aplomb_test_${randomUUID().slice(0, 8)}`;
+  const sent = nothingSent();
+  const mailbox = await startMailbox(sent);
+  const clock = settableClock();
+  const settings = readSettings({
+    DATABASE_URL: await ensureDatabase(name),
+    APP_SECRET: randomUUID(),
+    PORT: String(await getPort()),
+    SMTP_URL: mailbox.url,
+    FILES_DIR: await mkdtemp(path.join(tmpdir(), 'aplomb-')),
+    OPEN_SIGNUP: 'true',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    ...environment,
+  });
+  const real = await assembleServices(settings, {
+    clock,
+    sms: recordedTexts(sent),
+    ...(!realGeocoder && { geocoder: fakeGeocoder }),
+  });
+  const services = { ...real, push: recordedPushes(sent, real.push) };
+  const webApp = builtWebApp(path.resolve('client/dist'), settings);
+  const running = await serve(services, { webApp, host: '127.0.0.1', backgroundWork });
+
+  return {
+    url: settings.PUBLIC_URL,
+    services,
+    sent,
+    clock,
+    /** Runs the queued tasks that are due on the test's clock, or within `aheadMin` of it. */
+    async settle(aheadMin = 0) {
+      await services.database.shared.query(
+        `select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs
+         where run_at <= $1::timestamptz + make_interval(mins => $2)`,
+        [clock.now(), aheadMin],
+      );
+      await runOnce(workerOptions(services));
+    },
+    async stop() {
+      await running.stop();
+      await Promise.all([
+        mailbox.close(),
+        dropDatabase(name),
+        rm(settings.FILES_DIR, { recursive: true }),
+      ]);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
