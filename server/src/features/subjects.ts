@@ -1,9 +1,11 @@
 export { accounts } from './accounts/routes';
 export { captures } from './captures/routes';
 export { company } from './company/routes';
+export { customerMessages } from './customerMessages/routes';
 export { customers } from './customers/routes';
 export { files } from './files/routes';
 export { health } from './health/routes';
 export { interventions } from './interventions/routes';
 export { notifications } from './notifications/routes';
+export { planning } from './planning/routes';
 export { team } from './team/routes';

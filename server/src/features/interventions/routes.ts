@@ -1,6 +1,7 @@
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { checkBooking } from '../planning/checkBooking';
 import { createJob } from './create';
 import { moveJob } from './move';
 import { readRecord } from './record';
@@ -9,18 +10,16 @@ import { updateJob } from './update';
 
 export const interventions: Feature = {
   routes: [
-    route(interventionEndpoints.create, async (acting, input) => ({
-      ...(await createJob(acting, input)),
-      warnings: [],
-    })),
-    route(interventionEndpoints.update, async (acting, input) => ({
-      ...(await updateJob(acting, input)),
-      warnings: [],
-    })),
-    route(interventionEndpoints.move, async (acting, input) => ({
-      ...(await moveJob(acting, input)),
-      warnings: [],
-    })),
+    route(interventionEndpoints.create, async (acting, input) =>
+      checkBooking(acting, await createJob(acting, input), input),
+    ),
+    route(interventionEndpoints.update, async (acting, input) =>
+      checkBooking(acting, await updateJob(acting, input), input),
+    ),
+    route(interventionEndpoints.move, async (acting, input) => {
+      const job = await moveJob(acting, input);
+      return input.plannedStart ? checkBooking(acting, job, input) : { ...job, warnings: [] };
+    }),
     route(interventionEndpoints.read, readRecord),
     route(interventionEndpoints.timeline, readTimeline),
   ],

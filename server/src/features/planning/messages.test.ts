@@ -1,0 +1,115 @@
+import { addDays, atTime, dayOf } from '@aplomb/domain/time/calendar';
+import { expect, test, vi } from 'vitest';
+import { moveTo } from '../../../../test/support/fieldWork';
+import { createFirm } from '../../../../test/support/firm';
+import { serverForSuite } from '../../../../test/support/suite';
+
+const server = await serverForSuite();
+const firm = await createFirm(server);
+const { admin } = firm;
+const ines = await firm.hire({ phone: '06 39 98 00 01' });
+const malik = await firm.hire({ name: 'Malik Sorel' });
+const zone = 'Europe/Paris';
+const at = (time, ahead = 3) =>
+  atTime(addDays(dayOf(new Date().toISOString(), zone), ahead), time, zone);
+const edit = (job, changes) => admin.patch(`/interventions/${job.id}`, changes);
+
+async function messages(job, aheadMin = 3) {
+  await server.settle(aheadMin);
+  const { items } = await admin.get(`/notifications?interventionId=${job.id}`);
+  return items.map(({ channel, template }) => `${channel} ${template}`).sort();
+}
+
+async function announced(details = {}) {
+  const job = await firm.book(ines, { plannedStart: at('09:00'), ...details });
+  const before = await messages(job);
+  return {
+    job,
+    before,
+    since: async (aheadMin) =>
+      (await messages(job, aheadMin)).filter((message) => !before.includes(message)),
+  };
+}
+
+test('five quick moves send one message each to customer and technician', async () => {
+  const { job, before, since } = await announced();
+  expect(before).toEqual(['push assignment_new', 'sms visit_confirmed']);
+  for (const time of ['10:00', '11:00', '12:00', '13:00', '14:00'])
+    await edit(job, { plannedStart: at(time) });
+  expect(await since()).toEqual(['push assignment_moved', 'sms visit_moved']);
+  expect(server.sent.texts.at(-1).body).toMatch(/moved to .* at 14:00/);
+});
+
+test('an undone move sends none', async () => {
+  const { job, before } = await announced();
+  await edit(job, { plannedStart: at('15:00'), technicianId: malik.id });
+  await edit(job, { plannedStart: at('09:00'), technicianId: ines.id });
+  expect(await messages(job)).toEqual(before);
+});
+
+test('a handover tells both technicians, and a cancellation tells everyone', async () => {
+  const { job, since } = await announced();
+  await edit(job, { technicianId: malik.id });
+  await server.settle(1);
+  const last = server.sent.pushes.slice(-2).map(({ userId, title }) => [userId, title]);
+  expect(last).toEqual([
+    [ines.id, 'Job withdrawn · Burst pipe'],
+    [malik.id, 'New job · Burst pipe'],
+  ]);
+  await moveTo(admin, job, 'cancelled');
+  expect(await since()).toEqual([
+    'push assignment_cancelled',
+    'push assignment_withdrawn',
+    'sms visit_cancelled',
+  ]);
+});
+
+test('an emergency is pushed at high priority, and chased after a minute unless seen', async () => {
+  const emergency = { priority: 'emergency', plannedStart: at('12:00') };
+  const [unseen, seen, noPhone] = [
+    await firm.book(ines, emergency),
+    await firm.book(ines, emergency),
+    await firm.book(malik, emergency),
+  ];
+  await server.settle();
+  expect(server.sent.pushes.at(-1).priority).toBe('high');
+  await ines.post(`/interventions/${seen.id}/seen`);
+  expect(await messages(unseen, 1)).toContain('sms assignment_unseen');
+  expect(await messages(noPhone, 1)).toContain('email assignment_unseen');
+  expect(await messages(seen, 1)).toEqual(['push assignment_emergency']);
+});
+
+test('without consent the customer gets emails, and a reminder the day before', async () => {
+  const { site } = await firm.addCustomer({ consentSms: false });
+  const { before, since } = await announced({ siteId: site.id });
+  expect(before).toContain('email visit_confirmed');
+  server.clock.set(at('17:01', 2));
+  expect(await since(0)).toContain('email visit_reminder');
+});
+
+test('a message that the admin switched off is not sent', async () => {
+  await admin.patch('/company/customer-messages', { confirmation: false });
+  expect((await announced()).before).toEqual(['push assignment_new']);
+  await admin.patch('/company/customer-messages', { confirmation: true });
+});
+
+test('a failed send is retried three times, shows its reason, and goes on Retry', async () => {
+  const gateway = vi
+    .spyOn(server.services.sms, 'send')
+    .mockRejectedValue(new Error('Out of credit'));
+  const { job } = await announced();
+  for (let retry = 0; retry < 5; retry++) await server.settle(5);
+  const text = async () =>
+    (await admin.get(`/notifications?interventionId=${job.id}&channel=sms`)).items[0];
+  expect(await text()).toMatchObject({
+    status: 'failed',
+    attempts: 4,
+    error: 'Out of credit',
+    sentAt: null,
+  });
+
+  gateway.mockRestore();
+  await admin.post(`/notifications/${(await text()).id}/retry`);
+  await server.settle();
+  expect(await text()).toMatchObject({ status: 'sent', error: null });
+});

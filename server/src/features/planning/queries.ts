@@ -1,0 +1,84 @@
+import type { Page, Paging } from '@aplomb/domain/api/paging';
+import { type Intervention, MAX_DURATION_MIN } from '@aplomb/domain/interventions/intervention';
+import type { CrewMember, PlannedJob, Situation } from '@aplomb/domain/planning/plan';
+import { addMinutes, type Span } from '@aplomb/domain/time/calendar';
+import { type RawBuilder, sql } from 'kysely';
+import { readPage } from '../../db/paging';
+import type { Tenant } from '../../db/tenant';
+import { selectJobs } from '../interventions/queries';
+import { breaksWithin } from '../presence/queries';
+
+/** Jobs on the calendar that touch the span. None outlasts a day, which bounds the index scan. */
+export function plannedWithin({ start, end }: Span): RawBuilder<boolean> {
+  return sql`(status in ('scheduled', 'en_route', 'in_progress', 'completed')
+    and planned_start > ${addMinutes(start, -MAX_DURATION_MIN)} and planned_start < ${end}
+    and planned_start + duration_min * interval '1 minute' > ${start})`;
+}
+
+export async function jobsWithin(
+  { db }: Tenant,
+  span: Span,
+  technicianId?: string,
+): Promise<PlannedJob[]> {
+  const whose = technicianId ? sql`technician_id = ${technicianId}` : sql`true`;
+  // A week is thousands of rows, and one JSON value parses several times faster than they do.
+  // Work in progress always comes along: it holds its technician, whatever its planned time.
+  const { rows } = await sql<{ jobs: PlannedJob[] | null }>`
+    select json_agg(job) as jobs from (
+      select id, title, type, priority, status, version, seen_at is not null as seen,
+        duration_min as "durationMin", technician_id as "technicianId",
+        to_char(planned_start, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedStart",
+        (select name from customers where id = customer_id) as "customerName"
+      from interventions
+      where ${whose} and (${plannedWithin(span)} or status = 'in_progress')
+      order by planned_start, id
+    ) as job`.execute(db);
+  return rows[0]?.jobs ?? [];
+}
+
+function readCrew({ db }: Tenant, userId?: string): Promise<CrewMember[]> {
+  const people = db
+    .selectFrom('users')
+    .select(['id', 'name', 'phone', 'skills', 'homeLat', 'homeLng', 'workingHours'])
+    .select(sql<boolean>`active and works_in_field`.as('active'))
+    .select(
+      sql<
+        string | null
+      >`(select max(valid_until) from welder_qualifications where user_id = users.id)`.as(
+        'weldsUntil',
+      ),
+    );
+  return (userId ? people.where('id', '=', userId) : people).orderBy('name').execute();
+}
+
+/** The plan over a span, for everyone or for one person. */
+export async function readSituation(
+  tenant: Tenant,
+  span: Span,
+  userId?: string,
+): Promise<Situation> {
+  const jobs = await jobsWithin(tenant, span, userId);
+  const withJobs = new Set(jobs.map((job) => job.technicianId));
+  const people = await readCrew(tenant, userId);
+  return {
+    jobs,
+    crew: people.filter(({ id, active }) => active || withJobs.has(id)),
+    absences: await tenant.db
+      .selectFrom('absences')
+      .selectAll()
+      .where('end', '>', span.start)
+      .where('start', '<', span.end)
+      .execute(),
+    breaks: await breaksWithin(tenant, span),
+    now: tenant.now,
+    zone: tenant.company.timeZone,
+  };
+}
+
+export function listToPlan({ db }: Tenant, paging: Paging): Promise<Page<Intervention>> {
+  const urgency = sql<string>`priority || coalesce(due_by, created_at::date)`;
+  const waiting = selectJobs(db)
+    .select(urgency.as('urgency'))
+    .where(sql<boolean>`status in ('draft', 'postponed')`);
+  return readPage(db.selectFrom(waiting.as('waiting')).selectAll(), paging, ['urgency', 'number']);
+}
