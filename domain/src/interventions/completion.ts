@@ -1,3 +1,4 @@
+import { checksLeft } from '../checklists/outcome';
 import { both, type Localized } from '../text/localized';
 import type { JobRecord } from './record';
 
@@ -17,6 +18,14 @@ export function missingForCompletion(
   }
   if (job.reportEntries.length === 0) {
     missing.push({ part: 'report', name: both('the report', 'le compte rendu') });
+  }
+  const checks = checksLeft(job.checklists);
+  if (checks > 0) {
+    const plural = checks > 1 ? 's' : '';
+    missing.push({
+      part: 'checklist',
+      name: both(`${checks} checklist item${plural}`, `${checks} point${plural} de contrôle`),
+    });
   }
   if (company.requireSignature && !job.signature) {
     missing.push({ part: 'signature', name: both('the signature', 'la signature') });

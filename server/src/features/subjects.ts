@@ -9,3 +9,4 @@ export { interventions } from './interventions/routes';
 export { notifications } from './notifications/routes';
 export { planning } from './planning/routes';
 export { team } from './team/routes';
+export { trades } from './trades/routes';

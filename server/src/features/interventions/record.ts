@@ -13,6 +13,12 @@ export async function recordOf(tenant: Tenant, job: Intervention): Promise<JobRe
     customer: await readCustomer(tenant, job.customerId),
     site: await readSite(tenant, job.siteId),
     ...(await capturesOf(tenant, job.id)),
+    checklists: [],
+    materials: [],
+    labour: null,
+    equipment: [],
+    defects: [],
+    closedDefects: [],
   };
 }
 

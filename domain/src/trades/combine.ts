@@ -1,0 +1,35 @@
+import { MAX_DURATION_MIN } from '../interventions/intervention';
+import type { Language } from '../text/localized';
+import type { JobTypeEntry, TradeEntry } from './trade';
+
+const USUAL_DURATION_MIN = 60;
+const MAX_TITLE_LENGTH = 120;
+
+export interface JobDefaults {
+  title: string;
+  requiredSkills: string[];
+  durationMin: number;
+}
+
+/** What job types add up to. With none, the job is an hour of its trade's first skill. */
+export function combineJobTypes(
+  trade: Pick<TradeEntry, 'names' | 'skills'>,
+  jobTypes: Pick<JobTypeEntry, 'names' | 'skills' | 'durationMin'>[],
+  language: Language,
+): JobDefaults {
+  const bare = {
+    names: trade.names,
+    skills: trade.skills.slice(0, 1).map(({ code }) => code),
+    durationMin: USUAL_DURATION_MIN,
+  };
+  const parts = jobTypes.length > 0 ? jobTypes : [bare];
+  const minutes = parts.reduce((sum, part) => sum + part.durationMin, 0);
+  return {
+    title: parts
+      .map(({ names }) => names[language])
+      .join(' + ')
+      .slice(0, MAX_TITLE_LENGTH),
+    requiredSkills: [...new Set(parts.flatMap(({ skills }) => skills))],
+    durationMin: Math.min(minutes, MAX_DURATION_MIN),
+  };
+}
