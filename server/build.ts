@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', worker: 'src/pdf/worker.js' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',
@@ -15,3 +15,4 @@ await build({
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@aplomb/domain'),
 });
 await cp('src/db/migrations', 'dist/migrations', { recursive: true });
+await cp('src/pdf/templates', 'dist/templates', { recursive: true });

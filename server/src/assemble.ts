@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { openDatabase } from './db/database';
 import { features } from './features';
 import { inboxPush } from './features/notifications/inboxPush';
+import { typstRenderer } from './pdf/renderer';
 import { systemClock } from './services/clock';
 import { folderStore } from './services/fileStore';
 import { smtpMailer } from './services/mailer';
@@ -26,6 +27,7 @@ export async function assembleServices(
     clock: systemClock,
     files: settings.S3_BUCKET ? await s3Store(settings) : folderStore(settings.FILES_DIR),
     geocoder: { search: async () => [], locate: async () => null },
+    renderer: typstRenderer(),
     mailer: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
     sms: settings.SMS_GATEWAY_URL ? smsGateway(settings.SMS_GATEWAY_URL) : null,
     push: inboxPush(() => services),

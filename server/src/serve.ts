@@ -35,7 +35,7 @@ export async function serve(
       const sweep = setInterval(() => http.closeIdleConnections(), 50);
       await Promise.all([closed, worker?.stop()]);
       clearInterval(sweep);
-      await services.database.close();
+      await Promise.all([services.renderer.close(), services.database.close()]);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { download, endpoint, nothing } from '../api/endpoint';
 
 /** A live event names only what went stale; the app then asks again, under its own rights. */
-export type Topic = 'interventions' | 'availability' | 'positions' | 'inbox' | 'messages';
+export type Topic =
+  'interventions' | 'availability' | 'positions' | 'inbox' | 'messages' | 'reviews';
 
 export const liveStream = endpoint('get', '/live', {
   summary: 'Follow changes as server-sent events',

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from '../db/database';
 import type { EventListener } from '../features/interventions/events';
+import type { Renderer } from '../pdf/renderer';
 import type { Clock } from './clock';
 import type { FileStore } from './fileStore';
 import type { Geocoder } from './geocoder';
@@ -19,6 +20,7 @@ export interface Services {
   clock: Clock;
   files: FileStore;
   geocoder: Geocoder;
+  renderer: Renderer;
   /** Null when the operator has set none up. */
   mailer: Mailer | null;
   sms: SmsSender | null;

@@ -3,6 +3,7 @@ import { found, problems } from '@aplomb/domain/api/problem';
 import { fileProblems } from '@aplomb/domain/files/problems';
 import type { Acting } from '../../db/tenant';
 import { mayReadJob } from '../interventions/access';
+import { fieldCopyOf } from '../reports/queries';
 import type { FileKind, FileOwner, StoredFile } from './tables';
 
 async function mayRead(acting: Acting, file: StoredFile): Promise<boolean> {
@@ -26,8 +27,10 @@ export async function readFileFor(acting: Acting, key: string): Promise<StoredFi
     .selectAll()
     .where('id', '=', key)
     .executeTakeFirst();
-  if (!file || !(await mayRead(acting, file))) throw problems.notFound();
-  return file;
+  if (!file) throw problems.notFound();
+  if (await mayRead(acting, file)) return file;
+  // A technician who follows a report's key gets the copy that has no review link.
+  return readFileFor(acting, found(await fieldCopyOf(acting, key)));
 }
 
 /** Hands an upload over to a record. A file belongs to one record, so that erasure is exact. */
@@ -42,5 +45,5 @@ export async function attachFile(
   const sameOwner =
     file.audience === owner.audience && file.interventionId === (owner.interventionId ?? null);
   if (file.audience !== 'uploader' && !sameOwner) throw fileProblems.taken();
-  await acting.db.updateTable('files').set(owner).where('id', '=', key).execute();
+  await acting.db.updateTable('files').set(owner).where('id', '=', file.id).execute();
 }

@@ -19,7 +19,7 @@ export const files: Feature = {
     slowRoute(fileEndpoints.read, async (visit, { key, size }) => {
       const file = await visit.transact((acting) => readFileFor(acting, key));
       const isPicture = file.kind === 'image';
-      const body = await readBytes(visit, key, isPicture ? size : undefined);
+      const body = await readBytes(visit, file.id, isPicture ? size : undefined);
       const picture = isPicture ? await fileTypeFromBuffer(body) : undefined;
       return { body, contentType: picture?.mime ?? file.contentType, inline: true };
     }),

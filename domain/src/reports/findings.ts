@@ -1,0 +1,120 @@
+import {
+  type ChecklistItem,
+  type InstrumentChoice,
+  isOverdue,
+  type JobChecklist,
+  type Severity,
+} from '../checklists/checklist';
+import {
+  describeLimits,
+  describeValue,
+  resultNames,
+  severityNames,
+  standingNames,
+} from '../checklists/names';
+import { isVerdict, type Standing, standingOf } from '../checklists/outcome';
+import type { JobRecord } from '../interventions/record';
+import { dotted } from '../text/dotted';
+import type { Badge, Voice } from './voice';
+import { attentionTitle } from './words';
+
+export interface ReportAlert {
+  title: string;
+  tone: 'red' | 'alarm';
+  points: { label: string; text: string }[];
+}
+
+export interface ReportChecklist {
+  title: string;
+  outcome: Badge;
+  rows: {
+    label: string;
+    value: string;
+    limits: string;
+    comment: string;
+    late: string;
+    result: Badge | null;
+  }[];
+  notes: string[];
+}
+
+/** Dangers first, then this visit's other faults and those still open from earlier ones. */
+export function alertsOf(job: JobRecord, { language, words, formats }: Voice): ReportAlert[] {
+  const urgency = (severity: Severity | null): string =>
+    severity && severity !== 'danger' ? severityNames[severity][language] : '';
+  const failed = job.checklists
+    .flatMap(({ items }) => items)
+    .filter(({ result }) => result === 'nok');
+  const earlier = job.defects.filter(({ interventionId }) => interventionId !== job.id);
+  const faults = [
+    ...failed.map((item) => ({ ...item, detail: describeValue(item, language) })),
+    ...earlier.map((defect) => ({
+      ...defect,
+      detail: `${words.openSince} ${formats.date(defect.openedAt)}`,
+    })),
+  ];
+  const points = (dangerous: boolean): ReportAlert['points'] =>
+    faults
+      .filter(({ severity }) => (severity === 'danger') === dangerous)
+      .map(({ labels, detail, severity, comment }) => ({
+        label: dotted(labels[language], detail, urgency(severity)),
+        text: comment,
+      }));
+
+  const others = points(false);
+  const alerts: ReportAlert[] = [
+    { title: words.danger, tone: 'alarm', points: points(true) },
+    { title: attentionTitle(others.length)[language], tone: 'red', points: others },
+  ];
+  return alerts.filter((alert) => alert.points.length > 0);
+}
+
+function resultOf(item: ChecklistItem, { language, words }: Voice): Badge | null {
+  if (item.result === null) return { label: words.notChecked, tone: 'amber' };
+  if (item.severity === 'danger') return { label: words.danger, tone: 'alarm' };
+  if (item.result === 'ok' && !isVerdict(item)) return null;
+  const tones = { ok: 'green', nok: 'red', na: 'grey' } as const;
+  return { label: resultNames[item.result][language], tone: tones[item.result] };
+}
+
+function calibrationNote(instrument: InstrumentChoice, { words, formats, day }: Voice): string {
+  const { name, serial, lastCalibration, nextCalibration } = instrument;
+  const standing = isOverdue(instrument, day) ? words.calibrationOverdue : words.calibrationValid;
+  const calibrated = `${words.calibratedOn} ${formats.longDate(lastCalibration)}`;
+  return `${words.instrument} ${name} (${serial}), ${calibrated}, ${standing} ${formats.longDate(nextCalibration)}.`;
+}
+
+const standingTones: Partial<Record<Standing, Badge['tone']>> = {
+  compliant: 'green',
+  non_compliant: 'red',
+  unfinished: 'amber',
+};
+
+function describeChecklist(checklist: JobChecklist, voice: Voice): ReportChecklist {
+  const { language } = voice;
+  const { names, referenceCode, showsMeterNumber, instrument, notice } = checklist;
+  const standing = standingOf(checklist);
+  // The network operator knows a meter's checklist by its reference.
+  const reference = showsMeterNumber && !names[language].includes(referenceCode) && referenceCode;
+  return {
+    title: dotted(names[language], reference),
+    outcome: { label: standingNames[standing][language], tone: standingTones[standing] ?? 'grey' },
+    rows: checklist.items
+      .filter((item) => item.result !== null || !item.optional)
+      .map((item) => ({
+        label: item.labels[language],
+        value: describeValue(item, language),
+        limits: item.value === null ? '' : describeLimits(item, language),
+        comment: item.comment,
+        late: voice.lateMark(item.answeredAt),
+        result: resultOf(item, voice),
+      })),
+    notes: [instrument ? calibrationNote(instrument, voice) : '', notice[language]].filter(Boolean),
+  };
+}
+
+export function checklistsOf({ checklists }: JobRecord, voice: Voice): ReportChecklist[] {
+  return checklists
+    .filter((checklist) => standingOf(checklist) !== 'unanswered')
+    .map((checklist) => describeChecklist(checklist, voice));
+}

@@ -1,0 +1,16 @@
+import type { Row } from '../../db/tables';
+
+export interface ReviewColumns {
+  id: string;
+  interventionId: string;
+  openUntil: string;
+  rating: number | null;
+  comment: string;
+  submittedAt: string | null;
+}
+
+declare module '../../db/tables' {
+  interface Tables {
+    reviews: Row<ReviewColumns, 'comment'>;
+  }
+}

@@ -1,0 +1,82 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Piscina } from 'piscina';
+import sharp from 'sharp';
+import { fontFiles, printable } from './fonts';
+
+export interface Printout {
+  /** A file of `templates/`, without its ending. */
+  template: string;
+  /** Reaches the template as JSON, so that people's text is never read as markup. */
+  data: object;
+  /** JPEG, PNG or SVG files, by the name that the template's `picture` asks for. */
+  pictures: Record<string, Uint8Array>;
+  issuedAt: string;
+}
+
+export interface Renderer {
+  /** A tagged PDF/A-2a. */
+  pdf(printout: Printout): Promise<Buffer>;
+  /** One PNG a page, for previews. */
+  pages(printout: Printout): Promise<Buffer[]>;
+  close(): Promise<void>;
+}
+
+export interface WorkerSetup {
+  workspace: string;
+  fontPaths: string[];
+}
+
+export interface WorkerOrder extends Pick<Printout, 'template' | 'pictures'> {
+  json: string;
+  issuedAtSec: number;
+}
+
+const IDLE_MS = 10 * 60_000;
+const PREVIEW_DPI = 144;
+
+function orderFor({ data, issuedAt, ...printout }: Printout): WorkerOrder {
+  return {
+    ...printout,
+    json: JSON.stringify(data, (_, value: unknown) =>
+      typeof value === 'string' ? printable(value) : value,
+    ),
+    issuedAtSec: Math.floor(Date.parse(issuedAt) / 1000),
+  };
+}
+
+/** Typst draws all the pages as one tall picture. */
+async function cutPages({ svg, pageCount }: { svg: string; pageCount: number }): Promise<Buffer[]> {
+  const strip = sharp(Buffer.from(svg), { density: PREVIEW_DPI });
+  const { width, height: fullHeight } = await strip.metadata();
+  const height = Math.floor(fullHeight / pageCount);
+  return Promise.all(
+    Array.from({ length: pageCount }, (_, page) =>
+      strip
+        .clone()
+        .extract({ left: 0, top: page * height, width, height })
+        .png()
+        .toBuffer(),
+    ),
+  );
+}
+
+/** Typst, in a thread that starts on first use, so that rendering never holds up a request. */
+export function typstRenderer(): Renderer {
+  const workerData: WorkerSetup = {
+    workspace: fileURLToPath(new URL('./templates', import.meta.url)),
+    fontPaths: fontFiles.map((file) => path.dirname(file)),
+  };
+  const thread = new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    workerData,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+  });
+  return {
+    pdf: async (printout) => Buffer.from(await thread.run(orderFor(printout), { name: 'pdf' })),
+    pages: async (printout) => cutPages(await thread.run(orderFor(printout), { name: 'drawing' })),
+    close: () => thread.destroy(),
+  };
+}

@@ -1,0 +1,81 @@
+// What every document is made of.
+#import "theme.typ": *
+
+#let data = json(bytes(sys.inputs.data))
+
+#let given(value) = value not in (none, "", ())
+#let bold(body, fill: night, ..style) = text(weight: 700, fill: fill, ..style, body)
+#let small(body, fill: muted) = text(size: 8pt, fill: fill, body)
+#let caps(body) = bold(size: 6.8pt, tracking: 0.3pt, fill: muted, upper(body))
+#let one-line(words) = words.replace(regex("\s*\n\s*"), " ")
+
+/// Sets the values that are given, each under the last.
+#let lines(..values) = values.pos().filter(given).join(linebreak())
+
+#let picture(name, ..options) = image("/pictures/" + name, fit: "contain", ..options)
+
+#let icon(drawing, ink, size: 11pt) = pdf.artifact(
+  image(bytes(drawing.replace("currentColor", rgb(ink).to-hex())), format: "svg", width: size),
+)
+
+#let pill(badge) = {
+  let tone = tones.at(badge.tone)
+  box(fill: tone.fill, radius: 8pt, inset: (x: 7pt), outset: (y: 4.5pt), bold(
+    size: 7.8pt,
+    fill: tone.ink,
+    badge.label,
+  ))
+}
+
+#let fact(entry) = {
+  set par(leading: 0.6em)
+  let detail = entry.at("detail", default: none)
+  lines(
+    caps(entry.label),
+    bold(size: 9.5pt, one-line(entry.value)),
+    if given(detail) { small(one-line(detail)) },
+  )
+}
+
+#let facts(entries, columns: 3) = grid(
+  columns: (1fr,) * columns,
+  gutter: 12pt,
+  ..entries.map(fact),
+)
+
+#let panel(body, ..style) = block(width: 100%, radius: corner, inset: 11pt, ..style, body)
+
+/// Text as it was typed. Each line runs in its own direction, and empty lines count as one.
+#let prose(words) = for passage in words.split(regex("\n\s*\n")) {
+  block(width: 100%, spacing: 1.3em, for line in passage.split("\n") {
+    set text(dir: rtl) if line.contains(regex("^\P{L}*\p{Arabic}"))
+    par(line)
+  })
+}
+
+#let band(body) = block(width: 100%, fill: sky, radius: 8pt, inset: (x: indent, y: 8pt), body)
+
+/// A heading that stays with what follows it.
+#let section(title) = block(sticky: true, above: gap + 3pt, band(heading(level: 2, title)))
+
+/// A table whose band repeats on each page. `header` and each row hold one cell a column, and
+/// `columns` are lengths or fractions, since the band is laid out apart from the rows.
+#let banded-table(columns: (), align: left, header: (), rows: (), note: none) = {
+  let whole-row = table.cell.with(colspan: columns.len(), stroke: none)
+  let titles = grid(columns: columns, align: align, inset: (x: indent), ..header)
+  set table.cell(breakable: false)
+  block(above: gap + 3pt, table(
+    columns: columns,
+    align: align,
+    inset: (x: indent, y: 7.5pt),
+    stroke: (_, _) => (bottom: divider),
+    table.header(whole-row(inset: 0pt, band(pad(x: -indent, titles)))),
+    ..rows.flatten(),
+    ..if note != none { (table.footer(repeat: false, whole-row(inset: (bottom: 0pt), small(note))),) },
+  ))
+}
+
+#let shortened(words, limit) = {
+  let letters = one-line(words).clusters()
+  if letters.len() > limit { letters.slice(0, limit).join() + "…" } else { one-line(words) }
+}
