@@ -52,5 +52,5 @@ export default defineConfig(
   },
   layer('domain', ['@aplomb/*', 'node:*', 'react', 'react-*', 'express', 'pg', 'kysely']),
   layer('server', ['@aplomb/client', '**/client/**']),
-  layer('client', ['@aplomb/server', '**/server/**']),
+  layer('client', ['@aplomb/server', '**/server/**', '**/trades/catalogue/**']),
 );

@@ -52,7 +52,7 @@ export function useTrades(): Trades {
     .map((trade) => ({ ...trade, jobTypes: trade.jobTypes.filter(({ archived }) => !archived) }));
   const skillsInUse = new Set(
     active.flatMap((trade) => [
-      ...trade.skills.map(({ code }) => code),
+      ...trade.skills.filter(({ archived }) => !archived).map(({ code }) => code),
       ...trade.jobTypes.flatMap((jobType) => jobType.skills),
     ]),
   );

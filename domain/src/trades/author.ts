@@ -1,4 +1,6 @@
 import { can, type Role } from '../access/roles';
+import { Problem } from '../api/problem';
+import { both } from '../text/localized';
 
 /** Who makes a write in the field, and when. */
 export interface Authorship {
@@ -13,4 +15,17 @@ export function mayReplace(
   authorId: string | null | undefined,
 ): boolean {
   return !authorId || authorId === user.id || job.technicianId === user.id || can(user, 'plan');
+}
+
+/** Refusing, rather than ignoring, leaves the late write on its phone with the reason. */
+export function checkMayReplace(...write: Parameters<typeof mayReplace>): void {
+  if (!mayReplace(...write))
+    throw new Problem(
+      409,
+      'colleague_entry',
+      both(
+        'A colleague has this job now, and their entry stands.',
+        'Un collègue a repris cette intervention : sa saisie est conservée.',
+      ),
+    );
 }

@@ -19,7 +19,10 @@ export function combineJobTypes(
 ): JobDefaults {
   const bare = {
     names: trade.names,
-    skills: trade.skills.slice(0, 1).map(({ code }) => code),
+    skills: trade.skills
+      .filter(({ archived }) => !archived)
+      .slice(0, 1)
+      .map(({ code }) => code),
     durationMin: USUAL_DURATION_MIN,
   };
   const parts = jobTypes.length > 0 ? jobTypes : [bare];

@@ -73,7 +73,7 @@ export const trade = named.extend({
   icon: z.enum(tradeIcons),
   color: z.string(),
   /** The first is the one that a job with no job type asks for. */
-  skills: z.array(named),
+  skills: z.array(named.extend({ archived: z.boolean().optional() })),
   /** A checklist that every job of the trade carries. */
   checklist: z.string().nullable(),
   active: z.boolean(),
@@ -89,7 +89,7 @@ export const newTrade = z.object({
   icon: z.enum(tradeIcons),
   color: z.enum(tradeColors),
   skills: z
-    .array(z.object({ code: catalogueCode, names: wording(60) }))
+    .array(z.object({ code: catalogueCode, names: wording(60), archived: z.boolean().optional() }))
     .max(30)
     .superRefine(refuseRepeatedCodes)
     .optional(),

@@ -1,12 +1,16 @@
 export { accounts } from './accounts/routes';
 export { captures } from './captures/routes';
+export { checklists } from './checklists/routes';
 export { company } from './company/routes';
 export { customerMessages } from './customerMessages/routes';
 export { customers } from './customers/routes';
+export { equipment } from './equipment/routes';
 export { files } from './files/routes';
 export { health } from './health/routes';
 export { interventions } from './interventions/routes';
 export { letterhead } from './letterhead/routes';
+export { maintenance } from './maintenance/routes';
+export { materials } from './materials/routes';
 export { notifications } from './notifications/routes';
 export { planning } from './planning/routes';
 export { reports } from './reports/routes';

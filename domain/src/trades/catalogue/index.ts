@@ -1,44 +1,45 @@
-import type { ChecklistTemplate } from '../../checklists/template';
-import { LABOUR_CODE, type PriceItem, TRAVEL_CODE } from '../../materials/priceList';
-import { both } from '../../text/localized';
-import { builtInTradeNames } from '../builtIn';
-import { type JobTypeEntry, tradeColors, type TradeEntry, tradeIcons } from '../trade';
+import { LABOUR_CODE, TRAVEL_CODE } from '../../materials/priceList';
+import { airConditioning } from './airConditioning';
+import { type Entries, part } from './define';
+import { drains } from './drains';
+import { electrical } from './electrical';
+import { gas } from './gas';
+import { glazing } from './glazing';
+import { heating } from './heating';
+import { homeServices } from './homeServices';
+import { locksmith } from './locksmith';
+import { maintenance } from './maintenance';
+import { plumbing } from './plumbing';
+import { roofing } from './roofing';
+import { troubleshooting } from './troubleshooting';
+import { ventilation } from './ventilation';
 
-interface Catalogue {
-  trades: TradeEntry[];
-  jobTypes: JobTypeEntry[];
-  checklists: ChecklistTemplate[];
-  prices: PriceItem[];
-}
+const sheets = [
+  plumbing,
+  gas,
+  drains,
+  electrical,
+  heating,
+  airConditioning,
+  ventilation,
+  locksmith,
+  glazing,
+  roofing,
+  troubleshooting,
+  maintenance,
+  homeServices,
+];
 
-const rate = { trade: null, vatRate: 20, archived: false };
-
-export const builtIn: Catalogue = {
-  trades: Object.entries(builtInTradeNames).map(([code, names], index) => ({
-    code,
-    names,
-    icon: tradeIcons[index] ?? 'wrench',
-    color: Object.values(tradeColors)[index] ?? tradeColors.navy,
-    skills: [{ code, names }],
-    checklist: null,
-    active: true,
-  })),
-  jobTypes: [],
-  checklists: [],
+/** What every firm starts with. Jobs refer to these codes, so none is ever renamed or removed. */
+export const builtIn: Entries = {
+  trades: sheets.flatMap(({ trades }) => trades),
+  jobTypes: sheets.flatMap(({ jobTypes }) => jobTypes),
+  checklists: sheets.flatMap(({ checklists }) => checklists),
   prices: [
-    {
-      ...rate,
-      code: LABOUR_CODE,
-      names: both('Labour', 'Main-d’œuvre'),
-      unit: 'h',
-      unitPrice: '55.00',
-    },
-    {
-      ...rate,
-      code: TRAVEL_CODE,
-      names: both('Travel', 'Déplacement'),
-      unit: 'flat',
-      unitPrice: '35.00',
-    },
+    part(LABOUR_CODE, 'Labour', 'Main-d’œuvre', '55.00', 'h'),
+    part(TRAVEL_CODE, 'Travel', 'Déplacement', '35.00', 'flat'),
+    part('sundries', 'Small supplies', 'Petites fournitures', '8.00', 'flat'),
+    part('disposal', 'Waste disposal', 'Évacuation des déchets', '25.00', 'flat'),
+    ...sheets.flatMap(({ prices }) => prices),
   ],
 };

@@ -1,3 +1,7 @@
+-- An instant as the API writes it, for rows that are gathered as JSON.
+create function iso(instant timestamptz) returns text language sql stable parallel safe
+return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
 -- A job's own copy of a checklist, made when the job begins.
 create table job_checklists (
   company_id uuid not null default current_company(),

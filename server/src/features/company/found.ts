@@ -1,5 +1,6 @@
 import type { NewCompany } from '@aplomb/domain/company/company';
 import type { Tenant } from '../../db/tenant';
+import { keepOnlyTrades } from '../trades/edit';
 
 const frenchSpeaking = ['FR', 'BE', 'LU', 'MC'];
 
@@ -14,5 +15,7 @@ export async function foundCompany(
     .values({ ...details, language })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...empty, company };
+  const tenant = { ...empty, company };
+  if (trades) await keepOnlyTrades(tenant, trades);
+  return tenant;
 }

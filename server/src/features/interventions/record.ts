@@ -4,6 +4,7 @@ import type { JobRecord } from '@aplomb/domain/interventions/record';
 import type { Acting, Tenant } from '../../db/tenant';
 import { capturesOf } from '../captures/queries';
 import { readCustomer, readSite } from '../customers/queries';
+import { tradeWorkOf } from '../trades/jobWork';
 import { readableBy } from './access';
 import { selectJobs } from './queries';
 
@@ -13,12 +14,7 @@ export async function recordOf(tenant: Tenant, job: Intervention): Promise<JobRe
     customer: await readCustomer(tenant, job.customerId),
     site: await readSite(tenant, job.siteId),
     ...(await capturesOf(tenant, job.id)),
-    checklists: [],
-    materials: [],
-    labour: null,
-    equipment: [],
-    defects: [],
-    closedDefects: [],
+    ...(await tradeWorkOf(tenant, job)),
   };
 }
 

@@ -71,3 +71,13 @@ export async function storeJobType({ db }: Tenant, jobType: JobTypeEntry): Promi
     .onConflict((conflict) => conflict.columns(['companyId', 'code']).doUpdateSet(row))
     .execute();
 }
+
+/** The catalogue for an edit. Edits take turns, so that two admins cannot claim one code. */
+export async function holdCatalogue(tenant: Tenant): Promise<Catalogue> {
+  await tenant.db.selectFrom('companies').select('id').forNoKeyUpdate().execute();
+  return readCatalogue(tenant);
+}
+
+export function isOffered({ trades }: Catalogue, jobType: JobTypeEntry): boolean {
+  return !jobType.archived && Boolean(trades.get(jobType.trade)?.active);
+}

@@ -1,15 +1,18 @@
-import { checklistEndpoints } from '@aplomb/domain/checklists/endpoints';
 import { tradeEndpoints } from '@aplomb/domain/trades/endpoints';
-import { wholeList } from '../../db/paging';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { createJobType, createTrade, updateJobType, updateTrade } from './edit';
+import { draftFollowUp } from './followUp';
+import { checkChangedTrades } from './jobDefaults';
 import { listTrades } from './list';
 
 export const trades: Feature = {
   routes: [
     route(tradeEndpoints.list, listTrades),
-    route(checklistEndpoints.instruments, async ({ db }) =>
-      wholeList(await db.selectFrom('instruments').selectAll().orderBy('name').execute()),
-    ),
+    route(tradeEndpoints.create, createTrade),
+    route(tradeEndpoints.update, updateTrade),
+    route(tradeEndpoints.createJobType, createJobType),
+    route(tradeEndpoints.updateJobType, updateJobType),
   ],
+  listeners: [checkChangedTrades, draftFollowUp],
 };

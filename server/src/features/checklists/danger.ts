@@ -1,0 +1,46 @@
+import type { ChecklistItem, ItemAnswer } from '@aplomb/domain/checklists/checklist';
+import { describeValue } from '@aplomb/domain/checklists/names';
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { both, inEachLanguage } from '@aplomb/domain/text/localized';
+import type { Acting } from '../../db/tenant';
+import { recordEvent } from '../interventions/events';
+import { notifyStaff, OFFICE } from '../notifications/staff';
+
+// A danger is worth an alert even in a colleague's answer that does not count.
+function dangerIn(item: ChecklistItem): ItemAnswer | undefined {
+  return [item, ...item.otherAnswers].find(({ severity }) => severity === 'danger');
+}
+
+export async function alertOnDanger(
+  acting: Acting,
+  job: Intervention,
+  before: ChecklistItem,
+  item: ChecklistItem,
+): Promise<void> {
+  const danger = dangerIn(item);
+  if (!danger || dangerIn(before)) return;
+
+  await recordEvent(acting, job, {
+    type: 'danger_found',
+    facts: { labels: item.labels },
+    note: danger.comment,
+    at: danger.answeredAt ?? undefined,
+  });
+  await notifyStaff(acting, OFFICE, {
+    template: 'danger',
+    title: both(`Danger at ${job.customerName}`, `Danger chez ${job.customerName}`),
+    body: inEachLanguage((language) =>
+      [
+        item.labels[language],
+        describeValue({ ...item, ...danger }, language),
+        job.siteAddress,
+        acting.user.name,
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    ),
+    priority: 'high',
+    link: `/history/${job.id}`,
+    interventionId: job.id,
+  });
+}

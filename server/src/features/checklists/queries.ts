@@ -1,0 +1,65 @@
+import { found } from '@aplomb/domain/api/problem';
+import {
+  type ChecklistItem,
+  type InstrumentChoice,
+  itemAnswer,
+} from '@aplomb/domain/checklists/checklist';
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { sql } from 'kysely';
+import { anyOf } from '../../db/expressions';
+import type { Tenant } from '../../db/tenant';
+
+export function listInstruments({ db }: Tenant): Promise<InstrumentChoice[]> {
+  return db
+    .selectFrom('instruments')
+    .select(['id', 'name', 'serial', 'lastCalibration', 'nextCalibration'])
+    .orderBy('name')
+    .execute();
+}
+
+export async function readInstrument(tenant: Tenant, id: string): Promise<InstrumentChoice> {
+  return found((await listInstruments(tenant)).find((instrument) => instrument.id === id));
+}
+
+/** Makes the stored answers to these items match the items: the one that counts, and colleagues'. */
+export async function storeAnswers(
+  { db }: Tenant,
+  job: Intervention,
+  referenceCode: string,
+  items: ChecklistItem[],
+): Promise<void> {
+  const rows = items.flatMap((item) =>
+    [item, ...item.otherAnswers].map((answer) => ({
+      ...itemAnswer.parse(answer),
+      interventionId: job.id,
+      siteId: job.siteId,
+      referenceCode,
+      code: item.code,
+      counts: answer === item,
+      value: answer.value === null ? null : JSON.stringify(answer.value),
+      unit: typeof answer.value === 'number' ? (item.unit ?? '') : null,
+    })),
+  );
+  if (rows.length === 0) return;
+
+  const replaced = [...itemAnswer.keyof().options, 'counts', 'unit'];
+  const kept = await db
+    .insertInto('checklistAnswers')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'interventionId', 'referenceCode', 'code', 'authorId'])
+        .doUpdateSet(
+          Object.fromEntries(replaced.map((column) => [column, sql.ref(`excluded.${column}`)])),
+        ),
+    )
+    .returning('id')
+    .execute();
+  await db
+    .deleteFrom('checklistAnswers')
+    .where('interventionId', '=', job.id)
+    .where('referenceCode', '=', referenceCode)
+    .where('code', '=', anyOf(items.map(({ code }) => code)))
+    .where((eb) => eb.not(eb('id', '=', anyOf(kept.map(({ id }) => id)))))
+    .execute();
+}

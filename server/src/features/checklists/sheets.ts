@@ -1,0 +1,113 @@
+import { question } from '@aplomb/domain/checklists/template';
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { anyOf } from '../../db/expressions';
+import type { Tenant } from '../../db/tenant';
+import type { EventListener } from '../interventions/events';
+import { readCatalogue } from '../trades/catalogue';
+import { changesTrades } from '../trades/jobDefaults';
+import type { Sheet } from './tables';
+import { latestTemplates } from './templates';
+
+/** The checklists that the catalogue gives a job today: its job types', then its trades'. */
+export async function sheetsFromCatalogue(tenant: Tenant, job: Intervention): Promise<Sheet[]> {
+  const catalogue = await readCatalogue(tenant);
+  const jobTypes = job.jobTypes.flatMap((code) => catalogue.jobTypes.get(code) ?? []);
+  const trades = [job.type, ...jobTypes.map(({ trade }) => trade)].flatMap(
+    (code) => catalogue.trades.get(code) ?? [],
+  );
+  const codes = [...new Set([...jobTypes, ...trades].flatMap(({ checklist }) => checklist ?? []))];
+  if (codes.length === 0) return [];
+
+  const templates = await latestTemplates(tenant, codes);
+  return codes.flatMap((code) => {
+    const template = templates.get(code);
+    const required = jobTypes.some(
+      (jobType) => jobType.checklist === code && jobType.checklistRequired,
+    );
+    return template && !template.archived
+      ? { ...template, required, instrumentId: null, instrument: null }
+      : [];
+  });
+}
+
+/** Gives a job its own copy. If it has one, that copy takes only the columns to `replace`. */
+export async function storeSheet(
+  { db }: Tenant,
+  interventionId: string,
+  sheet: Sheet,
+  replace: 'all' | 'required',
+): Promise<void> {
+  const {
+    referenceCode,
+    version,
+    trade,
+    names,
+    notice,
+    showsMeterNumber,
+    required,
+    instrumentId,
+    instrument,
+  } = sheet;
+  const items = JSON.stringify(sheet.items.map((item) => question.parse(item)));
+  const row = {
+    interventionId,
+    referenceCode,
+    version,
+    trade,
+    names,
+    notice,
+    showsMeterNumber,
+    required,
+    instrumentId,
+    instrument,
+    items,
+  };
+  await db
+    .insertInto('jobChecklists')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'interventionId', 'referenceCode'])
+        .doUpdateSet(replace === 'all' ? row : { required }),
+    )
+    .execute();
+}
+
+/** Checklists that the job no longer calls for go, unless someone has answered them. */
+async function releaseOthers(
+  { db }: Tenant,
+  interventionId: string,
+  wanted: Sheet[],
+): Promise<void> {
+  const codes = wanted.map(({ referenceCode }) => referenceCode);
+  const answered = db
+    .selectFrom('checklistAnswers')
+    .select('referenceCode')
+    .where('interventionId', '=', interventionId);
+  const released = await db
+    .updateTable('jobChecklists')
+    .set({ required: false })
+    .where('interventionId', '=', interventionId)
+    .where((eb) => eb.not(eb('referenceCode', '=', anyOf(codes))))
+    .returning('referenceCode')
+    .execute();
+  await db
+    .deleteFrom('jobChecklists')
+    .where('interventionId', '=', interventionId)
+    .where('referenceCode', '=', anyOf(released.map(({ referenceCode }) => referenceCode)))
+    .where('referenceCode', 'not in', answered)
+    .execute();
+}
+
+/** From the moment a job begins, it keeps its own copies, which no edit of the catalogue reaches. */
+export const pinChecklists: EventListener = async (tenant, job, event) => {
+  const begins =
+    event.type === 'status' && event.facts.to === 'in_progress' && event.facts.from !== 'completed';
+  const retyped = event.type === 'changed' && changesTrades(event.facts);
+  if (!begins && !retyped) return;
+
+  const wanted = await sheetsFromCatalogue(tenant, job);
+  if (retyped) await releaseOthers(tenant, job.id, wanted);
+  if (job.arrivedAt)
+    for (const sheet of wanted) await storeSheet(tenant, job.id, sheet, 'required');
+};

@@ -1,0 +1,101 @@
+import type { Received } from '@aplomb/domain/api/endpoint';
+import type { Page } from '@aplomb/domain/api/paging';
+import { found, problems } from '@aplomb/domain/api/problem';
+import type { ChecklistItem, JobChecklist } from '@aplomb/domain/checklists/checklist';
+import type { Defect, DefectClosing } from '@aplomb/domain/equipment/defect';
+import type { defectEndpoints } from '@aplomb/domain/equipment/endpoints';
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { readPage } from '../../db/paging';
+import type { Acting, Tenant } from '../../db/tenant';
+import { holdJobForCapture } from '../captures/admission';
+import { deviceTime, recordEvent } from '../interventions/events';
+import { holdJob } from '../interventions/queries';
+
+export function listDefects(
+  { db }: Tenant,
+  { siteId, open, ...paging }: Received<typeof defectEndpoints.list>,
+): Promise<Page<Defect>> {
+  let query = db.selectFrom('defects').selectAll();
+  if (siteId) query = query.where('siteId', '=', siteId);
+  if (open !== undefined) query = query.where('closedAt', open ? 'is' : 'is not', null);
+  return readPage(query, paging, ['openedAt', 'id'], 'desc');
+}
+
+/** A not-ok item opens a defect. Corrected during the same job, it leaves none behind. */
+export async function syncDefect(
+  { db, now }: Tenant,
+  job: Intervention,
+  { referenceCode, trade }: JobChecklist,
+  item: ChecklistItem,
+): Promise<void> {
+  const key = { interventionId: job.id, referenceCode, itemCode: item.code };
+  if (item.result !== 'nok') {
+    await db
+      .deleteFrom('defects')
+      .where((eb) => eb.and(key))
+      .where('closedAt', 'is', null)
+      .execute();
+    return;
+  }
+  const { labels, comment, severity } = item;
+  await db
+    .insertInto('defects')
+    .values({
+      ...key,
+      siteId: job.siteId,
+      trade,
+      labels,
+      comment,
+      severity,
+      openedAt: item.answeredAt ?? now,
+    })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['companyId', 'interventionId', 'referenceCode', 'itemCode'])
+        .doUpdateSet({ labels, comment, severity }),
+    )
+    .execute();
+}
+
+async function readDefect({ db }: Tenant, id: string): Promise<Defect> {
+  return found(await db.selectFrom('defects').selectAll().where('id', '=', id).executeTakeFirst());
+}
+
+/** The first closing stands. `job` is the one whose timeline tells of it. */
+async function close(
+  tenant: Tenant,
+  job: Intervention,
+  { id, note, at }: DefectClosing,
+  closingJobId: string | null,
+): Promise<Defect> {
+  const closed = await tenant.db
+    .updateTable('defects')
+    .set({ closedAt: deviceTime(tenant, at), closingNote: note, closingJobId })
+    .where('id', '=', id)
+    .where('closedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!closed) return readDefect(tenant, id);
+  await recordEvent(tenant, job, {
+    type: 'defect_closed',
+    facts: { labels: closed.labels },
+    note,
+    at,
+  });
+  return closed;
+}
+
+export async function closeDefect(acting: Acting, closing: DefectClosing): Promise<Defect> {
+  const { interventionId } = await readDefect(acting, closing.id);
+  return close(acting, await holdJob(acting, interventionId), closing, null);
+}
+
+export async function closeDefectOnJob(
+  acting: Acting,
+  closing: Received<typeof defectEndpoints.closeOnJob>,
+): Promise<Defect> {
+  const job = await holdJobForCapture(acting, closing.interventionId);
+  const { siteId } = await readDefect(acting, closing.id);
+  if (siteId !== job.siteId) throw problems.notFound();
+  return close(acting, job, closing, job.id);
+}

@@ -1,0 +1,65 @@
+import type { Received } from '@aplomb/domain/api/endpoint';
+import { problems } from '@aplomb/domain/api/problem';
+import type { equipmentEndpoints } from '@aplomb/domain/equipment/endpoints';
+import type { Equipment } from '@aplomb/domain/equipment/equipment';
+import { equipmentName } from '@aplomb/domain/equipment/names';
+import { checkMayReplace } from '@aplomb/domain/trades/author';
+import type { Acting } from '../../db/tenant';
+import { holdJobForCapture } from '../captures/admission';
+import { recordEvent } from '../interventions/events';
+import { createEquipment, readEquipment, updateEquipment } from './equipment';
+import { linkEquipment } from './links';
+
+function noteOn({ company }: Acting, piece: Equipment): string {
+  return [equipmentName(piece, company.language), piece.serial].filter(Boolean).join(' · ');
+}
+
+export async function saveEquipmentOnJob(
+  acting: Acting,
+  { interventionId, at, ...details }: Received<typeof equipmentEndpoints.saveOnJob>,
+): Promise<Equipment> {
+  const job = await holdJobForCapture(acting, interventionId);
+  const known = await acting.db
+    .selectFrom('equipment')
+    .select(['siteId', 'editedBy'])
+    .where('id', '=', details.id)
+    .executeTakeFirst();
+  if (known && known.siteId !== job.siteId) throw problems.notFound();
+  checkMayReplace(job, acting, known?.editedBy);
+
+  const piece = known
+    ? await updateEquipment(acting, details)
+    : await createEquipment(acting, { ...details, siteId: job.siteId });
+  await linkEquipment(acting, job.id, piece.id);
+  await recordEvent(acting, job, {
+    type: 'equipment_changed',
+    facts: { change: 'saved' },
+    note: noteOn(acting, piece),
+    at,
+  });
+  return piece;
+}
+
+export async function setEquipmentLink(
+  acting: Acting,
+  { interventionId, id, linked, at }: Received<typeof equipmentEndpoints.link>,
+): Promise<Record<string, never>> {
+  const job = await holdJobForCapture(acting, interventionId);
+  const piece = await readEquipment(acting, { id });
+  if (piece.siteId !== job.siteId) throw problems.notFound();
+
+  if (linked) await linkEquipment(acting, job.id, id);
+  else
+    await acting.db
+      .deleteFrom('jobEquipment')
+      .where('interventionId', '=', job.id)
+      .where('equipmentId', '=', id)
+      .execute();
+  await recordEvent(acting, job, {
+    type: 'equipment_changed',
+    facts: { change: linked ? 'linked' : 'unlinked' },
+    note: noteOn(acting, piece),
+    at,
+  });
+  return {};
+}

@@ -1,0 +1,18 @@
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import type { Authorship } from '@aplomb/domain/trades/author';
+import type { Acting } from '../../db/tenant';
+import { holdJobForCapture } from '../captures/admission';
+import { deviceTime } from '../interventions/events';
+import { type TradeWork, tradeWorkOf } from './jobWork';
+
+/** Holds a job for a write from the field, with what the domain's rules need to apply it. */
+export async function beginFieldWrite(
+  acting: Acting,
+  { interventionId, at }: { interventionId: string; at?: string },
+): Promise<{ job: Intervention & TradeWork; by: Authorship }> {
+  const job = await holdJobForCapture(acting, interventionId);
+  return {
+    job: { ...job, ...(await tradeWorkOf(acting, job)) },
+    by: { user: acting.user, at: deviceTime(acting, at) },
+  };
+}
