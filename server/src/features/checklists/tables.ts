@@ -15,6 +15,7 @@ declare module '../../db/tables' {
     jobChecklists: Row<WithItems<Sheet> & { interventionId: string }>;
     checklistAnswers: Row<
       Omit<StoredAnswer, 'value'> & {
+        id: string;
         interventionId: string;
         siteId: string;
         unit: string | null;
