@@ -5,6 +5,9 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { type FilePart, http } from '@/api/http';
 
+/** A phone shares and prints a document, where a browser downloads and opens it. */
+export const hasShareSheet: boolean = true;
+
 async function fetchToCache<E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,

@@ -3,6 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { http, urlOf } from '@/api/http';
 import type { PickedFile } from './documents';
 
+export const hasShareSheet = false;
+
 export async function saveDownload<E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,

@@ -1,0 +1,51 @@
+import type { Report } from '@aplomb/domain/reports/report';
+import Forward from 'lucide-react-native/icons/forward';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/Button';
+import { FormSheet } from '@/components/shared/form/FormSheet';
+import { TextField } from '@/components/shared/form/TextField';
+import { sendReport, useSendElsewhere } from '@/controllers/reports/sending';
+
+function AddressSheet({ report, onClose }: { report: Report; onClose(): void }): ReactNode {
+  const { t } = useTranslation('reports');
+  const form = useSendElsewhere(report, onClose);
+  return (
+    <FormSheet form={form} title={t('sendElsewhere')} submitLabel={t('send')} onClose={onClose}>
+      <TextField
+        autoFocus
+        form={form}
+        name="to"
+        kind="email"
+        label={t('address')}
+        hint={t('addressHint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function SendButtons({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation('reports');
+  const [asking, setAsking] = useState(false);
+  const triedBefore = report.deliveries.some(({ recipient }) => recipient === report.customerEmail);
+  return (
+    <>
+      {report.customerEmail && (
+        <Button
+          look="outline"
+          icon={Send}
+          label={t(triedBefore ? 'sendAgain' : 'sendToCustomer')}
+          onPress={() => sendReport(report)}
+        />
+      )}
+      <Button
+        look="outline"
+        icon={Forward}
+        label={t('sendElsewhere')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <AddressSheet report={report} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
