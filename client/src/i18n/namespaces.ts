@@ -3,3 +3,7 @@ export { common } from './common';
 export { reports } from './reports';
 export { reviews } from './reviews';
 export { shell } from './shell';
+export { planning } from './planning';
+export { jobEditor } from './jobEditor';
+export { messages } from './messages';
+export { map } from './map';

@@ -1,7 +1,10 @@
+import { pointAt } from '../addresses/place';
 import { overlaps, type Span } from '../time/calendar';
+import type { PinnedJob } from './endpoints';
 import { nextQuarterHour } from './freeSlots';
 import type { Need } from './obstacles';
-import { type PlannedJob, spanOf } from './plan';
+import { type PlannedJob, type Situation, spanOf } from './plan';
+import { type Position, suggestTechnicians } from './suggestions';
 
 function movable(technicianId: string, emergency: Need, jobs: PlannedJob[]): PlannedJob[] {
   const notBegun = (job: PlannedJob): boolean =>
@@ -39,4 +42,17 @@ export function shiftedBy(emergency: Need, technicianId: string, jobs: PlannedJo
     shifted.push(moved);
   }
   return shifted;
+}
+
+/** Each job with the nearest free colleague who can do it. One that nobody can take is left out. */
+export function handedOver(displaced: PlannedJob[], details: PinnedJob[], situation: Situation, positions: Position[]): PlannedJob[] {
+  const handed: PlannedJob[] = [];
+  for (const job of displaced) {
+    const detail = details.find(({ id }) => id === job.id);
+    if (!detail) continue;
+    const colleagues = { ...situation, crew: situation.crew.filter(({ id }) => id !== job.technicianId), jobs: [...situation.jobs, ...handed] };
+    const [best] = suggestTechnicians({ ...detail, ...job }, pointAt(detail.lat, detail.lng), colleagues, positions).offered;
+    if (best) handed.push({ ...job, technicianId: best.person.id });
+  }
+  return handed;
 }

@@ -17,3 +17,4 @@ export { reports } from './reports/routes';
 export { reviews } from './reviews/routes';
 export { team } from './team/routes';
 export { trades } from './trades/routes';
+export { addresses } from './addresses/routes';

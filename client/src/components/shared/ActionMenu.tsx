@@ -18,9 +18,9 @@ export interface MenuAction {
 
 type Actions = (MenuAction | false | null | undefined)[];
 
-export function ActionList({ actions, onDone }: { actions: Actions; onDone(): void }): ReactNode {
+export function ActionList({ actions, onDone }: { actions: Actions; onDone?(): void }): ReactNode {
   const choose = async (run: MenuAction['run']): Promise<unknown> => {
-    onDone();
+    onDone?.();
     return run();
   };
   return (

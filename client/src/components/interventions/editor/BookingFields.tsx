@@ -1,0 +1,45 @@
+import { priority } from '@aplomb/domain/interventions/intervention';
+import { priorityNames } from '@aplomb/domain/interventions/names';
+import { teamEndpoints } from '@aplomb/domain/team/endpoints';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemote } from '@/api/queries';
+import { Consequences } from '@/components/planning/Consequences';
+import { SuggestionList } from '@/components/planning/SuggestionList';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
+import { Columns } from '@/components/shared/Columns';
+import { SegmentedField } from '@/components/shared/form/ChoiceFields';
+import { MomentField } from '@/components/shared/form/MomentField';
+import { SelectField } from '@/components/shared/form/Select';
+import { TextField } from '@/components/shared/form/TextField';
+import { Notice } from '@/components/shared/Notice';
+import { Loaded } from '@/components/shared/States';
+import type { JobEditing } from '@/controllers/interventions/useJobEditor';
+import { useFormats } from '@/i18n/useFormats';
+
+export function BookingFields({ form, values: { technicianId }, advice, remedy, choose }: JobEditing): ReactNode {
+  const { t } = useTranslation(['jobEditor', 'planning']);
+  const { say } = useFormats();
+  const [suggesting, setSuggesting] = useState(false);
+  const team = useRemote(teamEndpoints.list, { limit: 500 }).data?.items ?? [];
+  const people = team.filter(({ id, active, worksInField }) => (active && worksInField) || id === technicianId)
+    .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={28} /> }));
+
+  return (
+    <>
+      <SegmentedField form={form} name="priority" label={t('priority')} options={priority.options.map((value) => ({ value, label: say(priorityNames[value]) }))} />
+      <MomentField form={form} name="day" mode="date" label={t('date')} />
+      <Columns min={120}>
+        <MomentField form={form} name="plannedStart" mode="time" label={t('start')} />
+        <TextField form={form} name="durationMin" kind="integer" suffix={t('minutes')} label={t('duration')} />
+      </Columns>
+      <SelectField form={form} name="technicianId" label={t('technician')} options={[{ value: '', label: t('unassigned') }, ...people]} />
+      {!suggesting && <Button look="navy" icon={LocateFixed} label={t('planning:suggest')} onPress={() => setSuggesting(true)} />}
+      {suggesting && !advice && <Notice tone="blue" text={t('needsTime')} />}
+      {suggesting && advice && <Loaded remote={advice} rows={2}>{(ready) => <SuggestionList advice={ready} chosenId={technicianId} choose={choose} />}</Loaded>}
+      {advice?.data && technicianId && <Consequences advice={advice.data} technicianId={technicianId} remedy={remedy} choose={choose} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { customerEndpoints } from '@aplomb/domain/customers/endpoints';
+import { readPhone } from '@aplomb/domain/customers/phone';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemote } from '@/api/queries';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
+import { Columns } from '@/components/shared/Columns';
+import { ToggleField } from '@/components/shared/form/ChoiceFields';
+import { SelectField } from '@/components/shared/form/Select';
+import { TextField } from '@/components/shared/form/TextField';
+import { useField } from '@/components/shared/form/useField';
+import { ListRow } from '@/components/shared/ListRow';
+import { AddressField } from '@/components/addresses/AddressField';
+import { useSession } from '@/context/session';
+import { NEW } from '@/controllers/interventions/jobValues';
+import type { JobEditing } from '@/controllers/interventions/useJobEditor';
+import { useFormats } from '@/i18n/useFormats';
+import { CustomerFinder } from './CustomerFinder';
+
+/** The customer and the site, each found or created in place. */
+export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
+  const { t } = useTranslation('jobEditor');
+  const formats = useFormats();
+  const { country } = useSession().company;
+  const { error, onChange } = useField({ form, name: 'customerId' });
+  const { customerId, siteId } = values;
+  const customer = useRemote(customerEndpoints.read, customerId && customerId !== NEW ? { id: customerId } : null).data;
+
+  const choose = (id: string | null): void => {
+    onChange(id);
+    form.setValue('siteId', id === NEW ? NEW : null);
+  };
+  const startNew = (typed: string): void => {
+    form.setValue(readPhone(typed, country) ? 'phone' : 'name', typed);
+    choose(NEW);
+  };
+  if (!customerId) return <CustomerFinder error={error} onPick={({ id }) => choose(id)} onNew={startNew} />;
+
+  const isNew = customerId === NEW;
+  const siteOptions = [...sites.map(({ id, address }) => ({ value: id, label: address })), { value: NEW, label: t('newSite') }];
+  const unplaced = sites.some(({ id, lat }) => id === siteId && lat === null);
+  return (
+    <>
+      <ListRow ground="page" title={isNew ? t('newCustomer') : customer?.name} detail={customer?.phone && formats.phone(customer.phone)}
+        leading={customer && <Avatar name={customer.name} />}
+        trailing={<Button round look="soft" icon={X} label={t('changeCustomer')} onPress={() => choose(null)} />} />
+      {isNew ? (
+        <>
+          <TextField form={form} name="name" label={t('name')} autoFocus />
+          <Columns min={170}>
+            <TextField form={form} name="phone" kind="phone" autoComplete="off" label={t('phone')} />
+            <TextField form={form} name="email" kind="email" autoComplete="off" label={t('email')} />
+          </Columns>
+          <ToggleField form={form} name="consentSms" label={t('consentSms')} />
+        </>
+      ) : <SelectField form={form} name="siteId" label={t('site')} options={siteOptions} hint={unplaced ? t('unplaced') : undefined} />}
+      {siteId === NEW && <AddressField form={form} name="address" label={t('address')} />}
+    </>
+  );
+}

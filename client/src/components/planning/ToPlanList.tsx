@@ -1,0 +1,68 @@
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmergencyPill, StatusPill } from '@/components/interventions/StatusPill';
+import { Button } from '@/components/shared/Button';
+import { ListRow } from '@/components/shared/ListRow';
+import { Pill } from '@/components/shared/Pill';
+import { Column, Row } from '@/components/shared/Stack';
+import { EmptyState, Loaded } from '@/components/shared/States';
+import { TradeDisc } from '@/components/trades/TradeDisc';
+import { colors } from '@/constants/theme';
+import { useWindowSize } from '@/context/useWindowSize';
+import type { Planning } from '@/controllers/planning/usePlanning';
+import { useFormats } from '@/i18n/useFormats';
+import { followsDrag, useDrag } from './calendar/drag';
+import { DragSource } from './calendar/DragSource';
+
+function WhyWaiting({ job, today }: { job: Intervention; today: string }): ReactNode {
+  const { t } = useTranslation('planning');
+  const { shortDay } = useFormats();
+  if (job.priority === 'emergency') return <EmergencyPill />;
+  if (job.status === 'postponed') return <StatusPill status={job.status} />;
+  if (job.dueBy) return <Pill tone={job.dueBy < today ? 'red' : 'blue'} label={t('dueBy', { day: shortDay(job.dueBy) })} />;
+  return job.followsId && <Pill tone="violet" label={t('followUp')} />;
+}
+
+function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }): ReactNode {
+  const { duration } = useFormats();
+  const { desk } = useWindowSize();
+  const held = useDrag((drag) => drag.grip?.job.id === job.id);
+  const select = (): void => {
+    if (followsDrag()) return;
+    planning.show(null);
+    planning.setAddress({ job: job.id });
+  };
+  const note = job.status === 'postponed' ? job.postponeReason : duration(job.durationMin);
+  const row = (
+    <ListRow ground="page" selected={held || planning.address.job === job.id} onPress={select} leading={<TradeDisc type={job.type} size={34} />}
+      title={job.title} detail={`${job.customerName} · ${note}`} trailing={desk && <GripVertical size={16} color={colors.muted} />}>
+      <Row><WhyWaiting job={job} today={planning.today} /></Row>
+    </ListRow>
+  );
+  if (!desk) return row;
+  return (
+    <DragSource gripAt={() => ({ job, offsetMs: 0, resizing: false })} onDrop={planning.drop} onHold={() => planning.show({ kind: 'menu', job })}>
+      <View collapsable={false}>{row}</View>
+    </DragSource>
+  );
+}
+
+export function ToPlanList({ planning }: { planning: Planning }): ReactNode {
+  const { t } = useTranslation(['planning', 'shell']);
+  const { toPlan } = planning;
+  return (
+    <Loaded remote={toPlan} rows={3}>
+      {(jobs) => (
+        <Column gap={8}>
+          {jobs.length === 0 && <EmptyState icon={CalendarCheck} title={t('allPlanned')} hint={t('allPlannedHint')} />}
+          {jobs.map((job) => <WaitingJob key={job.id} job={job} planning={planning} />)}
+          {toPlan.hasMore && <Button look="link" label={t('shell:more')} onPress={toPlan.loadMore} />}
+        </Column>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,105 @@
+import { addressEndpoints } from '@aplomb/domain/addresses/endpoints';
+import { pointAt } from '@aplomb/domain/addresses/place';
+import { customerEndpoints, siteEndpoints } from '@aplomb/domain/customers/endpoints';
+import type { Site } from '@aplomb/domain/customers/site';
+import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
+import { type Intervention, newIntervention } from '@aplomb/domain/interventions/intervention';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { change, type Remote, useRemote } from '@/api/queries';
+import { toast, toastFailure } from '@/context/feedback';
+import { useSession } from '@/context/session';
+import { useSettled } from '@/context/useSettled';
+import { type Advice, type Remedy, useAdvice } from '../planning/useAdvice';
+import { rebook } from '../planning/useJobMoves';
+import type { Choice } from '../planning/useSelectedJob';
+import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
+import { entryOf, jobEntry, type JobSeed, type JobValues, NEW, startOf, valuesOf } from './jobValues';
+
+export interface JobEditing {
+  form: EntryForm<JobValues>;
+  values: JobValues;
+  sites: Site[];
+  /** Null until the job has a time. */
+  advice: Remote<Advice> | null;
+  remedy: Remedy;
+  choose(choice: Choice): void;
+}
+
+type Entry = z.output<typeof jobEntry>;
+
+/** Creates what was typed in place. Each id goes back in the form, so a second try adds no copy. */
+async function placeOf(entry: Entry, setValue: EntryForm<JobValues>['setValue']): Promise<Pick<Entry, 'customerId' | 'siteId'>> {
+  const { name = '', address = '', phone, email, consentSms } = entry;
+  let { customerId, siteId } = entry;
+  if (customerId === NEW) {
+    customerId = (await change(customerEndpoints.create, { name, phone, email, consentSms, billingAddress: address })).id;
+    setValue('customerId', customerId);
+  }
+  if (siteId === NEW) {
+    siteId = (await change(siteEndpoints.create, { customerId, address })).id;
+    setValue('siteId', siteId);
+  }
+  return { customerId, siteId };
+}
+
+/** Edits the seed if it has an id, and otherwise makes a new job from it. */
+export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void): JobEditing {
+  const { t } = useTranslation('jobEditor');
+  const zone = useSession().company.timeZone;
+  // The version is the one that the form was filled from, even if a live update brings a newer.
+  const [opened] = useState(() => ({ ...seed, id: seed.id ?? randomUUID() }));
+  const [remedy, setRemedy] = useState<Remedy>('shift');
+
+  const form: EntryForm<JobValues> = useEntryForm({
+    schema: jobEntry,
+    initial: valuesOf(opened, zone),
+    toInput: (typed) => entryOf(typed, opened, zone),
+    save: (entry) => save(entry),
+  });
+  const { control, setValue } = form;
+  const values = useWatch({ control }) as JobValues;
+  const { customerId, siteId, requiredSkills, priority } = values;
+
+  const sites = useRemote(siteEndpoints.list, customerId && customerId !== NEW ? { customerId, limit: 500 } : null).data?.items;
+  const obviousSiteId = sites && sites.length <= 1 ? (sites[0]?.id ?? NEW) : null;
+  useEffect(() => {
+    if (!siteId && obviousSiteId) setValue('siteId', obviousSiteId);
+  }, [siteId, obviousSiteId, setValue]);
+
+  const address = useSettled(values.address.trim(), 400);
+  const typedPlace = useRemote(addressEndpoints.locate, siteId === NEW && address ? { q: address } : null).data?.place;
+  const place = typedPlace ?? sites?.find(({ id }) => id === siteId);
+  const plannedStart = startOf(values, opened, zone);
+  const timing = newIntervention.pick({ plannedStart: true, durationMin: true }).safeParse({ plannedStart, durationMin: Number(values.durationMin) });
+  const durationMin = timing.data?.durationMin;
+  const need = plannedStart && durationMin ? { id: opened.id, plannedStart, durationMin, requiredSkills, priority } : null;
+  const advice = useAdvice(need, pointAt(place?.lat, place?.lng));
+
+  async function save(entry: Entry): Promise<void> {
+    const displaced = entry.technicianId ? advice.data?.movesFor(entry.technicianId, remedy) : undefined;
+    const details = { ...entry, ...(await placeOf(entry, setValue)), id: opened.id };
+    const job = seed.id
+      ? await change(interventionEndpoints.update, { ...details, version: opened.version })
+      : await change(interventionEndpoints.create, { ...details, followsId: opened.followsId });
+    const warnings = displaced?.length ? [] : job.warnings.map(({ detail }) => detail);
+    if (displaced?.length) await rebook(displaced).catch(toastFailure);
+    toast([t('saved', job), ...warnings].join(' '), { kind: warnings.length > 0 ? 'warning' : 'success' });
+    onSaved(job);
+  }
+
+  const choose = (choice: Choice): void => {
+    if (choice.remedy) setRemedy(choice.remedy);
+    if (choice.technicianId) setValue('technicianId', choice.technicianId, { shouldDirty: true });
+    if (choice.plannedStart) {
+      const slot = valuesOf(choice, zone);
+      setValue('day', slot.day);
+      setValue('plannedStart', slot.plannedStart);
+    }
+  };
+
+  return { form, values, sites: sites ?? [], advice: need && advice, remedy, choose };
+}

@@ -1,0 +1,33 @@
+import { messageEndpoints } from '@aplomb/domain/notifications/endpoints';
+import { channel, deliveryStatus, type Notification } from '@aplomb/domain/notifications/notification';
+import { teamEndpoints } from '@aplomb/domain/team/endpoints';
+import { change, type RemoteList, useRemote, useRemoteList } from '@/api/queries';
+import { useFormats } from '@/i18n/useFormats';
+import { useAddressState } from '../shared/useAddressState';
+
+type Filters = Partial<Pick<Notification, 'channel' | 'status'>>;
+
+export interface MessageLog {
+  filters: Filters;
+  setFilters(changes: Filters): void;
+  messages: RemoteList<Notification>;
+  recipientOf(message: Notification): string;
+  retry(message: Notification): Promise<unknown>;
+}
+
+export function useMessageLog(): MessageLog {
+  const formats = useFormats();
+  const [address, setFilters] = useAddressState<keyof Filters>();
+  const filters = { channel: channel.safeParse(address.channel).data, status: deliveryStatus.safeParse(address.status).data };
+  const team = useRemote(teamEndpoints.list, { limit: 500 }).data?.items;
+  return {
+    filters,
+    setFilters,
+    messages: useRemoteList(messageEndpoints.list, filters),
+    recipientOf: ({ channel: by, recipient }) => {
+      if (by === 'push') return team?.find(({ id }) => id === recipient)?.name ?? '';
+      return by === 'sms' ? formats.phone(recipient) : recipient;
+    },
+    retry: ({ id }) => change(messageEndpoints.retry, { id }),
+  };
+}

@@ -1,0 +1,23 @@
+import type { KeyboardEvent, MouseEvent } from 'react';
+import type { DeskEvents } from './pointer';
+
+export const mayHaveMouse = true;
+
+let scrollingHeld = false;
+
+// A browser scrolls under a moving finger unless a listener that was there beforehand says no.
+document.addEventListener('touchmove', (event) => scrollingHeld && event.preventDefault(), { passive: false });
+
+export function holdScrolling(held: boolean): void {
+  scrollingHeld = held;
+}
+
+export function deskEvents({ onKey, onMenu }: DeskEvents): object {
+  return {
+    onKeyDown: (event: KeyboardEvent) => onKey(event.key, event.shiftKey) && event.preventDefault(),
+    onContextMenu: (event: MouseEvent) => {
+      event.preventDefault();
+      if (!scrollingHeld) onMenu();
+    },
+  };
+}
