@@ -108,7 +108,7 @@ function overview({ emails, texts, pushes }: Outgoing): Html {
       <h1>Aplomb in development</h1>
       <p>
         <a href="/">Open the app</a>. Every password is <code>${DEMO_PASSWORD}</code>. A code works
-        once for each person.
+        once for each person. The demo's streets are approximate sketches, not official addresses.
       </p>
       ${logins} ${table('Emails', letters.reverse())}
       ${table('Texts', texts.map(({ at, to, body }) => [clock(at), to, body]).reverse())}

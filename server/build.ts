@@ -4,7 +4,11 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', worker: 'src/pdf/worker.js' },
+  entryPoints: {
+    main: 'src/main.ts',
+    worker: 'src/pdf/worker.js',
+    importAddresses: 'src/commands/importAddresses.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inCompany } from '@aplomb/server/db/tenant';
 import type { Services } from '@aplomb/server/services/services';
+import { seedAddressBook } from './addressBook';
 import { seedCustomers } from './customers';
 import { type DemoFirm, demoFirms } from './firms';
 import { fillPlan } from './plan';
@@ -18,6 +19,7 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
 }
 
 export async function seedDemo(services: Services): Promise<void> {
+  await seedAddressBook(services);
   for (const firm of demoFirms) {
     await seedOnce(services, firm);
     await fillPlan(services, firm.id);

@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { openDatabase } from './db/database';
 import { features } from './features';
+import { addressBook } from './features/addresses/geocoder';
 import { inboxPush } from './features/notifications/inboxPush';
 import { typstRenderer } from './pdf/renderer';
 import { systemClock } from './services/clock';
@@ -26,7 +27,7 @@ export async function assembleServices(
     secrets: await deriveSecrets(settings.APP_SECRET),
     clock: systemClock,
     files: settings.S3_BUCKET ? await s3Store(settings) : folderStore(settings.FILES_DIR),
-    geocoder: { search: async () => [], locate: async () => null },
+    geocoder: addressBook(database.shared),
     renderer: typstRenderer(),
     mailer: settings.SMTP_URL ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM) : null,
     sms: settings.SMS_GATEWAY_URL ? smsGateway(settings.SMS_GATEWAY_URL) : null,

@@ -22,6 +22,8 @@ const variables = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   GOOGLE_MAPS_API_KEY: z.string().optional(),
+  // Google's markers need a map id; this one is Google's own, with the standard look.
+  GOOGLE_MAP_ID: z.string().default('DEMO_MAP_ID'),
   TRUST_PROXY: z.union([z.coerce.number(), z.stringbool(), z.string()]).default(false),
   OPEN_SIGNUP: z.stringbool('must be true or false').default(false),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -45,6 +45,13 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+export const mapColors = {
+  sea: '#D5E3F5',
+  land: '#F0EEEA',
+  town: '#E6E2DE',
+  border: '#CFC9C2',
+} as const;
+
 export const fonts = {
   light: 'Inter_300Light',
   regular: 'Inter_400Regular',

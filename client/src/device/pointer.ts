@@ -14,3 +14,7 @@ export function deskEvents(_events: DeskEvents): object {
 
 /** On a phone, an active gesture stops the scroll views around it by itself. */
 export function holdScrolling(_held: boolean): void {}
+
+export function wheelEvents(_onTurn: (pixels: number) => void): object {
+  return {};
+}

@@ -6,7 +6,9 @@ export const mayHaveMouse = true;
 let scrollingHeld = false;
 
 // A browser scrolls under a moving finger unless a listener that was there beforehand says no.
-document.addEventListener('touchmove', (event) => scrollingHeld && event.preventDefault(), { passive: false });
+document.addEventListener('touchmove', (event) => scrollingHeld && event.preventDefault(), {
+  passive: false,
+});
 
 export function holdScrolling(held: boolean): void {
   scrollingHeld = held;
@@ -20,4 +22,8 @@ export function deskEvents({ onKey, onMenu }: DeskEvents): object {
       if (!scrollingHeld) onMenu();
     },
   };
+}
+
+export function wheelEvents(onTurn: (pixels: number) => void): object {
+  return { onWheel: (event: WheelEvent) => onTurn(event.deltaY) };
 }

@@ -22,6 +22,7 @@ export const session = z.object({
     sendsEmail: z.boolean(),
     sendsTexts: z.boolean(),
     googleMapsApiKey: z.string().nullable(),
+    googleMapId: z.string(),
   }),
 });
 export type Session = z.infer<typeof session>;

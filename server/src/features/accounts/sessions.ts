@@ -51,6 +51,7 @@ export async function readSession(acting: Acting): Promise<Session> {
       sendsEmail: mailer !== null,
       sendsTexts: sms !== null,
       googleMapsApiKey: settings.GOOGLE_MAPS_API_KEY ?? null,
+      googleMapId: settings.GOOGLE_MAP_ID,
     },
   };
 }

@@ -24,33 +24,47 @@ const rows = [
 ];
 const load = (lines) => importAddresses(shared, Readable.from([lines.join('\n')]));
 await load([header, ...rows]);
-const locate = async (q, near = '') => (await admin.get(`/geocode/best?q=${encodeURIComponent(q)}${near}`)).place;
+const locate = async (q, near = '') =>
+  (await admin.get(`/geocode/best?q=${encodeURIComponent(q)}${near}`)).place;
 
 test.each([
   ['12 r st maur paris', '12 Rue Saint-Maur, 75011 Paris', 'housenumber'],
   ['12bis, rue Saint Maur 75011', '12 bis Rue Saint-Maur, 75011 Paris', 'housenumber'],
-  ['Bât. C, 3e étage, 14 rue Sant-Maur, Paris 11e', '14 Rue Saint-Maur, 75011 Paris', 'housenumber'],
+  [
+    'Bât. C, 3e étage, 14 rue Sant-Maur, Paris 11e',
+    '14 Rue Saint-Maur, 75011 Paris',
+    'housenumber',
+  ],
   ['5 BD VOLTAIRE', '5 Boulevard Voltaire, 75011 Paris', 'housenumber'],
-  ['3 av republique, 75011 Paris cedex 11, France', '3 Avenue de la République, 75011 Paris', 'housenumber'],
+  [
+    '3 av republique, 75011 Paris cedex 11, France',
+    '3 Avenue de la République, 75011 Paris',
+    'housenumber',
+  ],
   ['99 rue Saint-Maur, Paris', '99 Rue Saint-Maur, 75011 Paris', 'street'],
   ['12 avenue de Belfort, 93140 Bondy', '93140 Bondy', 'town'],
   ['12 rue de Belfort, Besançon', 'Besançon', 'town'],
-  ['8 rue Inconnue, 75012 Paris', '75012 Paris', 'postcode'],
+  ['8 rue Inconnue, 69002 Lyon', '69002 Lyon', 'postcode'],
   ['Marienplatz 8, München', 'Munich (DE)', 'town'],
 ])('%s', async (typed, label, precision) => {
   expect(await locate(typed)).toMatchObject({ label, precision });
 });
 
-test.each(['behind the old mill', '40 rue de Lyon', '5 rue Voltaire', '1 rue Neuve, 13001 Lille'])('“%s” is given no position', async (typed) => {
-  expect(await locate(typed)).toBeNull();
-});
+test.each(['behind the old mill', '40 rue de Lyon', '5 rue Voltaire', '1 rue Neuve, 13001 Lille'])(
+  '“%s” is given no position',
+  async (typed) => {
+    expect(await locate(typed)).toBeNull();
+  },
+);
 
 test('of two streets with one name, the nearer is chosen', async () => {
   expect((await locate('5 rue Voltaire', '&near=45.75,4.85')).label).toContain('Lyon');
 });
 
 test('a half-typed street is suggested', async () => {
-  expect((await admin.get('/geocode?q=3+avenue+de+la+repu')).items[0].label).toBe('3 Avenue de la République, 75011 Paris');
+  expect((await admin.get('/geocode?q=3+avenue+de+la+repu')).items[0].label).toBe(
+    '3 Avenue de la République, 75011 Paris',
+  );
 });
 
 test('a site is placed from the bundled data', async () => {
@@ -59,10 +73,13 @@ test('a site is placed from the bundled data', async () => {
 });
 
 test('importing again changes nothing, and a wrong file is refused whole', async () => {
-  const streets = async () => (await shared.query('select name, numbers from streets order by 1, 2')).rows;
+  const streets = async () =>
+    (await shared.query('select name, numbers from streets order by 1, 2')).rows;
   const before = await streets();
   expect(await load([header, ...rows])).toEqual({ addresses: 8, skipped: 1 });
-  await expect(load(['name;phone', 'Anne;06'])).rejects.toThrow('not a Base Adresse Nationale file');
+  await expect(load(['name;phone', 'Anne;06'])).rejects.toThrow(
+    'not a Base Adresse Nationale file',
+  );
   await expect(load([header, rows[0], rows.at(-1), rows[1]])).rejects.toThrow('Sort the file');
   expect(await streets()).toEqual(before);
 });

@@ -36,7 +36,7 @@ function addTo<Value>(index: Map<string, Value[]>, key: string, value: Value): v
 
 const keyOf = (name: string): string => spell(name).join('');
 
-/** GeoNames calls a district "Paris 11 Popincourt" or "Lyon 02", and the state "Lyon 2e Arrondissement". */
+/** GeoNames calls a district "Lyon 02", and the state "Lyon 2e Arrondissement". */
 function districtKey(name: string): string | undefined {
   const [, city, district] = /^(Paris|Lyon|Marseille) (\d+)/.exec(name) ?? [];
   return city && `${city} ${Number(district)}${Number(district) === 1 ? 'er' : 'e'}`;
@@ -48,7 +48,12 @@ function namesOf({ name, alternateNames, population }: City): string[] {
 }
 
 async function readGazetteer(): Promise<Gazetteer> {
-  const gazetteer: Gazetteer = { towns: [], byName: new Map(), byPostcode: new Map(), countries: new Map() };
+  const gazetteer: Gazetteer = {
+    towns: [],
+    byName: new Map(),
+    byPostcode: new Map(),
+    countries: new Map(),
+  };
   const french = new Map<string, Town[]>();
   let read = 0;
   for (const city of cities()) {
@@ -57,7 +62,13 @@ async function readGazetteer(): Promise<Gazetteer> {
     const district = districtKey(city.name);
     // A copy of the name: a slice would keep the whole file's text in memory.
     const name = district ?? Buffer.from(city.name).toString();
-    const town = { name, country: city.countryCode, lat: city.latitude, lng: city.longitude, population: city.population ?? 0 };
+    const town = {
+      name,
+      country: city.countryCode,
+      lat: city.latitude,
+      lng: city.longitude,
+      population: city.population ?? 0,
+    };
     gazetteer.towns.push(town);
     for (const known of namesOf(city)) addTo(gazetteer.byName, keyOf(known), town);
     if (town.country === 'FR') addTo(french, district ?? city.admin4Code ?? '', town);
@@ -65,17 +76,26 @@ async function readGazetteer(): Promise<Gazetteer> {
   gazetteer.towns.sort((a, b) => b.population - a.population);
 
   type Listed = { code: string; nom: string; type: string; codesPostaux?: string[] };
-  const communes = await readBundled<Listed[]>('@etalab/decoupage-administratif/data/communes.json');
+  const communes = await readBundled<Listed[]>(
+    '@etalab/decoupage-administratif/data/communes.json',
+  );
   const districtsFirst = communes.sort((a, b) => a.type.localeCompare(b.type));
   for (const { code, nom, codesPostaux = [] } of districtsFirst) {
-    const inside = french.get(districtKey(nom) ?? code)?.sort((a, b) => b.population - a.population);
+    const inside = french
+      .get(districtKey(nom) ?? code)
+      ?.sort((a, b) => b.population - a.population);
     const town = inside?.find(({ name }) => keyOf(name) === keyOf(nom)) ?? inside?.[0];
     if (town && codesPostaux.length > 0) addTo(gazetteer.byName, keyOf(nom), town);
-    for (const postcode of codesPostaux) addTo(gazetteer.byPostcode, postcode, { name: withoutDistrict(nom), town });
+    for (const postcode of codesPostaux)
+      addTo(gazetteer.byPostcode, postcode, { name: withoutDistrict(nom), town });
   }
 
   for (const country of new Set(gazetteer.towns.map((town) => town.country))) {
-    for (const language of languages) gazetteer.countries.set(keyOf(new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? ''), country);
+    for (const language of languages)
+      gazetteer.countries.set(
+        keyOf(new Intl.DisplayNames(language, { type: 'region' }).of(country) ?? ''),
+        country,
+      );
   }
   return gazetteer;
 }

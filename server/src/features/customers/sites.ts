@@ -2,18 +2,19 @@ import { pointAt } from '@aplomb/domain/addresses/place';
 import { storedPhone } from '@aplomb/domain/customers/phone';
 import type { NewSite, Site, SiteChanges } from '@aplomb/domain/customers/site';
 import type { Tenant } from '../../db/tenant';
+import { whereaboutsOf } from '../addresses/whereabouts';
 import { holdCustomer, readSite } from './queries';
 
 type Position = Pick<Site, 'lat' | 'lng' | 'precision'>;
 
 async function position(
-  { services, company }: Tenant,
+  tenant: Tenant,
   address: string,
   given: Partial<Position>,
 ): Promise<Position> {
   const pin = pointAt(given.lat, given.lng);
   if (pin) return { ...pin, precision: given.precision ?? 'manual' };
-  const place = await services.geocoder.locate(address, { country: company.country });
+  const place = await tenant.services.geocoder.locate(address, await whereaboutsOf(tenant));
   return { lat: place?.lat ?? null, lng: place?.lng ?? null, precision: place?.precision ?? null };
 }
 

@@ -1,0 +1,107 @@
+import type { BaseMap } from '@aplomb/domain/addresses/endpoints';
+import type { GeoProjection } from 'd3-geo';
+import type { ReactNode } from 'react';
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { colors, fonts, mapColors } from '@/constants/theme';
+import { type Camera, projectionOf, type Size, toScreen } from './camera';
+import { placeLabels, pointsOf } from './labels';
+
+// Shapes are projected once, at this zoom; panning and zooming then only transform them.
+const DRAWN_AT_ZOOM = 12;
+const POINTS_PER_KM = 40;
+const PEOPLE_PER_KM2 = 9000;
+
+function originOf({ land }: BaseMap): Camera {
+  const [lng = 0, lat = 0] = land[0] ?? [];
+  return { lat, lng, zoom: DRAWN_AT_ZOOM };
+}
+
+function pathOf(lines: number[][], projection: GeoProjection): string {
+  return lines
+    .map(
+      (line) =>
+        `M${pointsOf(line, projection)
+          .map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`)
+          .join('L')}`,
+    )
+    .join('');
+}
+
+function Shapes({ base }: { base: BaseMap }): ReactNode {
+  const projection = projectionOf(originOf(base), { width: 0, height: 0 });
+  return (
+    <>
+      <Path
+        d={pathOf(base.land, projection)}
+        fill={mapColors.land}
+        stroke={mapColors.border}
+        strokeWidth={1}
+        vectorEffect="non-scaling-stroke"
+      />
+      {base.towns.map((town, index) => {
+        const [x, y] = toScreen(projection, town);
+        const radiusKm = Math.sqrt(town.population / PEOPLE_PER_KM2 / Math.PI);
+        return (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={radiusKm * POINTS_PER_KM}
+            fill={mapColors.town}
+            stroke={mapColors.town}
+            strokeWidth={5}
+            vectorEffect="non-scaling-stroke"
+          />
+        );
+      })}
+      <Path
+        d={pathOf(
+          base.streets.flatMap(({ lines }) => lines),
+          projection,
+        )}
+        fill="none"
+        stroke={colors.white}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  );
+}
+
+export function Ground({
+  base,
+  camera,
+  size,
+}: {
+  base: BaseMap;
+  camera: Camera;
+  size: Size;
+}): ReactNode {
+  const projection = projectionOf(camera, size);
+  const [x, y] = toScreen(projection, originOf(base));
+  const scale = 2 ** (camera.zoom - DRAWN_AT_ZOOM);
+  // Land that is only the bounds' four corners has no coast: what lies beyond is land too.
+  const inland = base.land.length === 1 && base.land[0]?.length === 8;
+  const streetWidth = Math.max(0.6, 1.1 * scale ** 0.8);
+  return (
+    <Svg aria-hidden {...size}>
+      <Rect {...size} fill={inland ? mapColors.land : mapColors.sea} />
+      <G transform={`translate(${x} ${y}) scale(${scale})`} strokeWidth={streetWidth / scale}>
+        <Shapes base={base} />
+      </G>
+      {placeLabels(base, projection, camera.zoom, size).map((label, index) => (
+        <Text
+          key={index}
+          transform={`translate(${label.x} ${label.y}) rotate(${label.angle})`}
+          dy={3}
+          textAnchor="middle"
+          fontSize={label.fontSize}
+          fontFamily={label.town ? fonts.bold : fonts.regular}
+          fill={colors.muted}
+        >
+          {label.text}
+        </Text>
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,57 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/shared/Avatar';
+import { Text } from '@/components/shared/Text';
+import { colors, floatingShadow, radii } from '@/constants/theme';
+
+export function Pin({
+  fill,
+  large,
+  children,
+}: PropsWithChildren<{ fill: string; large?: boolean }>): ReactNode {
+  const side = large ? 48 : 36;
+  return (
+    <View style={[styles.pin, { width: side, height: side, backgroundColor: fill }]}>
+      {children}
+    </View>
+  );
+}
+
+export function CountPin({ count }: { count: number }): ReactNode {
+  return (
+    <Pin large fill={colors.navy}>
+      <Text variant="heading" color="white">
+        {count}
+      </Text>
+    </Pin>
+  );
+}
+
+export function PersonPin({ name, when }: { name: string; when: string }): ReactNode {
+  return (
+    <View style={[styles.pin, styles.person]}>
+      <Avatar name={name} size={28} fill={colors.indigo} />
+      <Text variant="small" weight="bold" color="white" numberOfLines={1}>
+        {when}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.capsule,
+    borderWidth: 3,
+    borderColor: colors.white,
+    boxShadow: floatingShadow,
+  },
+  person: {
+    flexDirection: 'row',
+    gap: 6,
+    padding: 3,
+    paddingRight: 10,
+    backgroundColor: colors.night,
+  },
+});
