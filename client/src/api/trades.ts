@@ -25,6 +25,8 @@ export interface Trades {
   active: Trade[];
   trade(code: string): Trade | undefined;
   jobType(code: string): JobType | undefined;
+  /** A job's job types. One that names none may be any of its trade's. */
+  jobTypesOf(job: { type: string; jobTypes: string[] }): JobType[];
   tradeName(code: string): string;
   jobTypeName(code: string): string;
   skillName(code: string): string;
@@ -70,6 +72,10 @@ export function useTrades(): Trades {
     active,
     trade: (code) => trades.get(code),
     jobType: (code) => jobTypes.get(code),
+    jobTypesOf: (job) =>
+      job.jobTypes.length > 0
+        ? job.jobTypes.flatMap((code) => jobTypes.get(code) ?? [])
+        : (active.find(({ code }) => code === job.type)?.jobTypes ?? []),
     tradeName: nameIn(trades),
     jobTypeName: nameIn(jobTypes),
     skillName: nameIn(skills),

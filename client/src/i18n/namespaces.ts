@@ -1,5 +1,8 @@
 export { access } from './access';
+export { checklists } from './checklists';
 export { common } from './common';
+export { equipment } from './equipment';
+export { materials } from './materials';
 export { reports } from './reports';
 export { reviews } from './reviews';
 export { shell } from './shell';
@@ -7,3 +10,4 @@ export { planning } from './planning';
 export { jobEditor } from './jobEditor';
 export { messages } from './messages';
 export { map } from './map';
+export { trades } from './trades';

@@ -2,7 +2,7 @@ import { both, type Language, type Localized } from '../text/localized';
 import { formatsFor } from '../time/formats';
 import type { ItemAnswer, Result, Severity } from './checklist';
 import type { Standing } from './outcome';
-import type { Question } from './template';
+import type { ChecklistTemplate, Question } from './template';
 
 export const resultNames: Record<Result, Localized> = {
   ok: both('OK', 'Conforme'),
@@ -58,4 +58,16 @@ export function describeLimits({ limits = {}, unit = '' }: Question, language: L
     language,
   );
   return range && `${range} ${unit}`.trim();
+}
+
+/** The network operator knows a meter's checklist by its reference, so that one shows it. */
+export function checklistTitle(
+  {
+    names,
+    referenceCode,
+    showsMeterNumber,
+  }: Pick<ChecklistTemplate, 'names' | 'referenceCode' | 'showsMeterNumber'>,
+  language: Language,
+): string {
+  return showsMeterNumber ? `${names[language]} · ${referenceCode}` : names[language];
 }

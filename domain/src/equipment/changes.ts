@@ -1,19 +1,9 @@
 import type { JobRecord } from '../interventions/record';
 import type { Authorship } from '../trades/author';
 import type { DefectClosing } from './defect';
-import type { EquipmentDetails, JobEquipment } from './equipment';
+import { type EquipmentDetails, type JobEquipment, unknownDetails } from './equipment';
 
 type Job = Pick<JobRecord, 'siteId' | 'equipment'>;
-
-const unknownDetails = {
-  make: '',
-  model: '',
-  serial: '',
-  location: '',
-  fittedOn: null,
-  warrantyUntil: null,
-  archived: false,
-};
 
 /** What is added or corrected during a job is linked to it. */
 export function withEquipment(

@@ -35,6 +35,16 @@ export const equipmentDetails = z.object({
 });
 export type EquipmentDetails = z.infer<typeof equipmentDetails>;
 
+export const unknownDetails = {
+  make: '',
+  model: '',
+  serial: '',
+  location: '',
+  fittedOn: null,
+  warrantyUntil: null,
+  archived: false,
+};
+
 export function checkWarranty({
   fittedOn,
   warrantyUntil,

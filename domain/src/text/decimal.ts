@@ -1,7 +1,7 @@
 import { Decimal } from 'decimal.js';
 import { z } from 'zod';
 import { says } from '../api/validation';
-import { both, type Localized } from './localized';
+import { both, type Language, type Localized } from './localized';
 
 export const notANumber = both(
   'Enter a number, like 1.5 or 1,5.',
@@ -47,4 +47,10 @@ export function decimalText(range: Range): z.ZodType<string, string | number> {
 
 export function decimalNumber(range: Range): z.ZodType<number, string | number> {
   return decimalText(range).transform(Number);
+}
+
+/** A stored number as its reader would type it, to fill a box. */
+export function asTyped(value: number | string | null | undefined, language: Language): string {
+  const plain = typeof value === 'number' ? new Decimal(value).toFixed() : (value ?? '');
+  return language === 'fr' ? plain.replace('.', ',') : plain;
 }

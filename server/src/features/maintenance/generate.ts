@@ -7,6 +7,7 @@ import type { Tenant } from '../../db/tenant';
 import type { Task } from '../../queue/task';
 import { linkEquipment } from '../equipment/links';
 import { createJob } from '../interventions/create';
+import { checkBooking } from '../planning/checkBooking';
 import { isOffered, readCatalogue } from '../trades/catalogue';
 import type { PlanColumns } from './tables';
 
@@ -30,11 +31,11 @@ async function bookOrDraft(
   if (!technicianId || !time) return createJob(tenant, draft);
   await sql`savepoint booking`.execute(tenant.db);
   try {
-    return await createJob(tenant, {
-      ...draft,
+    const booking = {
       technicianId,
       plannedStart: atTime(draft.dueBy, time, tenant.company.timeZone),
-    });
+    };
+    return await checkBooking(tenant, await createJob(tenant, { ...draft, ...booking }), booking);
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
     await sql`rollback to savepoint booking`.execute(tenant.db);

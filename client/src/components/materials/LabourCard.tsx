@@ -1,0 +1,70 @@
+import { labourMinutes, typedLabour } from '@aplomb/domain/materials/material';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
+import { Section } from '@/components/shared/Card';
+import { Columns } from '@/components/shared/Columns';
+import { FormSheet } from '@/components/shared/form/FormSheet';
+import { TextField } from '@/components/shared/form/TextField';
+import { Column, Row } from '@/components/shared/Stack';
+import { Text } from '@/components/shared/Text';
+import type { FieldPanelProps } from '@/components/trades/fieldPanel';
+import { useEntryForm } from '@/controllers/shared/useEntryForm';
+import { useFormats } from '@/i18n/useFormats';
+
+function LabourSheet({ job, onWrite, onClose }: FieldPanelProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation('materials');
+  const total = labourMinutes(job);
+  const save = async (minutes: number | null): Promise<void> => {
+    await onWrite({ kind: 'setLabour', input: { interventionId: job.id, minutes } });
+    onClose();
+  };
+  const form = useEntryForm({
+    schema: typedLabour,
+    initial: { hours: String(Math.floor(total / 60)), minutes: String(total % 60) },
+    save,
+  });
+  return (
+    <FormSheet form={form} title={t('labour')} onClose={onClose}>
+      <Columns min={120}>
+        <TextField
+          form={form}
+          name="hours"
+          kind="decimal"
+          label={t('hours')}
+          suffix="h"
+          autoFocus
+        />
+        <TextField form={form} name="minutes" kind="integer" label={t('minutes')} suffix="min" />
+      </Columns>
+      {job.labour && <Button look="link" label={t('useTimeOnSite')} onPress={() => save(null)} />}
+    </FormSheet>
+  );
+}
+
+export function LabourCard({ job, onWrite }: FieldPanelProps): ReactNode {
+  const { t } = useTranslation('materials');
+  const { duration } = useFormats();
+  const [correcting, setCorrecting] = useState(false);
+  return (
+    <Section title={t('labour')}>
+      <Row gap={12}>
+        <IconDisc icon={Clock} />
+        <Column grow gap={0}>
+          <Text variant="figure">{duration(labourMinutes(job))}</Text>
+          <Text variant="small">
+            {job.labour
+              ? t('corrected', { duration: duration(job.onSiteMin ?? 0) })
+              : t('fromTimeOnSite')}
+          </Text>
+        </Column>
+        <Button look="outline" label={t('correct')} onPress={() => setCorrecting(true)} />
+      </Row>
+      {correcting && (
+        <LabourSheet job={job} onWrite={onWrite} onClose={() => setCorrecting(false)} />
+      )}
+    </Section>
+  );
+}

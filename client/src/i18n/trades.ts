@@ -1,0 +1,5 @@
+import type { Wording } from './wording';
+
+export const trades = {
+  phrases: ['Stock phrases', 'Phrases types'],
+} as const satisfies Wording;
