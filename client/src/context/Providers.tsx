@@ -1,17 +1,23 @@
-import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { followLive } from '@/api/live';
 import { queryClient } from '@/api/queries';
-import { refreshSession } from '@/api/session';
+import { followOtherTabs, refreshSession } from '@/api/session';
+import { followInbox } from '@/controllers/notifications/announce';
 import { deviceLanguage, i18n } from '@/i18n';
+import { FieldWork } from './FieldWork';
 import { useSessionState } from './session';
 
 export function Providers({ children }: PropsWithChildren): ReactNode {
   const userId = useSessionState(({ session, expired }) =>
     expired ? undefined : session?.user.id,
+  );
+  const fieldWorkerId = useSessionState(({ session }) =>
+    session?.user.worksInField ? session.user.id : undefined,
   );
   const language = useSessionState(({ session }) => session?.user.language ?? deviceLanguage);
 
@@ -24,6 +30,16 @@ export function Providers({ children }: PropsWithChildren): ReactNode {
     return followLive();
   }, [userId]);
 
+  useEffect(() => (userId ? followInbox(userId) : undefined), [userId]);
+  useEffect(() => followOtherTabs(), []);
+
+  useEffect(() => {
+    const watch = addNetworkStateListener(({ isConnected }) =>
+      onlineManager.setOnline(isConnected !== false),
+    );
+    return () => watch.remove();
+  }, []);
+
   useEffect(() => {
     const watch = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
@@ -34,6 +50,7 @@ export function Providers({ children }: PropsWithChildren): ReactNode {
   return (
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
+        {fieldWorkerId && <FieldWork key={fieldWorkerId} userId={fieldWorkerId} />}
         <GestureHandlerRootView>{children}</GestureHandlerRootView>
       </QueryClientProvider>
     </I18nextProvider>

@@ -1,13 +1,16 @@
 export { access } from './access';
 export { checklists } from './checklists';
+export { captures } from './captures';
 export { common } from './common';
 export { equipment } from './equipment';
 export { materials } from './materials';
 export { reports } from './reports';
 export { reviews } from './reviews';
+export { field } from './field';
 export { shell } from './shell';
 export { planning } from './planning';
 export { jobEditor } from './jobEditor';
 export { messages } from './messages';
 export { map } from './map';
 export { trades } from './trades';
+export { sync } from './sync';

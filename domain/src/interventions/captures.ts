@@ -18,6 +18,11 @@ const captured = z.object({ id: out.id, interventionId: out.id, authorId: out.id
 
 export const photoKind = z.enum(['before', 'after']);
 
+export const photoCaption = text(200);
+export const MAX_REPORT_LENGTH = 20_000;
+export const reportText = text(MAX_REPORT_LENGTH);
+export const recordingSeconds = z.int().min(0).max(7200);
+
 export const photo = captured.extend({
   kind: photoKind,
   fileKey: z.string(),
@@ -32,7 +37,7 @@ export const newPhoto = z.object({
   id: id.optional(),
   kind: photoKind,
   fileKey: id,
-  caption: text(200).optional(),
+  caption: photoCaption.optional(),
   takenAt: instant.optional(),
   lat: latitude.nullish(),
   lng: longitude.nullish(),
@@ -44,15 +49,16 @@ export const reportEntry = captured.extend({
   audioKey: z.string().nullable(),
   durationSec: z.number().nullable(),
   createdAt: out.instant,
+  editedAt: out.instant.nullable(),
 });
 export type ReportEntry = z.infer<typeof reportEntry>;
 
 export const newReportEntry = z
   .object({
     id: id.optional(),
-    text: blankable(requiredText(20_000)),
+    text: blankable(reportText.min(1)),
     audioKey: id.nullish(),
-    durationSec: z.int().min(0).max(7200).nullish(),
+    durationSec: recordingSeconds.nullish(),
     createdAt: instant.optional(),
   })
   .refine(

@@ -23,3 +23,7 @@ export function spanBlocked(pause: Break, now: string, zone: string): Span {
   const expectedEnd = later(addMinutes(pause.start, USUAL_BREAK_MIN), addMinutes(now, NOTICE_MIN));
   return spanTaken(pause, expectedEnd, zone);
 }
+
+export function runningBreak(breaks: Break[], now: string, zone: string): Break | undefined {
+  return breaks.find((pause) => !pause.end && spanTaken(pause, now, zone).end === now);
+}

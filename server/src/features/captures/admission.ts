@@ -1,11 +1,62 @@
+import { can } from '@aplomb/domain/access/roles';
+import { problems } from '@aplomb/domain/api/problem';
+import type { PlanField } from '@aplomb/domain/field/conflict';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
 import type { Acting } from '../../db/tenant';
-import { holdOwnJob } from '../interventions/access';
+import { noteConflict } from '../field/conflicts';
+import {
+  changesAddressee,
+  differencesIn,
+  planChangesOf,
+  unseenChanges,
+  withdraws,
+} from '../field/planChanges';
+import type { StoredConflict } from '../field/tables';
+import { holdJob } from '../interventions/queries';
+
+export interface Crossing {
+  conflict: StoredConflict;
+  unseen: PlanField[];
+}
+
+/** Lets in the office and anyone who was ever sent to the job, and notes what they did not know. */
+export async function admitWork(
+  acting: Acting,
+  job: Intervention,
+  at?: string,
+): Promise<Crossing | null> {
+  const { user } = acting;
+  const changes = await planChangesOf(acting, job.id);
+  const withdrawn =
+    job.technicianId !== user.id && changes.some((change) => withdraws(change, user.id));
+  if (job.technicianId !== user.id && !withdrawn && !can(user, 'plan')) throw problems.notFound();
+
+  const missed = unseenChanges(acting, job, changes, at);
+  const unseen = differencesIn(missed).map(({ field }) => field);
+  // Two people, or two customers, may bear one name.
+  const crossed =
+    unseen.length > 0 || missed.some((change) => withdrawn || changesAddressee(change));
+  return crossed ? { conflict: await noteConflict(acting, job, missed), unseen } : null;
+}
 
 /** The one door for everything captured on site: photos, words, readings, materials, signature. */
-export async function holdJobForCapture(acting: Acting, id: string): Promise<Intervention> {
-  const job = await holdOwnJob(acting, id);
-  if (job.status === 'completed') throw jobProblems.closed(job.status);
+export async function holdJobForCapture(
+  acting: Acting,
+  id: string,
+  at?: string,
+): Promise<Intervention> {
+  const job = await holdJob(acting, id);
+  const crossing = await admitWork(acting, job, at);
+  const late = crossing !== null || (acting.heldVersion ?? job.version) < job.version;
+  if (job.status === 'completed' && !late) throw jobProblems.closed(job.status);
+  return job;
+}
+
+/** Late work may add to a completed job, but never change or remove what it was completed with. */
+export async function holdJobForCorrection(acting: Acting, id: string): Promise<Intervention> {
+  const job = await holdJobForCapture(acting, id);
+  if (job.status === 'completed' && job.technicianId === acting.user.id)
+    throw jobProblems.closed(job.status);
   return job;
 }

@@ -2,6 +2,7 @@ import { captureEndpoints } from '@aplomb/domain/interventions/endpoints';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { addPhoto, addReportEntry, addSignature } from './capture';
+import { deleteCaptureFile } from './corrections';
 
 export const captures: Feature = {
   routes: [
@@ -9,4 +10,5 @@ export const captures: Feature = {
     route(captureEndpoints.addReportEntry, addReportEntry),
     route(captureEndpoints.sign, addSignature),
   ],
+  tasks: [deleteCaptureFile],
 };

@@ -3,6 +3,8 @@ import type { Intervention, StatusMove } from '@aplomb/domain/interventions/inte
 import { jobProblems } from '@aplomb/domain/interventions/problems';
 import { checkMove, effectOfMove } from '@aplomb/domain/interventions/status';
 import type { Acting } from '../../db/tenant';
+import { admitWork } from '../captures/admission';
+import { completionAwaitsReview } from '../field/overruled';
 import { holdOwnJob } from './access';
 import { bookingOf, deviceTime, recordEvent } from './events';
 import { saveJob } from './queries';
@@ -21,20 +23,30 @@ export async function moveJob(
   checkMove(acting.user, before, move);
 
   const at = deviceTime(acting, move.at);
+  if (move.at) await admitWork(acting, before, at);
   const changes: Partial<JobColumns> = effectOfMove(before, move, at);
   if (move.status === 'completed') {
     const missing = missingForCompletion(await recordOf(acting, before), acting.company);
     if (missing.length > 0) throw jobProblems.incomplete(missing);
+    if (await completionAwaitsReview(acting, before, { at, outcome: move.outcome })) return before;
     changes.onSiteMin = await timeOnSite(acting, before, at);
   }
   if (changes.plannedStart !== undefined) changes.seenAt = null;
+  return recordMove(acting, before, { status: move.status, at }, changes);
+}
 
-  const job = await saveJob(acting, id, changes);
+export async function recordMove(
+  acting: Acting,
+  before: Intervention,
+  { status, at }: Pick<StatusMove, 'status' | 'at'>,
+  changes: Partial<JobColumns>,
+): Promise<Intervention> {
+  const job = await saveJob(acting, before.id, changes);
   await recordEvent(acting, job, {
     type: 'status',
     facts: {
       from: before.status,
-      to: move.status,
+      to: status,
       outcome: job.outcome,
       before: bookingOf(before),
       after: bookingOf(job),

@@ -1,9 +1,8 @@
 import type { Intervention, Status } from '@aplomb/domain/interventions/intervention';
 import { minutesOnSite, periodsWorked } from '@aplomb/domain/interventions/timeOnSite';
-import { spanTaken } from '@aplomb/domain/presence/breaks';
 import { sql } from 'kysely';
 import type { Tenant } from '../../db/tenant';
-import { breaksWithin } from '../presence/queries';
+import { breaksTaken } from '../presence/queries';
 
 export async function timeOnSite(
   tenant: Tenant,
@@ -17,9 +16,7 @@ export async function timeOnSite(
     .where('type', '=', 'status')
     .orderBy('seq')
     .execute();
-  const breaks = await breaksWithin(tenant, { start: job.arrivedAt ?? until, end: until });
-  const taken = breaks
-    .filter(({ userId }) => userId === job.technicianId)
-    .map((pause) => spanTaken(pause, until, tenant.company.timeZone));
+  const visit = { start: job.arrivedAt ?? until, end: until };
+  const taken = await breaksTaken(tenant, job.technicianId, visit);
   return minutesOnSite(periodsWorked(changes, until), taken);
 }

@@ -1,4 +1,4 @@
-import type { Break } from '@aplomb/domain/presence/breaks';
+import { type Break, spanTaken } from '@aplomb/domain/presence/breaks';
 import { addMinutes, type Span } from '@aplomb/domain/time/calendar';
 import type { Tenant } from '../../db/tenant';
 
@@ -13,4 +13,14 @@ export function breaksWithin({ db }: Tenant, span: Span): Promise<Break[]> {
     .where('start', '<', span.end)
     .orderBy('start')
     .execute();
+}
+
+export async function breaksTaken(
+  tenant: Tenant,
+  userId: string | null,
+  span: Span,
+): Promise<Span[]> {
+  return (await breaksWithin(tenant, span))
+    .filter((pause) => pause.userId === userId)
+    .map((pause) => spanTaken(pause, span.end, tenant.company.timeZone));
 }

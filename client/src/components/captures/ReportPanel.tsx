@@ -1,0 +1,79 @@
+import { MAX_REPORT_LENGTH, type ReportEntry } from '@aplomb/domain/interventions/captures';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/shared/Button';
+import { Section } from '@/components/shared/Card';
+import { Pill } from '@/components/shared/Pill';
+import { Column } from '@/components/shared/Stack';
+import { Text } from '@/components/shared/Text';
+import { useReport } from '@/controllers/captures/useReport';
+import { AudioPlayer } from './AudioPlayer';
+import { DictateButton, TranscriptionSwitch } from './DictateButton';
+import type { PanelProps } from './panel';
+import { SavedText } from './SavedText';
+
+const box = { bare: true, multiline: true, maxLength: MAX_REPORT_LENGTH };
+
+export function ReportPanel({ job, editable }: PanelProps): ReactNode {
+  const { t } = useTranslation('captures');
+  const { typed, others, isOwn, write, remove } = useReport(job);
+  const empty = job.reportEntries.length === 0;
+
+  const entryView = (entry: ReportEntry): ReactNode => {
+    const own = editable && isOwn(entry);
+    return (
+      <Column key={entry.id} gap={8}>
+        {entry.audioKey && (
+          <AudioPlayer entry={entry}>
+            {own && (
+              <Button
+                round
+                look="quiet"
+                icon={Trash}
+                label={t('removeRecording')}
+                onPress={() => remove(entry.id)}
+              />
+            )}
+          </AudioPlayer>
+        )}
+        {own && (
+          <SavedText
+            {...box}
+            label={t('dictatedWords')}
+            placeholder={t('noWords')}
+            saved={entry.text ?? ''}
+            save={(text) => write(entry.id, text)}
+          />
+        )}
+        {!own && entry.text && <Text selectable>{entry.text}</Text>}
+      </Column>
+    );
+  };
+
+  return (
+    <Section
+      title={t('workDone')}
+      aside={editable && empty && <Pill tone="red" label={t('needed')} />}
+    >
+      <DictateButton job={job} editable={editable} />
+      {editable && (
+        <SavedText
+          {...box}
+          label={t('workDone')}
+          placeholder={t('reportExample')}
+          hint={t('savedAsTyped')}
+          saved={typed.text}
+          save={(text) => write(typed.id, text)}
+          style={styles.typed}
+        />
+      )}
+      {(editable ? others : job.reportEntries).map(entryView)}
+      {!editable && empty && <Text variant="secondary">{t('noReport')}</Text>}
+      {editable && <TranscriptionSwitch />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ typed: { minHeight: 132 } });

@@ -1,0 +1,120 @@
+import type { FieldJob } from '@aplomb/domain/field/days';
+import { dotted } from '@aplomb/domain/text/dotted';
+import { minutesBetween } from '@aplomb/domain/time/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { JobStatus } from '@/components/field/JobStatus';
+import { SharingSwitch } from '@/components/field/SharingSwitch';
+import { LastVisit, SiteLine } from '@/components/field/SiteLine';
+import { EmergencyPill } from '@/components/interventions/StatusPill';
+import { Band, Card } from '@/components/shared/Card';
+import { Columns } from '@/components/shared/Columns';
+import { Fact } from '@/components/shared/Facts';
+import { Column, Row } from '@/components/shared/Stack';
+import { Tap } from '@/components/shared/Tap';
+import { Text } from '@/components/shared/Text';
+import { TradeDisc } from '@/components/trades/TradeDisc';
+import { colors } from '@/constants/theme';
+import { useNow } from '@/context/useNow';
+import { useWindowSize } from '@/context/useWindowSize';
+import { useFormats } from '@/i18n/useFormats';
+
+function Details({ job }: { job: FieldJob }): ReactNode {
+  const { t } = useTranslation('field');
+  const { shortWeekday, time, duration, phone } = useFormats();
+  const { site, customer, plannedStart } = job;
+  const number = site.contactPhone ?? customer.phone;
+  return (
+    <Column style={styles.details}>
+      {job.priority === 'emergency' && (
+        <Row>
+          <EmergencyPill />
+        </Row>
+      )}
+      <SiteLine job={job} />
+      {site.accessNotes !== '' && (
+        <Band tint="cream">
+          <KeyRound size={18} color={colors.orangeText} />
+          <Column grow>
+            <Fact label={t('access')} value={site.accessNotes} />
+          </Column>
+        </Band>
+      )}
+      <Columns min={130}>
+        {plannedStart && (
+          <Fact
+            label={t('planned')}
+            value={`${shortWeekday(plannedStart)}, ${time(plannedStart)}`}
+            detail={duration(job.durationMin)}
+          />
+        )}
+        <Fact
+          label={t('contact')}
+          value={site.contactName || customer.name}
+          detail={number && phone(number)}
+        />
+      </Columns>
+      <Fact label={t('asked')} value={job.description} />
+      <Fact label={t('meter')} value={site.gasMeterNumber} />
+      <LastVisit job={job} />
+    </Column>
+  );
+}
+
+/** Once on site, the address and notes fold away to leave the screen to the work. */
+export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean }): ReactNode {
+  const { t } = useTranslation('field');
+  const { duration } = useFormats();
+  const { desk } = useWindowSize();
+  const now = useNow();
+  const [unfolded, setUnfolded] = useState<boolean | null>(null);
+  const open = unfolded ?? (desk || !job.arrivedAt);
+  const Chevron = open ? ChevronUp : ChevronDown;
+  const elapsed =
+    job.status === 'in_progress' && job.arrivedAt
+      ? duration(Math.max(0, minutesBetween(job.arrivedAt, now)))
+      : '';
+  return (
+    <Card tight gap={0}>
+      <Tap
+        aria-expanded={open}
+        accessibilityHint={t('showDetails')}
+        onPress={() => setUnfolded(!open)}
+      >
+        <Band gap={10} style={styles.band}>
+          <TradeDisc type={job.type} />
+          <Column grow gap={0}>
+            <Text variant="heading" numberOfLines={open ? undefined : 2}>
+              {job.title}
+            </Text>
+            <Text variant="secondary" numberOfLines={1}>
+              {dotted(elapsed, job.customerName)}
+            </Text>
+          </Column>
+          <Column gap={4} align="flex-end" style={styles.pills}>
+            <JobStatus job={job} />
+          </Column>
+          <Chevron size={18} color={colors.muted} style={styles.chevron} />
+        </Band>
+      </Tap>
+      <Column gap={0} style={styles.inset}>
+        {open && <Details job={job} />}
+        {workable && <SharingSwitch job={job} style={styles.sharing} />}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for “Pending sync” to come and go without moving the page.
+  band: { minHeight: 76 },
+  pills: { minWidth: 98 },
+  chevron: { marginHorizontal: -4, flexShrink: 0 },
+  inset: { paddingHorizontal: 8 },
+  details: { paddingTop: 12, paddingBottom: 8 },
+  sharing: { marginTop: 6, marginBottom: -2 },
+});

@@ -1,0 +1,41 @@
+import { createStore, del, get, set, values } from 'idb-keyval';
+import type { Shelf } from '@/offline/outbox';
+import { localTurns } from '@/offline/turns';
+import { keepFile, removeFile } from './keptFiles';
+import type { LargeStorage } from './shelf';
+
+const otherTabs = new BroadcastChannel('outbox');
+const tellOtherTabs = (): void => otherTabs.postMessage(null);
+
+export function shelfOf(userId: string): Shelf {
+  const entries = createStore(`aplomb-outbox-${userId}`, 'entries');
+  const acrossTabs: Shelf['inTurn'] = async (name, work) =>
+    navigator.locks.request(`${userId} ${name}`, work);
+  return {
+    list: () => values(entries),
+    get: (id) => get(id, entries),
+    put: (entry) => set(entry.id, entry, entries).then(tellOtherTabs),
+    remove: (id) => del(id, entries).then(tellOtherTabs),
+    keepFile,
+    removeFile,
+    // Without HTTPS there are no locks across tabs, and the server drops what two of them repeat.
+    inTurn: isSecureContext ? acrossTabs : localTurns(),
+  };
+}
+
+const cache = createStore('aplomb-cache', 'values');
+
+export const largeStorage: LargeStorage = {
+  getItem: (key) => get(key, cache),
+  setItem: (key, value) => set(key, value, cache),
+  removeItem: (key) => del(key, cache),
+};
+
+export function onShelfChange(listener: () => void): void {
+  otherTabs.addEventListener('message', listener);
+}
+
+export function onStoredElsewhere(listener: () => void): () => void {
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+}

@@ -1,0 +1,50 @@
+import { jobIdOf, type LoggedAction } from '@aplomb/domain/field/actions';
+import { daysAfter } from '@aplomb/domain/field/apply';
+import type { FieldDays } from '@aplomb/domain/field/days';
+
+/** An action in the outbox. This is a stored format: later releases must still read it. */
+export interface Entry extends LoggedAction {
+  order: number;
+  /** Names the job even after it has left the technician's days. */
+  jobNumber?: string;
+  /** Set when a photo, recording or signature is kept with it. */
+  file?: { name: string; type: string };
+  /** Why the server refused it. It then waits for Retry or Discard. */
+  refusal?: string;
+  /** How many times the server failed on it. */
+  faults?: number;
+  delivered?: boolean;
+}
+
+/** The server's copy, with the entries that had been delivered when it was asked for. */
+export interface HeldDays extends FieldDays {
+  includes: string[];
+}
+
+export const isWaiting = (entry: Entry): boolean => !entry.delivered;
+
+/** A refused capture stays in view; a refused status must not pass for true. */
+export const isShown = ({ refusal, action }: Entry): boolean => !refusal || action.type !== 'move';
+
+export function daysWith(held: HeldDays, entries: Entry[]): FieldDays {
+  const included = new Set(held.includes);
+  return entries
+    .filter((entry) => isShown(entry) && !included.has(entry.id))
+    .reduce<FieldDays>(daysAfter, held);
+}
+
+/**
+ * The delivered entries that have no more use. One outlives the first copy that includes it, in case
+ * the app dies before that copy is on disk; a file stays as long as its job, to be shown offline.
+ */
+export function spentEntries(
+  delivered: Entry[],
+  previous: HeldDays | undefined,
+  { jobs }: FieldDays,
+): Entry[] {
+  return delivered.filter(({ id, action, file }) => {
+    const jobId = jobIdOf(action);
+    const jobIsGone = jobId && !jobs.some((job) => job.id === jobId);
+    return jobIsGone || (!file && previous?.includes.includes(id));
+  });
+}

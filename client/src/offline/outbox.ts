@@ -1,0 +1,109 @@
+import { supersedes } from '@aplomb/domain/field/ordering';
+import { fieldProblems } from '@aplomb/domain/field/problems';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Entry } from './entry';
+
+/** One person's corner of the device's storage, which a browser's tabs share. */
+export interface Shelf {
+  list(): Promise<Entry[]>;
+  get(id: string): Promise<Entry | undefined>;
+  put(entry: Entry): Promise<void>;
+  remove(id: string): Promise<void>;
+  keepFile(name: string, uri: string): Promise<void>;
+  removeFile(name: string): Promise<void>;
+  /** Runs one piece of work at a time under this name, in the order asked. */
+  inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+}
+
+export interface OutboxState {
+  entries: Entry[];
+  /** The entry on its way, and the share of its file that has gone. */
+  sending: { id: string; share: number } | null;
+  /** The last attempt did not get through. */
+  stalled: boolean;
+}
+
+/** The stored queue. Its state changes only after the disk has. */
+export class Outbox {
+  readonly state: StoreApi<OutboxState> = createStore<OutboxState>(() => ({
+    entries: [],
+    sending: null,
+    stalled: false,
+  }));
+  private loaded = false;
+
+  constructor(readonly shelf: Shelf) {}
+
+  get entries(): Entry[] {
+    return this.state.getState().entries;
+  }
+
+  reload(): Promise<void> {
+    return this.shelf.inTurn('write', () => this.read());
+  }
+
+  /** `uri` is where the entry's file lies now. */
+  add(given: Omit<Entry, 'order'>, uri?: string): Promise<void> {
+    return this.write(async () => {
+      // The clock keeps two tabs in order; the count keeps order when the clock is set back.
+      const entry = {
+        ...given,
+        order: Math.max(Date.now(), (this.entries.at(-1)?.order ?? 0) + 1),
+      };
+      try {
+        if (entry.file && uri) await this.shelf.keepFile(entry.file.name, uri);
+        await this.shelf.put(entry);
+      } catch {
+        if (entry.file) await this.shelf.removeFile(entry.file.name);
+        throw fieldProblems.deviceFull();
+      }
+      const outdated = this.entries.filter(({ action }) => supersedes(entry.action, action));
+      this.state.setState({ entries: [...this.entries, entry] });
+      await this.erase(outdated);
+    });
+  }
+
+  /** Returns nothing if the entry was superseded or discarded meanwhile. */
+  amend(id: string, changes: Partial<Entry>): Promise<Entry | undefined> {
+    return this.write(async () => {
+      const stored = await this.shelf.get(id);
+      if (!stored) return undefined;
+      const amended = { ...stored, ...changes };
+      await this.shelf.put(amended);
+      this.state.setState({
+        entries: this.entries.map((entry) => (entry.id === id ? amended : entry)),
+      });
+      return amended;
+    });
+  }
+
+  clearRefusal(id: string): Promise<unknown> {
+    return this.amend(id, { refusal: undefined, faults: 0, fileKey: undefined });
+  }
+
+  remove(matches: (entry: Entry) => boolean): Promise<void> {
+    return this.write(() => this.erase(this.entries.filter(matches)));
+  }
+
+  private write<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.shelf.inTurn('write', async () => {
+      if (!this.loaded) await this.read();
+      return work();
+    });
+  }
+
+  private async read(): Promise<void> {
+    const entries = await this.shelf.list();
+    this.loaded = true;
+    if (entries.length + this.entries.length === 0) return;
+    this.state.setState({ entries: entries.sort((a, b) => a.order - b.order) });
+  }
+
+  private async erase(gone: Entry[]): Promise<void> {
+    for (const { id, file } of gone) {
+      await this.shelf.remove(id);
+      this.state.setState({ entries: this.entries.filter((entry) => entry.id !== id) });
+      if (file) await this.shelf.removeFile(file.name);
+    }
+  }
+}
