@@ -1,44 +1,87 @@
-import { addDays, atTime, dayOf } from '@aplomb/domain/time/calendar';
-import { inCompany } from '@aplomb/server/db/tenant';
+import { found } from '@aplomb/domain/api/problem';
+import type { NewIntervention } from '@aplomb/domain/interventions/intervention';
+import { nextQuarterHour } from '@aplomb/domain/planning/freeSlots';
+import type { CrewMember } from '@aplomb/domain/planning/plan';
+import { addDays, addMinutes, atTime, dayOf, daySpan } from '@aplomb/domain/time/calendar';
+import type { Tenant } from '@aplomb/server/db/tenant';
 import { createJob } from '@aplomb/server/features/interventions/create';
-import type { Services } from '@aplomb/server/services/services';
+import { announce } from '@aplomb/server/features/planning/announcements';
+import { readSituation } from '@aplomb/server/features/planning/queries';
+import { isOffered, readCatalogue } from '@aplomb/server/features/trades/catalogue';
+import { pick } from './chance';
+import { requestFor } from './requests';
 
-export function fillPlan(services: Services, companyId: string): Promise<void> {
-  return inCompany(services, { companyId }, async (tenant) => {
-    const { db, now, company } = tenant;
-    if (
-      await db
-        .selectFrom('interventions')
-        .select('id')
-        .where('plannedStart', '>', now)
-        .executeTakeFirst()
-    )
-      return;
-    const sites = await db.selectFrom('sites').select('id').execute();
-    const crew = await db
-      .selectFrom('users')
-      .select(['id', 'skills'])
-      .where('worksInField', '=', true)
-      .execute();
-    let turn = 0;
-    for (const ahead of [0, 1, 2]) {
-      for (const { id, skills } of crew) {
-        for (const time of ['08:30', '11:00', '14:00', '16:00']) {
-          const trades = skills.filter((skill) => skill !== 'welding');
-          const plannedStart = atTime(
-            addDays(dayOf(now, company.timeZone), ahead),
-            time,
-            company.timeZone,
-          );
-          await createJob(tenant, {
-            siteId: sites[turn % sites.length]?.id ?? '',
-            type: trades[turn++ % trades.length] ?? '',
-            technicianId: id,
-            plannedStart,
-            durationMin: 90,
-          });
-        }
+const DAYS_AHEAD = 7;
+
+/** A job that this person could do, at one of the firm's sites. */
+export type JobMaker = (
+  person: Pick<CrewMember, 'skills'>,
+) => NewIntervention & { durationMin: number };
+
+export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
+  const catalogue = await readCatalogue(tenant);
+  const sites = await tenant.db
+    .selectFrom('sites')
+    .select('id')
+    .where('lat', 'is not', null)
+    .limit(60)
+    .execute();
+  const offered = [...catalogue.jobTypes.values()].filter(
+    (jobType) => isOffered(catalogue, jobType) && jobType.durationMin <= 180,
+  );
+  return ({ skills }) => {
+    const able = offered.filter((jobType) =>
+      jobType.skills.every((skill) => skills.includes(skill)),
+    );
+    const { trade, code, durationMin } = pick(able.length > 0 ? able : offered);
+    return {
+      siteId: pick(sites).id,
+      type: trade,
+      jobTypes: [code],
+      durationMin,
+      description: requestFor(tenant.company.language),
+    };
+  };
+}
+
+/** Books a job as if it had been agreed two days before, so that nobody is told of it now. */
+export async function bookQuietly(tenant: Tenant, job: NewIntervention): Promise<void> {
+  const booked = await createJob(tenant, job);
+  await announce(tenant, booked, 'technician');
+  await announce(tenant, booked, 'customer');
+  const createdAt = addMinutes(
+    found(job.plannedStart) < tenant.now ? found(job.plannedStart) : tenant.now,
+    -2 * 24 * 60,
+  );
+  await tenant.db
+    .updateTable('interventions')
+    .set({ createdAt, seenAt: addMinutes(createdAt, 9) })
+    .where('id', '=', booked.id)
+    .execute();
+}
+
+/** Books each coming day that is still bare. The further off, the more room is left. */
+export async function fillPlan(tenant: Tenant): Promise<void> {
+  const zone = tenant.company.timeZone;
+  const makeJob = await jobMaker(tenant);
+  for (let ahead = 0; ahead <= DAYS_AHEAD; ahead++) {
+    const day = addDays(dayOf(tenant.now, zone), ahead);
+    const { crew, jobs } = await readSituation(tenant, daySpan(day, zone));
+    if (jobs.filter(({ plannedStart }) => dayOf(plannedStart, zone) === day).length >= crew.length)
+      continue;
+
+    for (const person of crew) {
+      let plannedStart = atTime(day, pick(['08:00', '08:00', '08:30', '09:00']), zone);
+      for (
+        let job = makeJob(person);
+        addMinutes(plannedStart, job.durationMin) <= atTime(day, '18:00', zone);
+        job = makeJob(person)
+      ) {
+        await bookQuietly(tenant, { ...job, technicianId: person.id, plannedStart });
+        plannedStart = nextQuarterHour(
+          addMinutes(plannedStart, job.durationMin + pick([30, 45, 75]) + 20 * ahead),
+        );
       }
     }
-  });
+  }
 }

@@ -6,8 +6,10 @@ import { seedCustomers } from './customers';
 import { type DemoFirm, demoFirms } from './firms';
 import { fillPlan } from './plan';
 import { seedStaff } from './staff';
+import { seedWaiting } from './waiting';
+import { playWorkday } from './workday';
 
-const REFILL_MS = 10 * 60_000;
+const REFILL_MS = 2 * 60_000;
 
 async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
   const adminId = randomUUID();
@@ -15,6 +17,7 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     if (empty.company) return;
     const admin = await seedStaff(empty, firm, adminId);
     await seedCustomers(admin);
+    await seedWaiting(admin);
   });
 }
 
@@ -22,7 +25,8 @@ export async function seedDemo(services: Services): Promise<void> {
   await seedAddressBook(services);
   for (const firm of demoFirms) {
     await seedOnce(services, firm);
-    await fillPlan(services, firm.id);
+    await inCompany(services, { companyId: firm.id }, fillPlan);
+    await playWorkday(services, firm.id);
   }
 }
 

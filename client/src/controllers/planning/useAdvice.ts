@@ -32,16 +32,25 @@ export function useAdvice(need: Need | null, site: Point | null): Remote<Advice>
   const day = dayOf(need?.plannedStart ?? now, zone);
   const plan = useRemote(planningEndpoints.plan, need && { from: day, to: addDays(day, 1) });
   const positions = useRemote(planningEndpoints.positions, need && {});
-  const pins = useRemote(planningEndpoints.pins, need?.priority === 'emergency' ? { date: day } : null);
+  const pins = useRemote(
+    planningEndpoints.pins,
+    need?.priority === 'emergency' ? { date: day } : null,
+  );
 
   const fixes = positions.data?.items;
   const situation = plan.data && { ...plan.data, now, zone };
-  const suggestions = need && situation && fixes && suggestTechnicians(need, site, situation, fixes);
-  const nobodyFree = suggestions?.offered.every(({ busyWith, outsideHours }) => busyWith || outsideHours);
-  const week = useRemote(planningEndpoints.plan, nobodyFree ? { from: day, to: addDays(day, SEARCH_DAYS - 1) } : null);
+  const suggestions =
+    need && situation && fixes && suggestTechnicians(need, site, situation, fixes);
+  const canWait = need?.priority === 'normal';
+  const nobodyFree = suggestions?.offered.every(({ outsideHours }) => canWait && outsideHours);
+  const week = useRemote(
+    planningEndpoints.plan,
+    nobodyFree ? { from: day, to: addDays(day, SEARCH_DAYS - 1) } : null,
+  );
   if (!suggestions) return { ...(plan.error ? plan : positions), data: undefined };
 
-  const displaced = (technicianId: string): PlannedJob[] => need.priority === 'emergency' ? displacedBy(need, technicianId, situation.jobs) : [];
+  const displaced = (technicianId: string): PlannedJob[] =>
+    need.priority === 'emergency' ? displacedBy(need, technicianId, situation.jobs) : [];
   const remedied = (technicianId: string, remedy: Remedy): PlannedJob[] => {
     if (remedy === 'leave' || displaced(technicianId).length === 0) return [];
     if (remedy === 'shift') return shiftedBy(need, technicianId, situation.jobs);
@@ -55,10 +64,11 @@ export function useAdvice(need: Need | null, site: Point | null): Remote<Advice>
     freeSlots: week.data ? nextFreeSlots(need, { ...week.data, now, zone }).slice(0, 3) : [],
     judge: (technicianId) => judgeBooking(technicianId, need, situation),
     displaced,
-    movesFor: (chosenId, remedy) => remedied(chosenId, remedy).flatMap(({ id, technicianId, plannedStart, durationMin }) => {
-      const job = situation.jobs.find((before) => before.id === id);
-      return job ? [{ job, slot: { technicianId, plannedStart, durationMin } }] : [];
-    }),
+    movesFor: (chosenId, remedy) =>
+      remedied(chosenId, remedy).flatMap(({ id, technicianId, plannedStart, durationMin }) => {
+        const job = situation.jobs.find((before) => before.id === id);
+        return job ? [{ job, slot: { technicianId, plannedStart, durationMin } }] : [];
+      }),
   };
   return { ...plan, data };
 }

@@ -1,17 +1,17 @@
-import { atTime } from '@aplomb/domain/time/calendar';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/Card';
-import { momentAt, snap, yOf } from './axis';
+import { momentAt, snap } from './axis';
 import { CrewHeading } from './CrewHeading';
 import { type CellContext, DayCell } from './DayCell';
 import { followsDrag, type MovableJob, type Slot } from './drag';
 import { DragSource } from './DragSource';
 import { Ghost, type Proposal } from './Ghost';
-import { columnAt, CREW_HEIGHT, type Grid, GUTTER, layOutGrid } from './grid';
+import { columnAt, CREW_HEIGHT, GUTTER, layOutGrid } from './grid';
 import { GridLines } from './GridLines';
 import { TimeScale } from './TimeScale';
 import { gripAt, useDropZone } from './useDropZone';
+import { useFraming } from './useFraming';
 import { useViewport } from './useViewport';
 
 interface CalendarProps extends CellContext {
@@ -23,30 +23,29 @@ interface CalendarProps extends CellContext {
   onPerson(personId: string): void;
 }
 
-/** The start of the working day, or as much later as keeps the present hour in view. */
-function openingY({ bands }: Grid, now: number, zone: string, visibleHeight: number): number {
-  const [band, ...others] = bands;
-  if (!band || others.length > 0) return 0;
-  const at = (time: string): number => yOf(band, Date.parse(atTime(band.day, time, zone)));
-  const present = now < band.to ? Math.min(yOf(band, now), at('16:00')) : 0;
-  return Math.max(at('07:45'), present - visibleHeight + 150);
-}
-
-export function Calendar({ days, proposal, onDrop, onHold, onEmptySlot, onPerson, ...cell }: CalendarProps): ReactNode {
+export function Calendar({
+  days,
+  proposal,
+  onDrop,
+  onHold,
+  onEmptySlot,
+  onPerson,
+  ...cell
+}: CalendarProps): ReactNode {
   const { crew, jobs, now, zone } = cell.situation;
-  const [viewport, { frameRef, acrossRef, downRef, onLayout, onScrollAcross, onScrollDown }] = useViewport();
+  const [viewport, { frameRef, acrossRef, downRef, onLayout, onScrollAcross, onScrollDown }] =
+    useViewport();
   const grid = layOutGrid({ crew, jobs, zone }, days, viewport.width);
   useDropZone(grid, viewport);
 
-  const measured = viewport.width > 0;
-  const open = useEffectEvent(() => downRef.current?.scrollTo({ y: openingY(grid, Date.parse(now), zone, viewport.height), animated: false }));
-  useEffect(() => {
-    if (measured) open();
-  }, [measured, days.length]);
+  useFraming(grid, viewport, cell.situation, proposal?.slot.plannedStart);
 
   const { drawn } = viewport;
-  const bands = grid.bands.filter(({ top, height }) => top < drawn.bottom && top + height > drawn.top);
-  const columns = grid.columns.map((column, index) => ({ column, left: index * grid.columnWidth, width: grid.columnWidth }))
+  const bands = grid.bands.filter(
+    ({ top, height }) => top < drawn.bottom && top + height > drawn.top,
+  );
+  const columns = grid.columns
+    .map((column, index) => ({ column, left: index * grid.columnWidth, width: grid.columnWidth }))
     .filter(({ left, width }) => left < drawn.right && left + width > drawn.left);
 
   const pressEmpty = ({ nativeEvent }: GestureResponderEvent): void => {
@@ -59,17 +58,55 @@ export function Calendar({ days, proposal, onDrop, onHold, onEmptySlot, onPerson
   return (
     <Card grow style={styles.card}>
       <View ref={frameRef} testID="calendar" onLayout={onLayout} style={styles.frame}>
-        <ScrollView horizontal ref={acrossRef} onScroll={onScrollAcross} scrollEventThrottle={1} bounces={false}>
+        <ScrollView
+          horizontal
+          ref={acrossRef}
+          onScroll={onScrollAcross}
+          scrollEventThrottle={1}
+          bounces={false}
+        >
           <View style={{ width: grid.width }}>
             <View style={styles.crew}>
-              {columns.map((place) => <CrewHeading key={place.column.person.id} {...place} bands={grid.bands} onPress={onPerson} />)}
+              {columns.map((place) => (
+                <CrewHeading
+                  key={place.column.person.id}
+                  {...place}
+                  bands={grid.bands}
+                  onPress={onPerson}
+                />
+              ))}
             </View>
-            <ScrollView ref={downRef} tabIndex={0} onScroll={onScrollDown} scrollEventThrottle={1} bounces={false} style={styles.hours}>
-              <DragSource gripAt={(origin) => gripAt(grid, viewport.inGrid(origin))} onDrop={onDrop} onHold={onHold}>
+            <ScrollView
+              ref={downRef}
+              tabIndex={0}
+              onScroll={onScrollDown}
+              scrollEventThrottle={1}
+              bounces={false}
+              style={styles.hours}
+            >
+              <DragSource
+                gripAt={(origin) => gripAt(grid, viewport.inGrid(origin))}
+                onDrop={onDrop}
+                onHold={onHold}
+              >
                 <View collapsable={false} style={{ height: grid.height }}>
-                  <Pressable aria-hidden tabIndex={-1} onPress={pressEmpty} style={StyleSheet.absoluteFill} />
+                  <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={pressEmpty}
+                    style={StyleSheet.absoluteFill}
+                  />
                   <GridLines grid={grid} />
-                  {columns.flatMap((place) => bands.map((band) => <DayCell key={place.column.person.id + band.day} {...place} {...cell} band={band} />))}
+                  {columns.flatMap((place) =>
+                    bands.map((band) => (
+                      <DayCell
+                        key={place.column.person.id + band.day}
+                        {...place}
+                        {...cell}
+                        band={band}
+                      />
+                    )),
+                  )}
                   <Ghost grid={grid} proposal={proposal} />
                 </View>
               </DragSource>

@@ -19,7 +19,11 @@ interface CrewHeadingProps {
 }
 
 function minutesBooked({ jobs }: CrewColumn, bands: DayBand[]): number {
-  const parts = jobs.map(jobStretch).flatMap((job) => bands.map((band) => Math.min(job.to, band.to) - Math.max(job.from, band.from)));
+  const parts = jobs
+    .map(jobStretch)
+    .flatMap((job) =>
+      bands.map((band) => Math.min(job.to, band.to) - Math.max(job.from, band.from)),
+    );
   return parts.reduce((sum, part) => sum + Math.max(0, part), 0) / MINUTE_MS;
 }
 
@@ -28,15 +32,29 @@ export function CrewHeading({ column, bands, left, width, onPress }: CrewHeading
   const { id, name } = column.person;
   return (
     <Tap onPress={() => onPress(id)} style={[styles.heading, { left, width }]}>
-      <Avatar name={name} size={34} />
+      <Avatar name={name} size={32} />
       <Column grow gap={0}>
-        <Text variant="secondary" weight="bold" color="strong" numberOfLines={1}>{name}</Text>
-        <Text variant="small" numberOfLines={1}>{t('booked', { duration: formatDuration(minutesBooked(column, bands)) })}</Text>
+        <Text variant="secondary" weight="bold" color="strong" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="small" numberOfLines={1} style={styles.booked}>
+          {t('booked', { duration: formatDuration(minutesBooked(column, bands)) })}
+        </Text>
       </Column>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { position: 'absolute', top: 8, bottom: 6, flexDirection: 'row', alignItems: 'center', gap: 7, paddingLeft: 5, borderRadius: radii.heading },
+  booked: { fontSize: 11 },
+  heading: {
+    position: 'absolute',
+    top: 8,
+    bottom: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    paddingLeft: 5,
+    borderRadius: radii.heading,
+  },
 });
