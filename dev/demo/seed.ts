@@ -3,7 +3,9 @@ import { inCompany } from '@aplomb/server/db/tenant';
 import type { Services } from '@aplomb/server/services/services';
 import { seedAddressBook } from './addressBook';
 import { seedCustomers } from './customers';
+import { seedEquipment } from './equipment';
 import { type DemoFirm, demoFirms } from './firms';
+import { seedMaintenance } from './maintenance';
 import { fillPlan } from './plan';
 import { seedStaff } from './staff';
 import { seedWaiting } from './waiting';
@@ -18,6 +20,8 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     const admin = await seedStaff(empty, firm, adminId);
     await seedCustomers(admin);
     await seedWaiting(admin);
+    await seedEquipment(admin);
+    await seedMaintenance(admin);
   });
 }
 

@@ -7,10 +7,14 @@ import { both, type Localized } from '../text/localized';
 export const localized = z.object({ en: z.string(), fr: z.string() });
 
 /** A firm may write in one language only: that wording then stands for the other too. */
+export function eitherLanguage({ en, fr }: Partial<Localized>): Localized {
+  return both(en || fr || '', fr || en || '');
+}
+
 export function optionalWording(maxLength: number): z.ZodType<Localized, Partial<Localized>> {
   return z
     .object({ en: text(maxLength).optional(), fr: text(maxLength).optional() })
-    .transform(({ en, fr }) => both(en || fr || '', fr || en || ''));
+    .transform(eitherLanguage);
 }
 
 export function wording(maxLength: number): z.ZodType<Localized, Partial<Localized>> {

@@ -1,4 +1,3 @@
-import { Checkbox } from 'expo-checkbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { colors } from '@/constants/theme';
 import type { ItemControl } from '@/controllers/checklists/useChecklistAnswers';
+import { TickBox } from '@/device/TickBox';
 import { useFormats } from '@/i18n/useFormats';
 import { Failure, type ItemPhotos } from './Failure';
 import { ItemHint } from './ItemHint';
@@ -60,8 +60,8 @@ export function ItemRow({
         </Column>
         {item.kind === 'reading' && <ReadingBox control={control} />}
         {item.kind === 'tick' && (
-          <Checkbox
-            accessibilityLabel={label}
+          <TickBox
+            label={label}
             value={ticked}
             color={ticked ? colors.success : colors.inputOutline}
             onValueChange={(on) => settle({ result: on ? 'ok' : null })}
