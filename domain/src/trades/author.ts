@@ -1,5 +1,7 @@
 import { can, type Role } from '../access/roles';
 import { Problem } from '../api/problem';
+import type { Intervention } from '../interventions/intervention';
+import { jobProblems } from '../interventions/problems';
 import { both } from '../text/localized';
 
 /** Who makes a write in the field, and when. */
@@ -17,9 +19,22 @@ export function mayReplace(
   return !authorId || authorId === user.id || job.technicianId === user.id || can(user, 'plan');
 }
 
+type HeldJob = Pick<Intervention, 'status' | 'technicianId'>;
+
+/** Late work may add to a completed job, but its technician no longer changes what it holds. */
+export function checkStillOpen(job: HeldJob, { user }: Pick<Authorship, 'user'>): void {
+  if (job.status === 'completed' && job.technicianId === user.id)
+    throw jobProblems.closed(job.status);
+}
+
 /** Refusing, rather than ignoring, leaves the late write on its phone with the reason. */
-export function checkMayReplace(...write: Parameters<typeof mayReplace>): void {
-  if (!mayReplace(...write))
+export function checkMayReplace(
+  job: HeldJob,
+  by: Pick<Authorship, 'user'>,
+  authorId: string | null | undefined,
+): void {
+  if (authorId) checkStillOpen(job, by);
+  if (!mayReplace(job, by, authorId))
     throw new Problem(
       409,
       'colleague_entry',

@@ -6,7 +6,6 @@ import {
   unknownDetails,
 } from '@aplomb/domain/equipment/equipment';
 import { equipmentKinds } from '@aplomb/domain/equipment/names';
-import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/shared/Columns';
@@ -17,6 +16,7 @@ import { Select } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
 import { useField } from '@/components/shared/form/useField';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
+import { newId } from '@/device/ids';
 import { useFormats } from '@/i18n/useFormats';
 
 const OTHER = 'other';
@@ -32,7 +32,7 @@ export function EquipmentSheet({ piece, onSave, onClose }: EquipmentSheetProps):
   const { say } = useFormats();
   const isNew = piece === 'new';
   const [initial] = useState<EquipmentDetails>(() =>
-    isNew ? { ...unknownDetails, id: randomUUID(), kind: '' } : piece,
+    isNew ? { ...unknownDetails, id: newId(), kind: '' } : piece,
   );
   const [ownKind, setOwnKind] = useState(!isNew && !equipmentKinds.has(piece.kind));
   const form = useEntryForm({

@@ -2,13 +2,13 @@ import { priceEndpoints } from '@aplomb/domain/materials/endpoints';
 import { type MaterialLine, stepQuantity } from '@aplomb/domain/materials/material';
 import type { Part } from '@aplomb/domain/materials/priceList';
 import { both } from '@aplomb/domain/text/localized';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { useTrades } from '@/api/trades';
 import type { FieldPanelProps } from '@/components/trades/fieldPanel';
 import { toast, toastFailure } from '@/context/feedback';
+import { newId } from '@/device/ids';
 
 const MOST_USUAL = 8;
 
@@ -58,14 +58,13 @@ export function useMaterials({ job, onWrite }: FieldPanelProps): Materials {
     save,
     pick: (part) => {
       const known = lineOf(part);
-      const line = known ?? { ...part, id: randomUUID(), quantity: '1' };
+      const line = known ?? { ...part, id: newId(), quantity: '1' };
       // What is counted goes on at one press. What is measured needs its figure first.
       if (known) edit(line);
       else if (part.unit === 'piece' || part.unit === 'flat') save(line).catch(toastFailure);
       else edit({ ...line, quantity: '' });
     },
-    startFreeLine: () =>
-      edit({ id: randomUUID(), names: both('', ''), quantity: '1', unit: 'piece' }),
+    startFreeLine: () => edit({ id: newId(), names: both('', ''), quantity: '1', unit: 'piece' }),
     step: (line, by) => {
       const quantity = stepQuantity(line.quantity, by);
       (quantity ? save({ ...line, quantity }) : remove(line)).catch(toastFailure);

@@ -3,6 +3,7 @@ import { problems } from '@aplomb/domain/api/problem';
 import type { PlanField } from '@aplomb/domain/field/conflict';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
+import { checkStillOpen } from '@aplomb/domain/trades/author';
 import type { Acting } from '../../db/tenant';
 import { noteConflict } from '../field/conflicts';
 import {
@@ -56,7 +57,6 @@ export async function holdJobForCapture(
 /** Late work may add to a completed job, but never change or remove what it was completed with. */
 export async function holdJobForCorrection(acting: Acting, id: string): Promise<Intervention> {
   const job = await holdJobForCapture(acting, id);
-  if (job.status === 'completed' && job.technicianId === acting.user.id)
-    throw jobProblems.closed(job.status);
+  checkStillOpen(job, acting);
   return job;
 }

@@ -10,6 +10,7 @@ import type { checklistEndpoints } from '@aplomb/domain/checklists/endpoints';
 import { checkAnswers } from '@aplomb/domain/checklists/judging';
 import { reconcileVersions } from '@aplomb/domain/checklists/versions';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
+import { checkStillOpen } from '@aplomb/domain/trades/author';
 import type { Acting } from '../../db/tenant';
 import { syncDefect } from '../equipment/defects';
 import { recordEvent } from '../interventions/events';
@@ -45,6 +46,9 @@ export async function answerChecklist(
 ): Promise<JobChecklist> {
   const { job: held, by } = await beginFieldWrite(acting, input);
   const before = await checklistHeld(acting, held, input);
+  const isTouched = (item: { code: string }): boolean =>
+    input.items.some(({ code }) => code === item.code);
+  if (before.items.some((item) => item.result && isTouched(item))) checkStillOpen(held, by);
   checkAnswers(before.items, input.items);
 
   const others = held.checklists.filter(
@@ -57,7 +61,7 @@ export async function answerChecklist(
   const after = found(job.checklists[0]);
   if (after.instrumentId) after.instrument ??= await readInstrument(acting, after.instrumentId);
 
-  const touched = after.items.filter((item) => input.items.some(({ code }) => code === item.code));
+  const touched = after.items.filter(isTouched);
   await storeSheet(acting, job.id, after, 'all');
   await storeAnswers(acting, job, after.referenceCode, touched);
   if (job.nonCompliant !== held.nonCompliant)

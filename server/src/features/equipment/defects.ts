@@ -94,7 +94,7 @@ export async function closeDefectOnJob(
   acting: Acting,
   closing: Received<typeof defectEndpoints.closeOnJob>,
 ): Promise<Defect> {
-  const job = await holdJobForCapture(acting, closing.interventionId);
+  const job = await holdJobForCapture(acting, closing.interventionId, closing.at);
   const { siteId } = await readDefect(acting, closing.id);
   if (siteId !== job.siteId) throw problems.notFound();
   return close(acting, job, closing, job.id);

@@ -18,7 +18,7 @@ export async function saveEquipmentOnJob(
   acting: Acting,
   { interventionId, at, ...details }: Received<typeof equipmentEndpoints.saveOnJob>,
 ): Promise<Equipment> {
-  const job = await holdJobForCapture(acting, interventionId);
+  const job = await holdJobForCapture(acting, interventionId, at);
   const known = await acting.db
     .selectFrom('equipment')
     .select(['siteId', 'editedBy'])
@@ -44,7 +44,7 @@ export async function setEquipmentLink(
   acting: Acting,
   { interventionId, id, linked, at }: Received<typeof equipmentEndpoints.link>,
 ): Promise<Record<string, never>> {
-  const job = await holdJobForCapture(acting, interventionId);
+  const job = await holdJobForCapture(acting, interventionId, at);
   const piece = await readEquipment(acting, { id });
   if (piece.siteId !== job.siteId) throw problems.notFound();
 

@@ -10,7 +10,7 @@ export async function beginFieldWrite(
   acting: Acting,
   { interventionId, at }: { interventionId: string; at?: string },
 ): Promise<{ job: Intervention & TradeWork; by: Authorship }> {
-  const job = await holdJobForCapture(acting, interventionId);
+  const job = await holdJobForCapture(acting, interventionId, at);
   return {
     job: { ...job, ...(await tradeWorkOf(acting, job)) },
     by: { user: acting.user, at: deviceTime(acting, at) },
