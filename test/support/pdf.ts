@@ -40,7 +40,7 @@ async function readPage(document, number: number) {
 
 /** A PDF as a reader sees it. */
 export async function readPdf(bytes: Uint8Array) {
-  const document = await getDocumentProxy(new Uint8Array(bytes));
+  const document = await getDocumentProxy(new Uint8Array(bytes), { stopAtErrors: true });
   const pages = await Promise.all(
     Array.from({ length: document.numPages }, (_, index) => readPage(document, index + 1)),
   );

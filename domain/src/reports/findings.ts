@@ -57,7 +57,7 @@ export function alertsOf(job: JobRecord, { language, words, formats }: Voice): R
     faults
       .filter(({ severity }) => (severity === 'danger') === dangerous)
       .map(({ labels, detail, severity, comment }) => ({
-        label: dotted(labels[language], detail, urgency(severity)),
+        label: dotted(`${words.failedCheck} ${labels[language]}`, detail, urgency(severity)),
         text: comment,
       }));
 

@@ -1,8 +1,6 @@
 // The firm's paper: `#show: letterhead.with(firm, ...)`, where `firm` is the server's `Stationery`.
 #import "parts.typ": *
 
-#let side-margin = 15mm
-
 #let emblem(firm) = if firm.logo == none {
   box(width: 38pt, height: 38pt, radius: 11pt, fill: navy, align(
     center + horizon,
@@ -73,7 +71,7 @@
   })
 
   context {
-    let footer-height = measure(footer[Page 00 of 00], width: 210mm - 2 * side-margin).height
+    let footer-height = measure(footer[Page 00 of 00], width: text-width).height
     set page(
       paper: "a4",
       margin: (x: side-margin, top: 18mm, bottom: footer-height + 14mm),

@@ -60,11 +60,12 @@
 
 /// A table whose band repeats on each page. `header` and each row hold one cell a column, and
 /// `columns` are lengths or fractions, since the band is laid out apart from the rows.
-#let banded-table(columns: (), align: left, header: (), rows: (), note: none) = {
+/// A short table is never split and, if `sticky`, stays with what follows it.
+#let banded-table(columns: (), align: left, header: (), rows: (), note: none, sticky: false) = {
   let whole-row = table.cell.with(colspan: columns.len(), stroke: none)
   let titles = grid(columns: columns, align: align, inset: (x: indent), ..header)
   set table.cell(breakable: false)
-  block(above: gap + 3pt, table(
+  let whole = table(
     columns: columns,
     align: align,
     inset: (x: indent, y: 7.5pt),
@@ -72,7 +73,11 @@
     table.header(whole-row(inset: 0pt, band(pad(x: -indent, titles)))),
     ..rows.flatten(),
     ..if note != none { (table.footer(repeat: false, whole-row(inset: (bottom: 0pt), small(note))),) },
-  ))
+  )
+  context {
+    let short = rows.len() <= 8 and measure(whole, width: text-width).height < 80mm
+    block(above: gap + 3pt, breakable: not short, sticky: sticky and short, whole)
+  }
 }
 
 #let shortened(words, limit) = {

@@ -15,7 +15,7 @@
   reference: data.reference,
   subject: data.parties.first().value,
   number: data.edition,
-  note: words.verify + " " + data.verifyUrl,
+  note: link(data.verifyUrl, words.verify + " " + data.verifyUrl.trim(regex("^https?://"))),
 )
 
 #title-row()
@@ -42,7 +42,11 @@
   })
 }
 
-#photos(data.photos)
-#for entry in data.checklists { checklist(entry) }
-#if shown("materials") and given(data.materials) { materials(data.materials) }
+// Whatever comes last takes the signature with it, so that it does not stand alone on a page.
+#let lists-materials = shown("materials") and given(data.materials)
+#photos(data.photos, sticky: not (lists-materials or given(data.checklists)))
+#for (rank, entry) in data.checklists.enumerate(start: 1) {
+  checklist(entry, sticky: not lists-materials and rank == data.checklists.len())
+}
+#if lists-materials { materials(data.materials) }
 #closing(data.signature, data.review)

@@ -18,6 +18,8 @@
   alarm: (fill: rgb("#B91C1C"), ink: white),
 )
 
+#let side-margin = 15mm
+#let text-width = 210mm - 2 * side-margin
 #let gap = 10pt
 #let corner = 10pt
 #let indent = 9pt

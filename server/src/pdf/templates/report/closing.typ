@@ -1,7 +1,7 @@
 #import "../parts.typ": *
 
 #let words = data.words
-#let card-width = (180mm - gap) / 2
+#let card-width = (text-width - gap) / 2
 
 #let signed(signature, height: auto) = panel(stroke: outline, height: height, {
   caps(words.signature)

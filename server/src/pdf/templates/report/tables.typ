@@ -16,16 +16,17 @@
       },
       late-mark(row),
     ),
-    lines(
-      if given(row.value) and not wordy { bold(one-line(row.value)) },
-      if given(row.limits) { small(data.words.expected + " " + row.limits) },
-    ),
+    {
+      if not wordy { bold(one-line(row.value)) }
+      if given(row.limits) [ #box(small[(#row.limits)])]
+    },
     if row.result == none [] else { pill(row.result) },
   )
 }
 
-#let checklist(entry) = banded-table(
-  columns: (1fr, 122pt, 92pt),
+#let checklist(entry, sticky: false) = banded-table(
+  sticky: sticky,
+  columns: (1fr, 136pt, 92pt),
   align: (left, left, right),
   header: (bold(size: 9.2pt, fill: navy, entry.title), [], pill(entry.outcome)),
   rows: entry.rows.map(check-row),
@@ -33,6 +34,7 @@
 )
 
 #let materials(used) = banded-table(
+  sticky: true,
   columns: (1fr, 92pt),
   align: (left, right),
   header: (bold(size: 9.2pt, fill: navy, data.words.materials), []),
