@@ -19,7 +19,7 @@ export const reports = {
     'Aucun rapport n’est enregistré pour cette intervention.',
   ],
   version: ['Version {{version}}', 'Version {{version}}'],
-  code: ['code {{code}}', 'code {{code}}'],
+  code: ['Code {{code}}', 'Code {{code}}'],
   building: ['Being built', 'En préparation'],
   built: ['Built', 'Généré'],
   sent: ['Sent', 'Envoyé'],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { code, id, out, text } from '../api/fields';
 import { says } from '../api/validation';
-import { both, type Localized } from '../text/localized';
+import { both, type Language, type Localized } from '../text/localized';
 
 export const REVIEW_DAYS = 30;
 export const MAX_COMMENT_LENGTH = 2000;
@@ -14,6 +14,11 @@ export function isPoor(rating: number): boolean {
 
 export function starCount(rating: number): Localized {
   return rating === 1 ? both('1 star', '1 étoile') : both(`${rating} stars`, `${rating} étoiles`);
+}
+
+/** Always with one decimal: 4.0. */
+export function describeAverage(average: number, language: Language): string {
+  return average.toLocaleString(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 }
 
 export const review = z.object({

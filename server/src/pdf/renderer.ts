@@ -9,7 +9,7 @@ export interface Printout {
   template: string;
   /** Reaches the template as JSON, so that people's text is never read as markup. */
   data: object;
-  /** JPEG, PNG or SVG files, by the name that the template's `picture` asks for. */
+  /** JPEG or PNG files, by the name that the template's `picture` asks for. */
   pictures: Record<string, Uint8Array>;
   issuedAt: string;
 }
@@ -34,6 +34,7 @@ export interface WorkerOrder extends Pick<Printout, 'template' | 'pictures'> {
 
 const IDLE_MS = 10 * 60_000;
 const PREVIEW_DPI = 144;
+const A4_SHAPE = 297 / 210;
 
 function orderFor({ data, issuedAt, ...printout }: Printout): WorkerOrder {
   return {
@@ -46,9 +47,10 @@ function orderFor({ data, issuedAt, ...printout }: Printout): WorkerOrder {
 }
 
 /** Typst draws all the pages as one tall picture. */
-async function cutPages({ svg, pageCount }: { svg: string; pageCount: number }): Promise<Buffer[]> {
+async function cutPages(svg: string): Promise<Buffer[]> {
   const strip = sharp(Buffer.from(svg), { density: PREVIEW_DPI });
   const { width, height: fullHeight } = await strip.metadata();
+  const pageCount = Math.round(fullHeight / (width * A4_SHAPE));
   const height = Math.floor(fullHeight / pageCount);
   return Promise.all(
     Array.from({ length: pageCount }, (_, page) =>
@@ -73,10 +75,12 @@ export function typstRenderer(): Renderer {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
+    // A thread that blocks between tasks never runs the finalisers that free Typst's output.
+    atomics: 'disabled',
   });
   return {
     pdf: async (printout) => Buffer.from(await thread.run(orderFor(printout), { name: 'pdf' })),
-    pages: async (printout) => cutPages(await thread.run(orderFor(printout), { name: 'drawing' })),
+    pages: async (printout) => cutPages(await thread.run(orderFor(printout), { name: 'svg' })),
     close: () => thread.destroy(),
   };
 }

@@ -3,37 +3,34 @@ import { join } from 'node:path';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { workerData } from 'piscina';
 
+/** @typedef {import('./renderer').WorkerOrder} Order */
+
 /** @type {import('./renderer').WorkerSetup} */
 const { workspace, fontPaths } = workerData;
 const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontPaths }] });
 
-/** @typedef {import('./renderer').WorkerOrder} Order */
-
 /**
+ * `write` compiles and exports in one call: a compiled document that reaches JavaScript holds
+ * its pictures until it is collected.
  * @template Output
  * @param {Order} order
- * @param {(document: import('@myriaddreamin/typst-ts-node-compiler').NodeTypstDocument) => Output} write
+ * @param {(source: import('@myriaddreamin/typst-ts-node-compiler').CompileDocArgs) => Output} write
  */
 function typeset({ template, json, pictures }, write) {
   try {
-    for (const [name, { buffer, byteOffset, byteLength }] of Object.entries(pictures)) {
+    // Typst remembers the last content of every path, so pictures reuse the same few, by rank.
+    Object.values(pictures).forEach(({ buffer, byteOffset, byteLength }, rank) => {
       compiler.mapShadow(
-        join(workspace, 'pictures', name),
+        join(workspace, `picture-${rank}`),
         Buffer.from(buffer, byteOffset, byteLength),
       );
-    }
-    const compiled = compiler.compile({
-      mainFilePath: join(workspace, `${template}.typ`),
-      inputs: { data: json },
     });
-    const document = compiled.result;
-    if (document) return write(document);
-    throw new Error(
-      compiled
-        .takeDiagnostics()
-        ?.shortDiagnostics.map(({ message }) => message)
-        .join('; '),
-    );
+    const inputs = { data: json, pictures: JSON.stringify(Object.keys(pictures)) };
+    return write({ mainFilePath: join(workspace, `${template}.typ`), inputs });
+  } catch (cause) {
+    // Typst gives its reason as the error's code, which does not cross threads.
+    const { code, message } = /** @type {NodeJS.ErrnoException} */ (cause);
+    throw new Error(message || code, { cause });
   } finally {
     // Typst would otherwise keep every picture that it has ever set.
     compiler.resetShadow();
@@ -43,15 +40,11 @@ function typeset({ template, json, pictures }, write) {
 
 /** @param {Order} order */
 export function pdf(order) {
-  return typeset(order, (document) =>
-    compiler.pdf(document, { pdfStandard: 'a-2a', creationTimestamp: order.issuedAtSec }),
-  );
+  const options = { pdfStandard: 'a-2a', creationTimestamp: order.issuedAtSec };
+  return typeset(order, (source) => compiler.pdf(source, options));
 }
 
 /** @param {Order} order */
-export function drawing(order) {
-  return typeset(order, (document) => ({
-    svg: compiler.plainSvg(document),
-    pageCount: document.numOfPages,
-  }));
+export function svg(order) {
+  return typeset(order, (source) => compiler.plainSvg(source));
 }

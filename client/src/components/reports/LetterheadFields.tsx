@@ -103,7 +103,7 @@ export function SectionsField({ form }: LetterheadFieldProps): ReactNode {
   });
   const hidden = value ?? [];
   return (
-    <Column gap={4}>
+    <Column gap={10}>
       {optionalSections.map((section) => (
         <Toggle
           key={section}

@@ -13,7 +13,7 @@ import { buildAgain } from '@/controllers/reports/sending';
 import { useFormats } from '@/i18n/useFormats';
 import { DeliveryRow } from './DeliveryRow';
 import { ReportFileButtons } from './ReportFileButtons';
-import { SendButtons } from './SendButtons';
+import { SendMenu } from './SendMenu';
 
 const stateTones = { building: 'amber', built: 'green', failed: 'red', replaced: 'grey' } as const;
 
@@ -35,12 +35,11 @@ export function ReportVersion({ report, jobNumber, replaced }: ReportVersionProp
         <IconDisc icon={FileText} fill={replaced ? colors.muted : colors.navy} />
         <Column grow gap={1}>
           <Text variant="strong">{t('version', { version })}</Text>
-          <Row wrap gap={0} style={{ columnGap: 8 }}>
-            <Text variant="secondary">{formats.dateTime(report.createdAt)}</Text>
-            <Text variant="secondary" selectable>
-              {t('code', { code: report.code })}
-            </Text>
-          </Row>
+
+          <Text variant="secondary">{formats.dateTime(report.createdAt)}</Text>
+          <Text variant="small" selectable>
+            {t('code', { code: report.code })}
+          </Text>
         </Column>
         <Pill tone={stateTones[state]} label={t(state)} />
       </Row>
@@ -56,7 +55,7 @@ export function ReportVersion({ report, jobNumber, replaced }: ReportVersionProp
       {pdfKey && (
         <Row wrap>
           <ReportFileButtons fileKey={pdfKey} fileName={reportFileName(jobNumber, version)} />
-          {!replaced && <SendButtons report={report} />}
+          {!replaced && <SendMenu report={report} />}
         </Row>
       )}
     </Column>

@@ -18,7 +18,7 @@ export function SummaryPhotos({
   renderPhoto,
 }: SummaryPhotosProps): ReactNode {
   return (
-    <Row wrap gap={0} align="flex-start" justify="space-between" style={styles.grid}>
+    <Row wrap gap={6} align="flex-start" justify="space-between">
       {[...pairs.flat(), ...unpaired].map(({ id, label, caption }) => {
         const photo = photos.find((taken) => taken.id === id);
         return (
@@ -38,8 +38,7 @@ export function SummaryPhotos({
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: 12 },
-  tile: { width: '48.5%' },
+  tile: { width: '48.5%', paddingBottom: 6 },
   frame: {
     aspectRatio: 4 / 3,
     overflow: 'hidden',

@@ -1,4 +1,9 @@
-import { ratings, type ReviewSummary, starCount } from '@aplomb/domain/reviews/review';
+import {
+  describeAverage,
+  ratings,
+  type ReviewSummary,
+  starCount,
+} from '@aplomb/domain/reviews/review';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +24,7 @@ export function RatingSpread({ summary }: { summary: ReviewSummary }): ReactNode
     <Band tint="cream" gap={20} style={styles.band}>
       <Column gap={4} align="center">
         <Text variant="headline" weight="heavy" color="strong">
-          {formats.number(summary.average, 1)}
+          {describeAverage(summary.average, formats.language)}
         </Text>
         <Stars rating={summary.average} />
         <Text variant="small">{t('count', { count: summary.count })}</Text>

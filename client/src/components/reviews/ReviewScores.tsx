@@ -1,3 +1,4 @@
+import { describeAverage } from '@aplomb/domain/reviews/review';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/shared/Avatar';
@@ -48,7 +49,7 @@ export function ReviewScores({
               leading={by === 'type' ? <TradeDisc type={key} /> : <Avatar name={name} />}
               trailing={
                 <Column gap={2} align="flex-end">
-                  <Text variant="heading">{formats.number(average, 1)}</Text>
+                  <Text variant="heading">{describeAverage(average, formats.language)}</Text>
                   <Stars size={11} rating={average} />
                 </Column>
               }

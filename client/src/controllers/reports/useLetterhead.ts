@@ -8,6 +8,7 @@ import { change, type Remote, useRemote } from '@/api/queries';
 import { toast } from '@/context/feedback';
 import { useSettled } from '@/context/useSettled';
 import { type EntryForm, useEntryForm } from '@/controllers/shared/useEntryForm';
+import { useLeaveGuard } from '@/controllers/shared/useLeaveGuard';
 import { pickFile } from '@/device/documents';
 import { i18n } from '@/i18n';
 
@@ -18,7 +19,7 @@ export function useLetterhead(): Remote<Letterhead> {
 }
 
 export function useLetterheadForm(saved: Letterhead): EntryForm<Letterhead> {
-  return useEntryForm({
+  const form = useEntryForm({
     schema: letterheadChanges,
     initial: saved,
     save: async (changes) => {
@@ -26,6 +27,8 @@ export function useLetterheadForm(saved: Letterhead): EntryForm<Letterhead> {
       toast(i18n.t('saved'));
     },
   });
+  useLeaveGuard(form);
+  return form;
 }
 
 /** Follows the form. While a value is half typed, the last picture stays. */

@@ -15,7 +15,10 @@ export const pageStyles = new Html(css`
     color: #1f2937;
     font:
       16px/1.5 Inter,
-      system-ui,
+      -apple-system,
+      'Segoe UI',
+      Roboto,
+      Arial,
       sans-serif;
     overflow-wrap: anywhere;
   }

@@ -114,7 +114,10 @@ export async function sendReport(
   { id, to }: { id: string; to?: string },
 ): Promise<Report> {
   const { report, job } = await holdReport(tenant, id);
-  const invitesReview = !to && !report.snapshot.hiddenSections.includes('review');
+  const invitesReview =
+    !to &&
+    report.customerId === job.customerId &&
+    !report.snapshot.hiddenSections.includes('review');
   const review = invitesReview ? await issueReviewLink(tenant, job.id) : null;
   if (!(await emailReport(tenant, report, { to, review }))) throw reportProblems.noEmail();
   return describeReport(tenant, id);

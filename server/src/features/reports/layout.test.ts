@@ -140,6 +140,16 @@ test('12,000 characters with a 200-character word all stay on the page', async (
     expect(x + width).toBeLessThan(RIGHT_EDGE);
 });
 
+test('a word longer than a page, or words joined by no-break spaces, stay in view', async () => {
+  const { pages, text } = await print(saying(`${'Z'.repeat(6000)} ${'Zinc\u00A0'.repeat(100)}`));
+  expect(text.match(/Z/g)).toHaveLength(6100);
+  for (const { x, y, width } of pages.flatMap(({ pieces }) =>
+    pieces.filter((piece) => piece.text.includes('Z')),
+  )) {
+    expect([x + width < RIGHT_EDGE, y > 55]).toEqual([true, true]);
+  }
+});
+
 test.each([
   'Cœur de chaudière remplacé, 12 € à prévoir',
   'Zażółć gęślą jaźń',

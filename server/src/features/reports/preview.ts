@@ -45,7 +45,10 @@ export async function previewLetterhead(
 ): Promise<{ pages: string[] }> {
   const { renderer, settings } = visit.services;
   const edition = await visit.transact((acting) => specimenEdition(acting, changes));
-  const pictures = { ...specimenPictures, ...(await loadPictures(visit, edition.snapshot.firm)) };
+  const pictures = {
+    ...(await specimenPictures()),
+    ...(await loadPictures(visit, edition.snapshot.firm)),
+  };
   const pages = await renderer.pages(await reportPrintout(settings.PUBLIC_URL, edition, pictures));
   return { pages: pages.map((png) => `data:image/png;base64,${png.toString('base64')}`) };
 }

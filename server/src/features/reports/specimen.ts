@@ -3,20 +3,25 @@ import { reportWords } from '@aplomb/domain/reports/words';
 import type { ReportPhoto } from '@aplomb/domain/reports/work';
 import { both, type Language } from '@aplomb/domain/text/localized';
 import { tradeColors } from '@aplomb/domain/trades/trade';
+import sharp from 'sharp';
 import type { Printout } from '../../pdf/renderer';
 import type { Snapshot } from './snapshot';
 
-const drawing = (shapes: string): Buffer =>
-  Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 240 100">${shapes}</svg>`);
-
-export const specimenPictures: Printout['pictures'] = {
-  photo: drawing(
+const shapes = {
+  photo:
     '<path fill="#E5E7EB" d="M0 0h240v100H0z"/><g fill="#B6BBC6"><circle cx="138" cy="36" r="6"/><path d="m92 68 20-28 14 18 8-8 14 18z"/></g>',
-  ),
-  signature: drawing(
+  signature:
     '<path d="M8 80C40 0 50 100 76 44s30 46 60 10 60 14 96-12" fill="none" stroke="#1E1951" stroke-width="3"/>',
-  ),
 };
+
+function draw(shape: string): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 240 100">${shape}</svg>`;
+  return sharp(Buffer.from(svg)).resize(480).png().toBuffer();
+}
+
+export async function specimenPictures(): Promise<Printout['pictures']> {
+  return { photo: await draw(shapes.photo), signature: await draw(shapes.signature) };
+}
 
 /** What the settings' preview prints: a short report that has every optional section. */
 export function specimen(

@@ -47,8 +47,7 @@
   show heading: set block(spacing: 0pt)
   show heading.where(level: 1): set text(size: 15pt, fill: night)
   show heading.where(level: 2): set text(size: 9.2pt, fill: navy)
-  // A long word moves down whole if that is enough, and otherwise breaks anywhere.
-  show regex("[^\s]{22,}"): word => box(word.text.clusters().chunks(3).map(part => box(part.join())).join())
+  show regex("[^ \n]{22,48}"): long-word
 
   let header = context if here().page() > 1 {
     grid(

@@ -12,7 +12,17 @@
 /// Sets the values that are given, each under the last.
 #let lines(..values) = values.pos().filter(given).join(linebreak())
 
-#let picture(name, ..options) = image("/pictures/" + name, fit: "contain", ..options)
+#let picture-names = json(bytes(sys.inputs.pictures))
+
+/// One of the printout's pictures, whole and unstretched inside `width` by `height`.
+/// It is linked from an SVG, because Typst then copies a JPEG without decoding it first.
+#let picture(name, width: 0pt, height: 0pt, alt: none, anchor: "xMidYMid") = {
+  let size = "width='" + str(width.pt()) + "' height='" + str(height.pt()) + "'"
+  let file = "picture-" + str(picture-names.position(known => known == name))
+  let linked = "<image href='" + file + "' " + size + " preserveAspectRatio='" + anchor + "'/>"
+  let drawing = "<svg xmlns='http://www.w3.org/2000/svg' " + size + ">" + linked + "</svg>"
+  image(bytes(drawing), format: "svg", width: width, height: height, alt: alt)
+}
 
 #let icon(drawing, ink, size: 11pt) = pdf.artifact(
   image(bytes(drawing.replace("currentColor", rgb(ink).to-hex())), format: "svg", width: size),
@@ -45,10 +55,18 @@
 
 #let panel(body, ..style) = block(width: 100%, radius: corner, inset: 11pt, ..style, body)
 
+#let direction-of(words) = if words.contains(regex("^\P{L}*\p{Arabic}")) { rtl } else { ltr }
+
+/// It moves down whole if that is enough, and otherwise breaks anywhere.
+#let long-word(word) = box({
+  set text(dir: direction-of(word.text), overhang: false)
+  for part in word.text.clusters().chunks(4) { box(part.join()) }
+})
+
 /// Text as it was typed. Each line runs in its own direction, and empty lines count as one.
 #let prose(words) = for passage in words.split(regex("\n\s*\n")) {
   block(width: 100%, spacing: 1.3em, for line in passage.split("\n") {
-    set text(dir: rtl) if line.contains(regex("^\P{L}*\p{Arabic}"))
+    set text(dir: direction-of(line))
     par(line)
   })
 }

@@ -5,7 +5,13 @@
 
 #let signed(signature, height: auto) = panel(stroke: outline, height: height, {
   caps(words.signature)
-  block(spacing: 6pt, height: 42pt, picture(signature.fileKey, alt: words.signature, height: 42pt))
+  block(spacing: 6pt, picture(
+    signature.fileKey,
+    alt: words.signature,
+    width: 220pt,
+    height: 44pt,
+    anchor: "xMinYMid",
+  ))
   lines(bold(one-line(signature.name)), small(signature.when))
 })
 

@@ -3,7 +3,7 @@ import Forward from 'lucide-react-native/icons/forward';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/shared/Button';
+import { ActionMenu } from '@/components/shared/ActionMenu';
 import { FormSheet } from '@/components/shared/form/FormSheet';
 import { TextField } from '@/components/shared/form/TextField';
 import { sendReport, useSendElsewhere } from '@/controllers/reports/sending';
@@ -25,25 +25,22 @@ function AddressSheet({ report, onClose }: { report: Report; onClose(): void }):
   );
 }
 
-export function SendButtons({ report }: { report: Report }): ReactNode {
+export function SendMenu({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation('reports');
   const [asking, setAsking] = useState(false);
   const triedBefore = report.deliveries.some(({ recipient }) => recipient === report.customerEmail);
   return (
     <>
-      {report.customerEmail && (
-        <Button
-          look="outline"
-          icon={Send}
-          label={t(triedBefore ? 'sendAgain' : 'sendToCustomer')}
-          onPress={() => sendReport(report)}
-        />
-      )}
-      <Button
-        look="outline"
-        icon={Forward}
-        label={t('sendElsewhere')}
-        onPress={() => setAsking(true)}
+      <ActionMenu
+        label={t('send')}
+        actions={[
+          report.customerEmail !== null && {
+            icon: Send,
+            label: t(triedBefore ? 'sendAgain' : 'sendToCustomer'),
+            run: () => sendReport(report),
+          },
+          { icon: Forward, label: t('sendElsewhere'), run: () => setAsking(true) },
+        ]}
       />
       {asking && <AddressSheet report={report} onClose={() => setAsking(false)} />}
     </>
