@@ -8,7 +8,7 @@ import { createJob } from '@aplomb/server/features/interventions/create';
 import { announce } from '@aplomb/server/features/planning/announcements';
 import { readSituation } from '@aplomb/server/features/planning/queries';
 import { isOffered, readCatalogue } from '@aplomb/server/features/trades/catalogue';
-import { pick } from './chance';
+import { between, pick } from './chance';
 import { requestFor } from './requests';
 
 const DAYS_AHEAD = 7;
@@ -29,13 +29,14 @@ export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
   const offered = [...catalogue.jobTypes.values()].filter(
     (jobType) => isOffered(catalogue, jobType) && jobType.durationMin <= 180,
   );
+  let turn = Math.floor(between(0, sites.length));
   return ({ skills }) => {
     const able = offered.filter((jobType) =>
       jobType.skills.every((skill) => skills.includes(skill)),
     );
     const { trade, code, durationMin } = pick(able.length > 0 ? able : offered);
     return {
-      siteId: pick(sites).id,
+      siteId: found(sites[turn++ % sites.length]).id,
       type: trade,
       jobTypes: [code],
       durationMin,

@@ -44,7 +44,11 @@ export default function MyMap(): ReactNode {
   ));
   return (
     <Screen fixed title={t('myTitle')}>
-      <MapWithList map={<MapView markers={jobMarkers(jobs, language, selectedId, select)} />}>
+      <MapWithList
+        map={
+          <MapView loading={!pins.data} markers={jobMarkers(jobs, language, selectedId, select)} />
+        }
+      >
         <Card tight gap={2} style={{ flexGrow: 1 }}>
           <SectionHeading title={t('stops')} aside={jobs.length} />
           <Loaded remote={pins} rows={3}>

@@ -29,7 +29,7 @@ const legend = ['scheduled', 'en_route', 'in_progress', 'completed'] as const;
 
 export default function LiveMapScreen(): ReactNode {
   const { t } = useTranslation(['map', 'common']);
-  const { now, jobs, team, selectedId, select } = useLiveMap();
+  const { now, jobs, loading, team, selectedId, select } = useLiveMap();
   const { ago, language } = useFormats();
   const { desk } = useWindowSize();
   const router = useRouter();
@@ -78,7 +78,12 @@ export default function LiveMapScreen(): ReactNode {
   return (
     <Screen fixed title={t('title')} tools={key}>
       <MapWithList
-        map={<MapView markers={[...jobMarkers(jobs, language, selectedId, select), ...people]} />}
+        map={
+          <MapView
+            loading={loading}
+            markers={[...jobMarkers(jobs, language, selectedId, select), ...people]}
+          />
+        }
       >
         {desk && title && (
           <Section

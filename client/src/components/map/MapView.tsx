@@ -20,6 +20,7 @@ interface MapViewProps {
   markers: Marker[];
   /** What the view holds until it is moved. The markers, if left out. */
   frame?: Point[];
+  loading?: boolean;
   onPressAt?(point: Point): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -98,7 +99,7 @@ export function MapView({ children, ...map }: PropsWithChildren<MapViewProps>): 
       }
     >
       <View style={StyleSheet.absoluteFill}>
-        {size.height > 0 && <Surface {...map} size={size} />}
+        {size.height > 0 && !map.loading && <Surface {...map} size={size} />}
       </View>
       {children}
     </View>

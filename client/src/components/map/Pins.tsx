@@ -47,7 +47,9 @@ const styles = StyleSheet.create({
     borderColor: colors.white,
     boxShadow: floatingShadow,
   },
+  // Stands above the point, so that it does not hide the job it is at.
   person: {
+    marginBottom: 76,
     flexDirection: 'row',
     gap: 6,
     padding: 3,

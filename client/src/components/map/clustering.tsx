@@ -24,7 +24,7 @@ export function clustered(
   }
 
   const index = new Supercluster<{ marker: Marker }, object>({
-    radius: 64,
+    radius: 76,
     maxZoom: MAX_ZOOM - 1,
   }).load(
     crowd.map((marker) => ({

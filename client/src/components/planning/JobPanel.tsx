@@ -31,8 +31,15 @@ function Assignment({ advice, planning }: { advice: Advice; planning: Planning }
     <>
       <Fact label={t('when')} value={`${weekday(plannedStart)}, ${time(plannedStart)}`} />
       <SuggestionList advice={advice} chosenId={person?.id} choose={choose} />
-      {person && <Consequences advice={advice} technicianId={person.id} remedy={remedy} choose={choose} />}
-      {person && <Button label={t('assign', { name: person.name.split(' ')[0], time: time(plannedStart) })} onPress={planning.assignSelected} />}
+      {person && (
+        <Consequences advice={advice} technicianId={person.id} remedy={remedy} choose={choose} />
+      )}
+      {person && (
+        <Button
+          label={t('assign', { name: person.name.split(' ')[0], time: time(plannedStart) })}
+          onPress={planning.assignSelected}
+        />
+      )}
     </>
   );
 }
@@ -45,9 +52,20 @@ function Booking({ job }: { job: JobRecord }): ReactNode {
   const seen = job.seenAt ? t('seenAt', { when: ago(job.seenAt, now) }) : t('notSeen');
   return (
     <>
-      <Fact label={t('when')} value={span && `${shortWeekday(span.start)}, ${time(span.start)} – ${time(span.end)}`} />
-      <Fact label={t('technician')} value={job.technicianName} detail={job.status === 'scheduled' ? seen : null} />
-      <Fact label={t('where')} value={job.siteAddress} detail={job.customer.phone && phone(job.customer.phone)} />
+      <Fact
+        label={t('when')}
+        value={span && `${shortWeekday(span.start)}, ${time(span.start)} – ${time(span.end)}`}
+      />
+      <Fact
+        label={t('technician')}
+        value={job.technicianName}
+        detail={job.status === 'scheduled' ? seen : null}
+      />
+      <Fact
+        label={t('where')}
+        value={job.siteAddress}
+        detail={job.customer.phone && phone(job.customer.phone)}
+      />
     </>
   );
 }
@@ -65,14 +83,36 @@ export function JobPanel({ planning }: { planning: Planning }): ReactNode {
       {(job) => (
         <Column>
           <Row gap={6}>
-            {job.priority === 'emergency' && advice ? <EmergencyPill /> : <StatusPill status={job.status} />}
-            <Text grow variant="small">{advice ? t('logged', { when: ago(job.createdAt, now) }) : job.number}</Text>
+            {job.priority === 'emergency' && advice ? (
+              <EmergencyPill />
+            ) : (
+              <StatusPill status={job.status} />
+            )}
+            <Text grow variant="small">
+              {advice ? ago(job.createdAt, now) : job.number}
+            </Text>
             {advice && <ActionMenu look="quiet" actions={menuOf(job)} />}
-            {desk && <Button round look="quiet" icon={X} label={t('common:close')} onPress={() => planning.setAddress({ job: undefined })} />}
+            {desk && (
+              <Button
+                round
+                look="quiet"
+                icon={X}
+                label={t('common:close')}
+                onPress={() => planning.setAddress({ job: undefined })}
+              />
+            )}
           </Row>
           <JobBand job={job} detail={`${job.customerName} · ${duration(job.durationMin)}`} />
-          {job.description !== '' && <Text variant="secondary" color="body" numberOfLines={4}>{job.description}</Text>}
-          {advice ? <Loaded remote={advice} rows={2}>{(ready) => <Assignment advice={ready} planning={planning} />}</Loaded> : (
+          {job.description !== '' && (
+            <Text variant="secondary" color="body" numberOfLines={4}>
+              {job.description}
+            </Text>
+          )}
+          {advice ? (
+            <Loaded remote={advice} rows={2}>
+              {(ready) => <Assignment advice={ready} planning={planning} />}
+            </Loaded>
+          ) : (
             <>
               <Booking job={job} />
               <Divider />

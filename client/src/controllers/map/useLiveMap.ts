@@ -20,6 +20,7 @@ export interface PersonNow {
 export interface LiveMap {
   now: string;
   jobs: PinnedJob[];
+  loading: boolean;
   team: Remote<PersonNow[]>;
   /** A job's or a person's id. */
   selectedId: string | undefined;
@@ -32,7 +33,8 @@ export function useLiveMap(): LiveMap {
   const date = dayOf(now, zone);
   const [{ selected }, setAddress] = useAddressState<'selected'>();
   const plan = useRemote(planningEndpoints.plan, { from: date, to: date });
-  const jobs = useRemote(planningEndpoints.pins, { date }).data?.items ?? [];
+  const pins = useRemote(planningEndpoints.pins, { date }).data;
+  const jobs = pins?.items ?? [];
   const fixes = useRemote(planningEndpoints.positions, {}).data?.items ?? [];
 
   const situation = plan.data && { ...plan.data, now, zone };
@@ -51,6 +53,7 @@ export function useLiveMap(): LiveMap {
   return {
     now,
     jobs,
+    loading: !pins,
     team: { ...plan, data: team },
     selectedId: selected,
     select: (id) => setAddress({ selected: id }),

@@ -19,27 +19,74 @@ import { Loaded } from '@/components/shared/States';
 import type { JobEditing } from '@/controllers/interventions/useJobEditor';
 import { useFormats } from '@/i18n/useFormats';
 
-export function BookingFields({ form, values: { technicianId }, advice, remedy, choose }: JobEditing): ReactNode {
+export function BookingFields({
+  form,
+  values: { technicianId, day },
+  advice,
+  remedy,
+  choose,
+}: JobEditing): ReactNode {
   const { t } = useTranslation(['jobEditor', 'planning']);
-  const { say } = useFormats();
+  const { say, weekday } = useFormats();
   const [suggesting, setSuggesting] = useState(false);
   const team = useRemote(teamEndpoints.list, { limit: 500 }).data?.items ?? [];
-  const people = team.filter(({ id, active, worksInField }) => (active && worksInField) || id === technicianId)
+  const people = team
+    .filter(({ id, active, worksInField }) => (active && worksInField) || id === technicianId)
     .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={28} /> }));
 
   return (
     <>
-      <SegmentedField form={form} name="priority" label={t('priority')} options={priority.options.map((value) => ({ value, label: say(priorityNames[value]) }))} />
-      <MomentField form={form} name="day" mode="date" label={t('date')} />
+      <SegmentedField
+        form={form}
+        name="priority"
+        label={t('priority')}
+        options={priority.options.map((value) => ({ value, label: say(priorityNames[value]) }))}
+      />
+      <MomentField
+        form={form}
+        name="day"
+        mode="date"
+        label={t('date')}
+        hint={day ? weekday(day) : undefined}
+      />
       <Columns min={120}>
         <MomentField form={form} name="plannedStart" mode="time" label={t('start')} />
-        <TextField form={form} name="durationMin" kind="integer" suffix={t('minutes')} label={t('duration')} />
+        <TextField
+          form={form}
+          name="durationMin"
+          kind="integer"
+          suffix={t('minutes')}
+          label={t('duration')}
+        />
       </Columns>
-      <SelectField form={form} name="technicianId" label={t('technician')} options={[{ value: '', label: t('unassigned') }, ...people]} />
-      {!suggesting && <Button look="navy" icon={LocateFixed} label={t('planning:suggest')} onPress={() => setSuggesting(true)} />}
+      <SelectField
+        form={form}
+        name="technicianId"
+        label={t('technician')}
+        options={[{ value: '', label: t('unassigned') }, ...people]}
+      />
+      {!suggesting && (
+        <Button
+          look="navy"
+          icon={LocateFixed}
+          label={t('planning:suggest')}
+          onPress={() => setSuggesting(true)}
+        />
+      )}
       {suggesting && !advice && <Notice tone="blue" text={t('needsTime')} />}
-      {suggesting && advice && <Loaded remote={advice} rows={2}>{(ready) => <SuggestionList advice={ready} chosenId={technicianId} choose={choose} />}</Loaded>}
-      {advice?.data && technicianId && <Consequences advice={advice.data} technicianId={technicianId} remedy={remedy} choose={choose} />}
+      {suggesting && advice && (
+        <Loaded remote={advice} rows={2}>
+          {(ready) => <SuggestionList advice={ready} chosenId={technicianId} choose={choose} />}
+        </Loaded>
+      )}
+      {advice?.data && technicianId && (
+        <Consequences
+          advice={advice.data}
+          technicianId={technicianId}
+          remedy={remedy}
+          choose={choose}
+        />
+      )}
     </>
   );
 }

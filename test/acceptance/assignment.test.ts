@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { createFirm } from '../support/firm';
+import { serverForSuite } from '../support/suite';
+
+const server = await serverForSuite({ backgroundWork: true });
+
+async function follow(person) {
+  const response = await fetch(`${server.url}/api/live`, {
+    headers: { authorization: `Bearer ${person.token}` },
+  });
+  const heard = { text: '' };
+  const sink = new WritableStream({ write: (chunk) => void (heard.text += Buffer.from(chunk)) });
+  response.body.pipeTo(sink).catch(() => undefined);
+  return heard;
+}
+
+test('Acceptance check 4: an assigned technician receives a push within one minute', async () => {
+  const firm = await createFirm(server);
+  const [technician, colleague, planner] = [
+    await firm.hire(),
+    await firm.hire(),
+    await firm.hire({ role: 'planner' }),
+  ];
+  const stranger = (await createFirm(server)).admin;
+  const job = await firm.book(null);
+  const [own, colleagues, strangers] = await Promise.all(
+    [technician, colleague, stranger].map(follow),
+  );
+
+  await planner.patch(`/interventions/${job.id}`, { technicianId: technician.id });
+
+  await expect
+    .poll(() => server.sent.pushes, { timeout: 59_000 })
+    .toMatchObject([{ userId: technician.id, title: 'New job · Burst pipe' }]);
+  expect((await technician.get('/inbox')).items).toMatchObject([{ link: `/jobs/${job.id}` }]);
+  await expect.poll(() => own.text, { timeout: 10_000 }).toMatch(/interventions.*inbox/s);
+  expect(colleagues.text + strangers.text).not.toContain('topic');
+});

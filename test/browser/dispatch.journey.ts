@@ -1,0 +1,128 @@
+import { addMinutes } from '@aplomb/domain/time/calendar';
+import { phone } from '../support/chromium';
+import { oberkampf } from '../support/fakeGeocoder';
+import { arrive, moveTo } from '../support/fieldWork';
+import { at, block, day } from './calendar';
+import { button, expect, test } from './fixtures';
+
+const pin = { lat: oberkampf.lat, lng: oberkampf.lng };
+const homeAt = (km) => ({ homeLat: pin.lat + km / 111.195, homeLng: pin.lng });
+const suggestions = (page) => page.getByRole('group', { name: 'Suggested technicians' });
+
+async function startBooking(page) {
+  await button(page, 'New intervention').click();
+  await page.getByLabel('Name, phone or address').fill('fournil');
+  await button(page.getByRole('dialog'), /^Fournil des Lilas/)
+    .first()
+    .click();
+  await button(page, /^Type of work/).click();
+  await page.getByRole('searchbox', { name: 'Search' }).fill('leak repair');
+  await page.keyboard.press('Enter');
+}
+
+test('Acceptance check 3: the technician at 2 km is suggested before the one at 10 km', async ({
+  firm,
+  open,
+}) => {
+  await firm.hire({ name: 'Awa Diallo', ...homeAt(10) });
+  await firm.hire({ name: 'Paul Renard', ...homeAt(2) });
+  await firm.hire({ name: 'Théo Vidal', skills: ['electrical'], ...homeAt(1) });
+  await firm.addCustomer({}, pin);
+  const page = await open(firm.admin, `/planning?day=${day}`);
+  await startBooking(page);
+  await button(page, 'Suggest technician').click();
+
+  const offers = suggestions(page).getByRole('button', { name: /km/ });
+  await expect(offers).toHaveText([/Paul Renard.*home base.*2 km/, /Awa Diallo.*10 km/]);
+  await expect(suggestions(page)).toContainText('Théo Vidal (missing skill: Plumbing)');
+  await offers.first().click();
+  await button(page, 'Save and assign').click();
+  await expect(block(page, 'Leak repair')).toContainText('09:00');
+});
+
+test('an emergency shifts the job it displaces, and reaches the technician’s open screen', async ({
+  server,
+  firm,
+  open,
+}) => {
+  const technician = await firm.hire();
+  const routine = await firm.book(technician, {
+    title: 'Leaking tap',
+    plannedStart: addMinutes(server.clock.now(), 30),
+  });
+  const emergency = await firm.book(null, { priority: 'emergency' });
+  const field = await open(technician, '/inbox', phone);
+  await expect(field.getByText('New job · Leaking tap').first()).toBeVisible();
+
+  const page = await open(firm.admin, '/planning');
+  await page.getByText('Burst pipe').click();
+  await expect(page.getByText(/Leaking tap · \d\d:\d\d → \d\d:\d\d/)).toBeVisible();
+  await button(page, /^Assign to Inès/).click();
+
+  await button(field, /^Emergency · Burst pipe/).click();
+  await expect(field).toHaveURL(new RegExp(`/jobs/${emergency.id}`));
+  const startOf = async ({ id }) => (await firm.admin.get(`/interventions/${id}`)).plannedStart;
+  expect(await startOf(routine)).toBe(addMinutes(await startOf(emergency), 60));
+});
+
+test('an emergency over work in progress warns, and an open break refuses', async ({
+  server,
+  firm,
+  open,
+}) => {
+  const technician = await firm.hire();
+  await arrive(technician, await firm.book(technician));
+  const page = await open(firm.admin, '/planning');
+  await startBooking(page);
+  await page.getByRole('radio', { name: 'Emergency' }).click();
+  await button(page, 'Suggest technician').click();
+  await button(suggestions(page), /Inès Carré/).click();
+  await expect(page.getByText('which Inès Carré has in progress')).toBeVisible();
+
+  await technician.post('/breaks', { start: server.clock.now() });
+  await button(page, 'Save and assign').click();
+  await expect(page.getByText('Check the fields marked in red.')).toBeVisible();
+  await expect(page.getByText('Inès Carré is on a break.').first()).toBeVisible();
+});
+
+test('an absence lists the jobs to move, and sends them to be planned', async ({ firm, open }) => {
+  await firm.book(await firm.hire(), { plannedStart: at('09:00') });
+  const page = await open(firm.admin, `/planning?day=${day}`);
+  await block(page, 'Inès Carré').click();
+  await button(page, 'Record an absence').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('1 job to move')).toBeVisible();
+  await button(page, 'Send all to “To plan”').click();
+  await page.keyboard.press('Escape');
+  await expect(block(page, 'Burst pipe')).toBeHidden();
+
+  await page.getByText('Burst pipe').click();
+  await expect(suggestions(page)).toContainText('Inès Carré (absent)');
+  await expect(suggestions(page)).toContainText('Next free slots');
+});
+
+test('the live map clusters jobs, and shows who is located and who is not', async ({
+  server,
+  firm,
+  open,
+}) => {
+  const [ines, malik] = [await firm.hire(), await firm.hire({ name: 'Malik Sorel' })];
+  const siteAt = async (lat) => (await firm.addCustomer({}, { ...pin, lat })).site.id;
+  const job = await firm.book(ines, { siteId: await siteAt(48.86) });
+  await firm.book(malik, { title: 'Leaking tap', siteId: await siteAt(48.8604) });
+  await moveTo(ines, job, 'en_route');
+  await ines.post('/location-fixes', {
+    interventionId: job.id,
+    ...pin,
+    lat: 48.84,
+    accuracyM: 10,
+    at: server.clock.now(),
+  });
+
+  const page = await open(firm.admin, '/map');
+  await expect(button(page, 'Inès Carré, just now')).toBeVisible();
+  await expect(button(page, /^Malik Sorel/)).toContainText('Position unavailable');
+  await button(page, '2 jobs here').click();
+  await button(page, /^Leaking tap/).click();
+  await expect(button(page, 'Open the job')).toBeVisible();
+});
