@@ -10,8 +10,17 @@ document.addEventListener('touchmove', (event) => scrollingHeld && event.prevent
   passive: false,
 });
 
+// The click that follows a lifted finger would land on whatever its long press has just opened.
+let touchWasHeld = false;
+document.addEventListener('touchstart', () => (touchWasHeld = false));
+document.addEventListener(
+  'touchend',
+  (event) => touchWasHeld && event.cancelable && event.preventDefault(),
+);
+
 export function holdScrolling(held: boolean): void {
   scrollingHeld = held;
+  touchWasHeld ||= held;
 }
 
 export function deskEvents({ onKey, onMenu }: DeskEvents): object {

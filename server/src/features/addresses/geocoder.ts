@@ -20,8 +20,11 @@ export function addressBook(pool: pg.Pool): Geocoder {
   return {
     search,
     locate: async (typed, from) => {
-      const [best] = await search(typed, from);
-      return best?.sure ? best : null;
+      const [best, ...others] = await search(typed, from);
+      const safest = best?.hasTwin
+        ? others.find(({ precision }) => precision === 'town' || precision === 'postcode')
+        : best;
+      return safest?.sure ? safest : null;
     },
   };
 }

@@ -7,7 +7,16 @@ import { coreOf, houseNumber, spell } from './spelling';
 import { streetLines } from './streetShape';
 import { withoutDistrict } from './towns';
 
-const needed = ['numero', 'rep', 'nom_voie', 'code_postal', 'code_insee', 'nom_commune', 'lon', 'lat'] as const;
+const needed = [
+  'numero',
+  'rep',
+  'nom_voie',
+  'code_postal',
+  'code_insee',
+  'nom_commune',
+  'lon',
+  'lat',
+] as const;
 type Entry = Record<(typeof needed)[number], string>;
 
 interface Street {
@@ -22,7 +31,8 @@ export interface ImportCount {
 
 function checkHeader(columns: string[]): string[] {
   const missing = needed.filter((column) => !columns.includes(column));
-  if (missing.length > 0) throw new Error(`This is not a Base Adresse Nationale file: it lacks ${missing.join(', ')}.`);
+  if (missing.length > 0)
+    throw new Error(`This is not a Base Adresse Nationale file: it lacks ${missing.join(', ')}.`);
   return columns;
 }
 
@@ -50,12 +60,20 @@ async function load(client: pg.PoolClient, entries: AsyncIterable<Entry>): Promi
   const finished = new Set<string>();
   const streets = new Map<string, Street>();
   let townCode = '';
+  // A street's rows follow one another, so its name is spelt out once.
+  let named = { as: '', spelling: '' };
 
   const finishTown = async (): Promise<void> => {
-    if (finished.has(townCode)) throw new Error(`The rows of commune ${townCode} are not together. Sort the file by code_insee.`);
+    if (finished.has(townCode))
+      throw new Error(
+        `The rows of commune ${townCode} are not together. Sort the file by code_insee.`,
+      );
     finished.add(townCode);
     await client.query('delete from streets where town_code = $1', [townCode]);
-    await client.query('insert into streets select * from json_populate_recordset(null::streets, $1)', [JSON.stringify([...streets.values()].map(rowOf))]);
+    await client.query(
+      'insert into streets select * from json_populate_recordset(null::streets, $1)',
+      [JSON.stringify([...streets.values()].map(rowOf))],
+    );
     streets.clear();
   };
 
@@ -68,7 +86,9 @@ async function load(client: pg.PoolClient, entries: AsyncIterable<Entry>): Promi
     if (entry.code_insee !== townCode) await finishTown();
     townCode = entry.code_insee;
 
-    const key = `${entry.code_postal} ${spell(entry.nom_voie).join(' ')}`;
+    if (entry.nom_voie !== named.as)
+      named = { as: entry.nom_voie, spelling: spell(entry.nom_voie).join(' ') };
+    const key = `${entry.code_postal} ${named.spelling}`;
     const street = streets.get(key) ?? { entry, houses: new Map() };
     streets.set(key, street);
     street.houses.set(houseNumber(entry.numero, entry.rep), point);
@@ -83,8 +103,16 @@ export async function importAddresses(pool: pg.Pool, csv: Readable): Promise<Imp
   const client = await pool.connect();
   try {
     await client.query('begin');
-    const entries = parse({ delimiter: ';', bom: true, relaxQuotes: true, skipEmptyLines: true, columns: checkHeader });
-    const count = await pipeline(csv, entries, (rows) => load(client, rows as AsyncIterable<Entry>));
+    const entries = parse({
+      delimiter: ';',
+      bom: true,
+      relaxQuotes: true,
+      skipEmptyLines: true,
+      columns: checkHeader,
+    });
+    const count = await pipeline(csv, entries, (rows) =>
+      load(client, rows as AsyncIterable<Entry>),
+    );
     await client.query('commit; analyze streets');
     return count;
   } finally {

@@ -1,4 +1,5 @@
 import type { BaseMap, Bounds } from '@aplomb/domain/addresses/endpoints';
+import { found } from '@aplomb/domain/api/problem';
 import { geoIdentity, geoPath, geoStream } from 'd3-geo';
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
@@ -15,7 +16,9 @@ async function readAtlas(scale: string): Promise<Landmass[]> {
   const topology = await readBundled<Parameters<typeof feature>[0]>(
     `world-atlas/countries-${scale}.json`,
   );
-  const countries = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+  const countries = feature(topology, found(topology.objects.countries)) as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
   return countries.features
     .flatMap(({ geometry }) =>
       geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,

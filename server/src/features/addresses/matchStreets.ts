@@ -16,33 +16,58 @@ interface Candidate extends Point {
 const SURE_FROM = 0.8;
 const OFFERED_FROM = 0.6;
 
-async function findCandidates(pool: pg.Pool, address: TypedAddress, near: Point | null): Promise<Candidate[]> {
+async function findCandidates(
+  pool: pg.Pool,
+  address: TypedAddress,
+  near: Point | null,
+): Promise<Candidate[]> {
   const { words, townWords, towns, postcode, number } = address;
   const street = words.slice(0, words.length - townWords);
   const { rows } = await pool.query<Candidate>({
     name: 'street_candidates',
     text: `select name, spelling, town, postcode, lat, lng, numbers -> $3::text as house from streets
-      where core % $1 or core % $2 or core %> $1
-      order by greatest(similarity(core, $1), similarity(core, $2), 0.8 * word_similarity($1, core))
+      where core % $1 or core % $2 or core %> $1 or core % split_part($1, ' ', 1)
+      order by greatest(similarity(core, $1), similarity(core, $2),
+          0.8 * word_similarity($1, core), 0.8 * similarity(core, split_part($1, ' ', 1)))
         + 0.3 * (postcode = $4 or town = any($5))::int desc, point(lng, lat) <-> point($6, $7), size desc
       limit 30`,
-    values: [coreOf(street).join(' '), coreOf(words).join(' '), number, postcode ?? '', towns.map(({ name }) => name), near?.lng, near?.lat],
+    values: [
+      coreOf(street).join(' '),
+      coreOf(words).join(' '),
+      number,
+      postcode ?? '',
+      towns.map(({ name }) => name),
+      near?.lng,
+      near?.lat,
+    ],
   });
   return rows;
 }
 
 /** How well some typed words name a street: in full, without its small words, or only begun. */
 function fit(typed: string[], name: string[], mayBeUnfinished: boolean): number {
-  const begun = [name, withoutLinks(name), coreOf(name)].some((form) => form.join('').startsWith(typed.join('')));
-  return Math.max(likeness(typed, name), 0.97 * likeness(withoutLinks(typed), withoutLinks(name)), 0.9 * likeness(typed, coreOf(name)), mayBeUnfinished && begun ? 0.79 : 0);
+  const begun = [name, withoutLinks(name), coreOf(name)].some((form) =>
+    form.join('').startsWith(typed.join('')),
+  );
+  return Math.max(
+    likeness(typed, name),
+    0.97 * likeness(withoutLinks(typed), withoutLinks(name)),
+    0.9 * likeness(typed, coreOf(name)),
+    mayBeUnfinished && begun ? 0.79 : 0,
+  );
 }
 
 /** Finds the run of words that best names the street. Each other word, but the town's, counts against. */
 function bestRun(words: string[], street: Candidate): { fit: number; score: number; end: number } {
   const name = street.spelling.split(' ');
-  const town = spell(street.town);
-  const strays = words.map((word) => (town.some((part) => likeness([word], [part]) >= 0.6 || part.startsWith(word)) ? 0 : 0.02 * Math.min(word.length, 6)));
-  const cost = (from: number, to?: number): number => strays.slice(from, to).reduce((sum, stray) => sum + stray, 0);
+  const town = [...spell(street.town), 'france'];
+  const strays = words.map((word) =>
+    town.some((part) => likeness([word], [part]) >= 0.6 || part.startsWith(word))
+      ? 0
+      : 0.02 * Math.min(word.length, 6),
+  );
+  const cost = (from: number, to?: number): number =>
+    strays.slice(from, to).reduce((sum, stray) => sum + stray, 0);
 
   let best = { fit: 0, score: -Infinity, end: 0 };
   for (let start = 0; start < words.length; start++) {
@@ -55,11 +80,16 @@ function bestRun(words: string[], street: Candidate): { fit: number; score: numb
   return best;
 }
 
-function judge(street: Candidate, address: TypedAddress, near: Point | null): Match & { score: number } {
+function judge(
+  street: Candidate,
+  address: TypedAddress,
+  near: Point | null,
+): Match & { score: number } {
   const { words, towns, townWords, postcode, number } = address;
   const run = bestRun(words, street);
   const namesTown = townWords > 0 && run.end <= words.length - townWords;
-  const inNamedTown = namesTown && towns.some((town) => likeness(spell(town.name), spell(street.town)) > 0.8);
+  const inNamedTown =
+    namesTown && towns.some((town) => likeness(spell(town.name), spell(street.town)) > 0.8);
   const samePostcode = postcode === street.postcode;
   // A long street crosses a city's districts, so a neighbouring postcode alone does not rule it out.
   const sameCity = inNamedTown && (!postcode || postcode.startsWith(street.postcode.slice(0, 2)));
@@ -69,18 +99,34 @@ function judge(street: Candidate, address: TypedAddress, near: Point | null): Ma
   const [lng, lat] = street.house ?? [street.lng, street.lat];
   return {
     label: `${number ?? ''} ${street.name}, ${street.postcode} ${street.town}`.trim(),
-    lat, lng,
+    lat,
+    lng,
     precision: street.house ? 'housenumber' : 'street',
-    score: run.score + nearness + (street.house ? 0.08 : 0) + (samePostcode ? 0.06 : 0) - (elsewhere ? 0.35 : 0),
-    sure: run.fit >= SURE_FROM && run.score >= SURE_FROM - (samePostcode ? 0.3 : 0.05) && !elsewhere,
+    score:
+      run.score +
+      nearness +
+      (street.house ? 0.08 : 0) +
+      (samePostcode ? 0.06 : 0) -
+      (elsewhere ? 0.35 : 0),
+    sure:
+      run.fit >= SURE_FROM && run.score >= SURE_FROM - (samePostcode ? 0.3 : 0.05) && !elsewhere,
   };
 }
 
-export async function matchStreets(pool: pg.Pool, address: TypedAddress, near: Point | null): Promise<Match[]> {
+export async function matchStreets(
+  pool: pg.Pool,
+  address: TypedAddress,
+  near: Point | null,
+): Promise<Match[]> {
   if (address.words.length === 0) return [];
   const candidates = await findCandidates(pool, address, near);
-  const [best, ...others] = candidates.map((street) => judge(street, address, near)).filter(({ score }) => score >= OFFERED_FROM).sort((a, b) => b.score - a.score);
+  const [best, ...others] = candidates
+    .map((street) => judge(street, address, near))
+    .filter(({ score }) => score >= OFFERED_FROM)
+    .sort((a, b) => b.score - a.score);
   if (!best) return [];
-  const hasTwin = others.some((other) => other.sure && best.score - other.score < 0.02 && distanceKm(best, other) > 3);
-  return [{ ...best, sure: best.sure && !hasTwin }, ...others];
+  const hasTwin = others.some(
+    (other) => other.sure && best.score - other.score < 0.02 && distanceKm(best, other) > 3,
+  );
+  return [{ ...best, hasTwin }, ...others];
 }

@@ -23,9 +23,13 @@ const noise = [
   /(?<=\b(paris|lyon|marseille) )\d\d? ?(e|er|eme)?( arr\w*)?\W*$/g,
 ];
 
-const NUMBER = /(?:\bn ?[°o] ?)?\b(\d{1,4})(?: ?[-/] ?\d{1,4})?(?: ?(bis|ter|quater|[a-dqt])\b(?!['’]))?(?!\d|e\b|er\b|eme\b)/;
+const NUMBER =
+  /(?:\bn ?[°o] ?)?\b(\d{1,4})(?: ?[-/] ?\d{1,4})?(?: ?(bis|ter|quater|[a-dqt])\b(?!['’]))?(?!\d|e\b|er\b|eme\b)/;
 
-function townAtEnd(words: string[], gazetteer: Gazetteer): Pick<TypedAddress, 'towns' | 'townWords'> {
+function townAtEnd(
+  words: string[],
+  gazetteer: Gazetteer,
+): Pick<TypedAddress, 'towns' | 'townWords'> {
   for (let start = 0; start < words.length; start++) {
     const before = words[start - 1] ?? '';
     // "Rue de Lyon" is not in Lyon.
@@ -38,7 +42,7 @@ function townAtEnd(words: string[], gazetteer: Gazetteer): Pick<TypedAddress, 't
 
 export function readAddress(typed: string, gazetteer: Gazetteer): TypedAddress {
   let text = noise.reduce((rest, pattern) => rest.replace(pattern, ' '), fold(typed));
-  const postcode = text.match(/\b\d{5}\b/g)?.at(-1) ?? null;
+  const postcode = text.match(/(?<!\d)\d{5}(?!\d)/g)?.at(-1) ?? null;
   if (postcode) text = text.replace(postcode, ' ');
   const [, digits, repeat] = NUMBER.exec(text) ?? [];
 
@@ -52,5 +56,11 @@ export function readAddress(typed: string, gazetteer: Gazetteer): TypedAddress {
     words = words.slice(0, -length);
     break;
   }
-  return { number: digits ? houseNumber(digits, repeat) : null, postcode, country, words, ...townAtEnd(words, gazetteer) };
+  return {
+    number: digits ? houseNumber(digits, repeat) : null,
+    postcode,
+    country,
+    words,
+    ...townAtEnd(words, gazetteer),
+  };
 }
