@@ -10,6 +10,7 @@ const shippedAsSource = [
   'kdbush',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 const onPlatform = (platform) => ({

@@ -1,6 +1,7 @@
 import { jobIdOf, type LoggedAction } from '@aplomb/domain/field/actions';
 import { daysAfter } from '@aplomb/domain/field/apply';
 import type { FieldDays } from '@aplomb/domain/field/days';
+import { supersedes, waitsFor } from '@aplomb/domain/field/ordering';
 
 /** An action in the outbox. This is a stored format: later releases must still read it. */
 export interface Entry extends LoggedAction {
@@ -25,6 +26,16 @@ export const isWaiting = (entry: Entry): boolean => !entry.delivered;
 
 /** A refused capture stays in view; a refused status must not pass for true. */
 export const isShown = ({ refusal, action }: Entry): boolean => !refusal || action.type !== 'move';
+
+/** What a new entry makes needless, except what another entry still builds on. */
+export function outdatedBy(added: Entry, entries: Entry[]): Entry[] {
+  const outdated = entries.filter(({ action }) => supersedes(added.action, action));
+  const staying = entries.filter((entry) => isWaiting(entry) && !outdated.includes(entry));
+  return outdated.filter(
+    (old) =>
+      !staying.some(({ order, action }) => order > old.order && waitsFor(action, old.action)),
+  );
+}
 
 export function daysWith(held: HeldDays, entries: Entry[]): FieldDays {
   const included = new Set(held.includes);

@@ -1,7 +1,6 @@
-import { supersedes } from '@aplomb/domain/field/ordering';
 import { fieldProblems } from '@aplomb/domain/field/problems';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Entry } from './entry';
+import { type Entry, outdatedBy } from './entry';
 
 /** One person's corner of the device's storage, which a browser's tabs share. */
 export interface Shelf {
@@ -57,7 +56,7 @@ export class Outbox {
         if (entry.file) await this.shelf.removeFile(entry.file.name);
         throw fieldProblems.deviceFull();
       }
-      const outdated = this.entries.filter(({ action }) => supersedes(entry.action, action));
+      const outdated = outdatedBy(entry, this.entries);
       this.state.setState({ entries: [...this.entries, entry] });
       await this.erase(outdated);
     });

@@ -40,9 +40,9 @@ export function agendaOf(jobs: FieldJob[], day: string, today: string, zone: str
   };
 }
 
-/** When these jobs end if they are done in order, none before its planned start. */
+/** When these jobs end if they are done one after another, none before its planned start. */
 export function expectedEnd(toDo: FieldJob[], now: string): string {
-  return toDo.reduce((freeAt, job) => {
+  return [...toDo].sort(byStart).reduce((freeAt, job) => {
     const start = job.arrivedAt ?? later(freeAt, job.plannedStart ?? freeAt);
     return later(freeAt, addMinutes(start, job.durationMin));
   }, now);

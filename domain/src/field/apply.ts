@@ -51,7 +51,7 @@ function effectOnJob(job: FieldJob, logged: LoggedAction): Partial<FieldJob> {
         action.type === 'addRecording'
           ? { audioKey: fileKey, durationSec: action.durationSec }
           : { audioKey: null, durationSec: null };
-      const words = { id: action.id, text: action.text || null, createdAt: at, editedAt: null };
+      const words = { id: action.id, text: action.text || null, createdAt: at };
       return { reportEntries: withWords(job.reportEntries, { ...origin, ...sound, ...words }) };
     }
     case 'removeReport':

@@ -23,6 +23,8 @@ function subjectsOf(action: FieldAction): string[] {
 export function waitsFor(later: FieldAction, earlier: FieldAction): boolean {
   if (jobIdOf(later) !== jobIdOf(earlier)) return false;
   if (later.type === 'move' && later.status === 'completed') return true;
+  // One break runs at a time, so each follows the last.
+  if (later.type.endsWith('Break')) return earlier.type.endsWith('Break');
   const needed = [...subjectsOf(later), ...answersIn(later).map(({ photoId }) => photoId)];
   return subjectsOf(earlier).some((subject) => needed.includes(subject));
 }

@@ -49,7 +49,6 @@ export const reportEntry = captured.extend({
   audioKey: z.string().nullable(),
   durationSec: z.number().nullable(),
   createdAt: out.instant,
-  editedAt: out.instant.nullable(),
 });
 export type ReportEntry = z.infer<typeof reportEntry>;
 

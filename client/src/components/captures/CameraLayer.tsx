@@ -17,7 +17,7 @@ import { PermissionNotice } from './PermissionNotice';
 
 interface CameraLayerProps {
   title: string;
-  onShot(uri: string): Promise<void>;
+  onShot(uri: string): Promise<unknown>;
   onGallery(): void;
   onClose(): void;
 }

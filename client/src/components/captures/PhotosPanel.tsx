@@ -26,7 +26,7 @@ export function PhotosPanel({ job, editable }: PanelProps): ReactNode {
   const closeCamera = (): void => setShooting(null);
 
   const remove = async (photo: Photo): Promise<void> => {
-    if (await actions.remove(photo)) setViewedId(null);
+    if (await actions.remove(photo.id)) setViewedId(null);
   };
   const tools = (photo: Photo): ReactNode =>
     editable &&
@@ -40,7 +40,7 @@ export function PhotosPanel({ job, editable }: PanelProps): ReactNode {
             placeholder={t('captionExample')}
             maxLength={photoCaption.maxLength ?? undefined}
             saved={photo.caption}
-            save={(text) => actions.caption(photo, text)}
+            save={(text) => actions.caption(photo.id, text)}
           />
         </Column>
         <Button

@@ -8,6 +8,7 @@ import { Section } from '@/components/shared/Card';
 import { Pill } from '@/components/shared/Pill';
 import { Column } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
+import { StockPhrases } from '@/components/trades/StockPhrases';
 import { useReport } from '@/controllers/captures/useReport';
 import { AudioPlayer } from './AudioPlayer';
 import { DictateButton, TranscriptionSwitch } from './DictateButton';
@@ -58,6 +59,7 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
       aside={editable && empty && <Pill tone="red" label={t('needed')} />}
     >
       <DictateButton job={job} editable={editable} />
+      {(editable ? others : job.reportEntries).map(entryView)}
       {editable && (
         <SavedText
           {...box}
@@ -66,10 +68,10 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
           hint={t('savedAsTyped')}
           saved={typed.text}
           save={(text) => write(typed.id, text)}
+          shortcuts={(append) => <StockPhrases job={job} onPick={append} />}
           style={styles.typed}
         />
       )}
-      {(editable ? others : job.reportEntries).map(entryView)}
       {!editable && empty && <Text variant="secondary">{t('noReport')}</Text>}
       {editable && <TranscriptionSwitch />}
     </Section>

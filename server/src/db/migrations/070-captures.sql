@@ -26,7 +26,6 @@ create table report_entries (
   audio_key uuid,
   duration_sec integer,
   created_at timestamptz(3) not null,
-  edited_at timestamptz(3),
   primary key (company_id, id),
   foreign key (company_id, intervention_id) references interventions,
   foreign key (company_id, audio_key) references files,

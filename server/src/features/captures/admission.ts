@@ -16,7 +16,7 @@ import {
 import type { StoredConflict } from '../field/tables';
 import { holdJob } from '../interventions/queries';
 
-export interface Crossing {
+interface Crossing {
   conflict: StoredConflict;
   unseen: PlanField[];
 }
@@ -54,9 +54,10 @@ export async function holdJobForCapture(
   return job;
 }
 
-/** Late work may add to a completed job, but never change or remove what it was completed with. */
+/** Stricter than adding: nobody changes or removes what they themselves completed a job with. */
 export async function holdJobForCorrection(acting: Acting, id: string): Promise<Intervention> {
-  const job = await holdJobForCapture(acting, id);
-  checkStillOpen(job, acting);
+  const job = await holdJob(acting, id);
+  const crossing = await admitWork(acting, job);
+  if (!crossing?.unseen.includes('status')) checkStillOpen(job, acting);
   return job;
 }

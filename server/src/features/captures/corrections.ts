@@ -1,7 +1,7 @@
 import type { Acting } from '../../db/tenant';
 import { enqueue, type Task } from '../../queue/task';
 import { removeBytes } from '../files/storage';
-import { deviceTime, recordEvent } from '../interventions/events';
+import { recordEvent } from '../interventions/events';
 import { holdJobForCorrection } from './admission';
 import { addReportEntry } from './capture';
 
@@ -106,7 +106,7 @@ export async function writeReportEntry(
   await holdJobForCorrection(acting, interventionId);
   return db
     .updateTable('reportEntries')
-    .set({ text: text || null, editedAt: deviceTime(acting, at) })
+    .set({ text: text || null })
     .where('id', '=', id)
     .execute();
 }
