@@ -86,7 +86,7 @@
   let whole = table(
     columns: columns,
     align: align,
-    inset: (x: indent, y: 7.5pt),
+    inset: (x: indent, y: 7pt),
     stroke: (_, _) => (bottom: divider),
     table.header(whole-row(inset: 0pt, band(pad(x: -indent, titles)))),
     ..rows.flatten(),

@@ -42,7 +42,7 @@
   })
 }
 
-// Whatever comes last takes the signature with it, so that it does not stand alone on a page.
+// A last photo row or short table follows the signature, rather than leave it alone on a page.
 #let lists-materials = shown("materials") and given(data.materials)
 #photos(data.photos, sticky: not (lists-materials or given(data.checklists)))
 #for (rank, entry) in data.checklists.enumerate(start: 1) {
