@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const night = '#11101C';
 
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 const reasons = {
   NSCameraUsageDescription: [
     'Aplomb takes the before and after photos of your jobs.',
@@ -59,6 +61,10 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: night }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: googleMapsApiKey, iosGoogleMapsApiKey: googleMapsApiKey },
+    ],
     'expo-background-task',
     'expo-image-picker',
     'expo-speech-recognition',
@@ -76,6 +82,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#E76124' }],
   ],
+  extra: { googleMapsApiKey },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -7,6 +7,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     worker: 'src/pdf/worker.js',
+    resetAuthenticator: 'src/commands/resetAuthenticator.ts',
     importAddresses: 'src/commands/importAddresses.ts',
   },
   outdir: 'dist',

@@ -26,6 +26,8 @@ export async function serve(
   const hub = await openLiveHub(services);
   const http = createServer(createApp(services, hub).use(webApp));
   await once(http.listen(services.settings.PORT, host), 'listening');
+  // Read ahead, so that the first address typed does not wait for it.
+  if (backgroundWork) void services.geocoder.search('', { country: '' });
   const worker = backgroundWork ? await startWorker(services) : null;
   return {
     http,

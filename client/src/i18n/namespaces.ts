@@ -16,3 +16,6 @@ export { shell } from './shell';
 export { sync } from './sync';
 export { tradeLooks } from './tradeLooks';
 export { trades } from './trades';
+export { company } from './company';
+export { team } from './team';
+export { profile } from './profile';

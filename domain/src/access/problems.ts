@@ -1,4 +1,4 @@
-import { Problem } from '../api/problem';
+import { fieldProblem, Problem } from '../api/problem';
 import { both } from '../text/localized';
 
 const emailTaken = both(
@@ -42,6 +42,45 @@ export const accessProblems = {
         'This server takes no new companies. Ask your admin for an invitation.',
         'Ce serveur n’accepte pas de nouvelle entreprise. Demandez une invitation à votre administrateur.',
       ),
+    ),
+  tooManyTries: (retryAfterSec: number): Problem =>
+    new Problem(429, 'too_many_tries', both('Too many tries.', 'Trop d’essais.'), {
+      retryAfterSec,
+    }),
+  notYourPassword: (): Problem =>
+    fieldProblem(
+      'wrong_current_password',
+      'currentPassword',
+      both('This is not your password.', 'Ce n’est pas votre mot de passe.'),
+    ),
+  wrongSetUpCode: (): Problem =>
+    fieldProblem('wrong_code', 'code', accessProblems.wrongCode().text),
+  twoFactorRequired: (): Problem =>
+    new Problem(
+      409,
+      'two_factor_required',
+      both('Your role needs two-factor sign-in.', 'Votre rôle exige la double authentification.'),
+    ),
+  twoFactorOn: (): Problem =>
+    new Problem(
+      409,
+      'two_factor_on',
+      both('Two-factor sign-in is already on.', 'La double authentification est déjà activée.'),
+    ),
+  lastAdmin: (): Problem =>
+    new Problem(
+      409,
+      'last_admin',
+      both(
+        'A company needs one active admin. Make someone else an admin first.',
+        'Il faut au moins un administrateur actif. Nommez-en d’abord un autre.',
+      ),
+    ),
+  notInvited: (): Problem =>
+    new Problem(
+      409,
+      'not_invited',
+      both('This person has no open invitation.', 'Cette personne n’a pas d’invitation en cours.'),
     ),
   emailTaken: (): Problem =>
     new Problem(409, 'email_taken', emailTaken, { fields: { email: emailTaken } }),

@@ -4,6 +4,9 @@ import { byId } from '../api/fields';
 import { pageOf, paging } from '../api/paging';
 import { invitation, user, userChanges } from './user';
 
+const invited = user.extend({ inviteUrl: z.string() });
+export type Invited = z.infer<typeof invited>;
+
 export const teamEndpoints = {
   list: endpoint('get', '/users', {
     summary: 'List the team by name',
@@ -21,7 +24,31 @@ export const teamEndpoints = {
     summary: 'Invite someone by email',
     permission: 'manageTeam',
     input: invitation,
-    output: user.extend({ inviteUrl: z.string() }),
+    output: invited,
+  }),
+  inviteAgain: endpoint('post', '/users/:id/invitation', {
+    summary: 'Send a new invitation, which replaces the last',
+    permission: 'manageTeam',
+    input: byId,
+    output: invited,
+  }),
+  withdraw: endpoint('delete', '/users/:id/invitation', {
+    summary: 'Withdraw an invitation',
+    permission: 'manageTeam',
+    input: byId,
+    output: user,
+  }),
+  resetAuthenticator: endpoint('delete', '/users/:id/authenticator', {
+    summary: 'Reset a lost authenticator',
+    permission: 'manageTeam',
+    input: byId,
+    output: user,
+  }),
+  workload: endpoint('get', '/users/:id/workload', {
+    summary: 'Count someone’s coming jobs and name those under way',
+    permission: 'seeTeam',
+    input: byId,
+    output: z.object({ coming: z.number(), underWay: z.array(z.string()) }),
   }),
   update: endpoint('patch', '/users/:id', {
     summary: 'Change or deactivate a member of the team',

@@ -49,6 +49,7 @@ export const user = z.object({
   active: z.boolean(),
   /** Null while the invitation is open. */
   joinedAt: out.instant.nullable(),
+  invitationExpiresAt: out.instant.nullable(),
   twoFactor: z.boolean(),
 });
 export type User = z.infer<typeof user>;

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/shared/Button';
 import { OnNight } from '@/components/shared/Input';
 import { Mark } from '@/components/shared/Mark';
 import { Scroller } from '@/components/shared/Scroller';
@@ -40,7 +42,13 @@ export function NightScreen({
             </Column>
             {children}
           </Column>
-          {footer}
+          {footer ?? (
+            <Button
+              look="nightLink"
+              label={t('backToSignIn')}
+              onPress={() => router.replace('/sign-in')}
+            />
+          )}
         </Scroller>
       </KeyboardAvoidingView>
     </OnNight>

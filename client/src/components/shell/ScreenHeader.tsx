@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { FreshRecoveryCodes } from '@/components/access/FreshRecoveryCodes';
 import { Button } from '@/components/shared/Button';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
@@ -58,6 +59,7 @@ export function ScreenHeader({ title, back, heading, tools, actions }: HeaderPro
         {actions}
         <Bell />
       </Row>
+      <FreshRecoveryCodes />
       {!desk && tools && <Row wrap>{tools}</Row>}
     </Column>
   );

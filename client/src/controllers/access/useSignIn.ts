@@ -3,6 +3,7 @@ import { type Href, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { call } from '@/api/http';
 import { beginSession } from '@/api/session';
+import { useFreshCodes } from '@/context/recoveryCodes';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
 
 export interface SignInFlow {
@@ -20,6 +21,7 @@ export function useSignInFlow(landing: Href = '/'): SignInFlow {
     restart: () => setStep(null),
     advance: async (next) => {
       if (!next.token) return setStep(next);
+      useFreshCodes.setState({ codes: next.recoveryCodes, userId: next.user?.id });
       await beginSession(next.token);
       router.replace(landing);
     },

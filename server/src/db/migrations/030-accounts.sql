@@ -20,16 +20,19 @@ create table users (
   language text check (language in ('en', 'fr')),
   active boolean not null default true,
   joined_at timestamptz(3),
+  invitation_expires_at timestamptz(3),
+  invitation_withdrawn boolean not null default false,
   password_hash text,
   totp_secret text,
   totp_last_step integer not null default 0,
+  recovery_codes text[] not null default '{}',
   two_factor boolean not null default false,
   created_at timestamptz(3) not null default current_moment(),
   primary key (company_id, id),
   check (works_in_field or role <> 'technician')
 );
 call isolate('users');
-call audit('users', 'user', '{password_hash, totp_secret, totp_last_step}');
+call audit('users', 'user', '{password_hash, totp_secret, totp_last_step, recovery_codes}');
 
 create table sessions (
   company_id uuid not null default current_company(),
@@ -43,6 +46,13 @@ create table sessions (
 );
 create index on sessions (company_id, user_id);
 call isolate('sessions');
+
+-- Counts of wrong passwords and codes, in the shape that rate-limiter-flexible expects.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
+);
 
 -- Opens a transaction's view on one company and says who is acting, in a single round trip.
 -- With a session, the actor is null unless that session and its user are still in force.

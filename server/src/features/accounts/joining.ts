@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { accessEndpoints, SignInStep } from '@aplomb/domain/access/endpoints';
 import { accessProblems } from '@aplomb/domain/access/problems';
-import type { Received } from '@aplomb/domain/api/endpoint';
+import type { Answer, Received } from '@aplomb/domain/api/endpoint';
 import { hash } from '@node-rs/argon2';
 import { claimKey, findKey, spendKey } from '../../db/publicKeys';
 import { asUser, inCompany, type Tenant } from '../../db/tenant';
 import type { Exchange } from '../../http/route';
 import { foundCompany } from '../company/found';
 import { addMember } from '../team/members';
+import { readUser } from '../team/queries';
 import { afterPassword } from './secondFactor';
 
-export async function join(
+async function join(
   { db, now }: Tenant,
   id: string,
   name: string,
@@ -18,7 +19,7 @@ export async function join(
 ): Promise<void> {
   await db
     .updateTable('users')
-    .set({ name, passwordHash, joinedAt: now })
+    .set({ name, passwordHash, joinedAt: now, invitationExpiresAt: null })
     .where('id', '=', id)
     .execute();
 }
@@ -58,4 +59,20 @@ export async function acceptInvite(
       return afterPassword(acting, exchange);
     },
   );
+}
+
+export async function readInvitation(
+  { services }: Exchange,
+  { token }: { token: string },
+): Promise<Answer<typeof accessEndpoints.readInvitation>> {
+  const key = await findKey(services, 'invitation', token);
+  if (!key || key.expired) throw accessProblems.linkExpired();
+  return inCompany(services, key, async (tenant) => ({
+    ...(await readUser(tenant, key.subjectId)),
+    companyName: tenant.company.name,
+  }));
+}
+
+export async function signUpState({ services }: Exchange): Promise<{ open: boolean }> {
+  return { open: services.settings.OPEN_SIGNUP || !(await findKey(services, 'first_company', '')) };
 }

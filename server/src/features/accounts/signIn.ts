@@ -7,7 +7,7 @@ import { asUser, inCompany } from '../../db/tenant';
 import type { Exchange } from '../../http/route';
 import { afterPassword } from './secondFactor';
 
-async function isRightPassword(
+export async function isRightPassword(
   password: string,
   passwordHash: string | null | undefined,
 ): Promise<boolean> {

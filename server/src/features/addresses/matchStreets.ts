@@ -58,23 +58,24 @@ function fit(typed: string[], name: string[], mayBeUnfinished: boolean): number 
 }
 
 /** Finds the run of words that best names the street. Each other word, but the town's, counts against. */
-function bestRun(words: string[], street: Candidate): { fit: number; score: number; end: number } {
+function bestRun(
+  words: string[],
+  street: Candidate,
+): { fit: number; score: number; start: number; end: number } {
   const name = street.spelling.split(' ');
   const town = [...spell(street.town), 'france'];
-  const strays = words.map((word) =>
-    town.some((part) => likeness([word], [part]) >= 0.6 || part.startsWith(word))
-      ? 0
-      : 0.02 * Math.min(word.length, 6),
-  );
-  const cost = (from: number, to?: number): number =>
-    strays.slice(from, to).reduce((sum, stray) => sum + stray, 0);
+  const inTown = (word: string): boolean =>
+    town.some((part) => likeness([word], [part]) >= 0.6 || part.startsWith(word));
+  const cost = (strays: string[]): number =>
+    strays.reduce((sum, word) => sum + 0.02 * Math.min(word.length, 6), 0);
+  const unexplained = words.map((word) => (inTown(word) ? '' : word));
 
-  let best = { fit: 0, score: -Infinity, end: 0 };
+  let best = { fit: 0, score: -Infinity, start: 0, end: 0 };
   for (let start = 0; start < words.length; start++) {
     for (let end = start + 1; end <= Math.min(words.length, start + name.length + 2); end++) {
       const runFit = fit(words.slice(start, end), name, start === 0 && end === words.length);
-      const score = runFit - cost(0, start) - cost(end);
-      if (score > best.score) best = { fit: runFit, score, end };
+      const score = runFit - cost(words.slice(0, start)) - cost(unexplained.slice(end));
+      if (score > best.score) best = { fit: runFit, score, start, end };
     }
   }
   return best;
@@ -87,7 +88,9 @@ function judge(
 ): Match & { score: number } {
   const { words, towns, townWords, postcode, number } = address;
   const run = bestRun(words, street);
-  const namesTown = townWords > 0 && run.end <= words.length - townWords;
+  // A town's name that ends a longer street name is part of that name.
+  const townAt = words.length - townWords;
+  const namesTown = townWords > 0 && (run.end <= townAt || run.start >= townAt);
   const inNamedTown =
     namesTown && towns.some((town) => likeness(spell(town.name), spell(street.town)) > 0.8);
   const samePostcode = postcode === street.postcode;

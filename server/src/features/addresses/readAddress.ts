@@ -23,8 +23,9 @@ const noise = [
   /(?<=\b(paris|lyon|marseille) )\d\d? ?(e|er|eme)?( arr\w*)?\W*$/g,
 ];
 
+// Not the figures of a name, as in "rue du 8 Mai 1945".
 const NUMBER =
-  /(?:\bn ?[°o] ?)?\b(\d{1,4})(?: ?[-/] ?\d{1,4})?(?: ?(bis|ter|quater|[a-dqt])\b(?!['’]))?(?!\d|e\b|er\b|eme\b)/;
+  /(?:\bn ?[°o] ?)?(?<!\b(?:du|des) (?:\d+ [a-z]+ )?)\b(\d{1,4})(?: ?[-/] ?\d{1,4})?(?: ?(bis|ter|quater|[a-dqt])\b(?!['’]))?(?!\d|e\b|er\b|eme\b)/;
 
 function townAtEnd(
   words: string[],
@@ -44,7 +45,11 @@ export function readAddress(typed: string, gazetteer: Gazetteer): TypedAddress {
   let text = noise.reduce((rest, pattern) => rest.replace(pattern, ' '), fold(typed));
   const postcode = text.match(/(?<!\d)\d{5}(?!\d)/g)?.at(-1) ?? null;
   if (postcode) text = text.replace(postcode, ' ');
-  const [, digits, repeat] = NUMBER.exec(text) ?? [];
+  const numbered = NUMBER.exec(text);
+  const [whole = '', digits, repeat] = numbered ?? [];
+  // What comes before "3 rue…" is a name or a building.
+  const fromNumber = text.slice(numbered?.index);
+  if (streetKinds.has(spell(fromNumber.slice(whole.length))[0] ?? '')) text = fromNumber;
 
   let words = spell(text.replace(NUMBER, ' ')).slice(-MAX_WORDS);
   let country: string | null = null;

@@ -2,12 +2,42 @@ import { foldedWords } from '@aplomb/domain/text/fold';
 import { distance } from 'fastest-levenshtein';
 
 const shortForms = {
-  allee: 'all', avenue: 'av ave', boulevard: 'bd bld blvd boul bvd', chemin: 'ch che chem', cours: 'crs', docteur: 'dr', faubourg: 'fg fbg', general: 'gal gen',
-  impasse: 'imp', marechal: 'mal', passage: 'pass psg', place: 'pl', president: 'pdt', quai: 'qu', route: 'rte', rue: 'r', saint: 'st', sainte: 'ste', square: 'sq',
+  allee: 'all',
+  avenue: 'av ave',
+  boulevard: 'bd bld blvd boul bvd',
+  chemin: 'ch che chem',
+  cours: 'crs',
+  docteur: 'dr',
+  faubourg: 'fg fbg',
+  general: 'gal gen',
+  impasse: 'imp',
+  marechal: 'mal',
+  passage: 'pass psg',
+  place: 'pl',
+  president: 'pdt',
+  quai: 'qu',
+  route: 'rte',
+  rue: 'r',
+  saint: 'st',
+  sainte: 'ste',
+  square: 'sq',
+  // Dates in street names are written both ways.
+  quatre: '4',
+  huit: '8',
+  onze: '11',
+  quatorze: '14',
 };
-const inFull = new Map(Object.entries(shortForms).flatMap(([word, forms]) => forms.split(' ').map((form) => [form, word])));
+const inFull = new Map(
+  Object.entries(shortForms).flatMap(([word, forms]) =>
+    forms.split(' ').map((form) => [form, word]),
+  ),
+);
 
-export const streetKinds = new Set('allee avenue boulevard chemin cite cour cours faubourg impasse passage place quai route rue square villa voie'.split(' '));
+export const streetKinds = new Set(
+  'allee avenue boulevard chemin cite cour cours faubourg impasse passage place quai route rue square villa voie'.split(
+    ' ',
+  ),
+);
 export const linkingWords = new Set('a au aux d de des du en et l la le les sur'.split(' '));
 
 /** An address's words as they are compared: folded, with abbreviations written out. */

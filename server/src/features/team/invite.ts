@@ -1,20 +1,31 @@
+import { accessProblems } from '@aplomb/domain/access/problems';
+import type { Invited } from '@aplomb/domain/team/endpoints';
 import type { Invitation, User } from '@aplomb/domain/team/user';
 import { both } from '@aplomb/domain/text/localized';
-import { issueToken } from '../../db/publicKeys';
+import { addMinutes } from '@aplomb/domain/time/calendar';
+import { issueToken, revokeKeys } from '../../db/publicKeys';
 import type { Acting } from '../../db/tenant';
 import { composeEmail } from '../notifications/emailLayout';
 import { queueMessage } from '../notifications/queue';
-import { addMember } from './members';
+import { addMember, updateMember } from './members';
+import { readUser } from './queries';
 
 const VALID_DAYS = 7;
 
-export async function invite(
-  acting: Acting,
-  person: Invitation,
-): Promise<User & { inviteUrl: string }> {
-  const { company, services, user: host } = acting;
-  const user = await addMember(acting, person);
-  const token = await issueToken(acting, 'invitation', user.id, VALID_DAYS * 24 * 60);
+async function readInvitee(acting: Acting, id: string): Promise<User> {
+  const user = await readUser(acting, id);
+  if (user.joinedAt || !user.active) throw accessProblems.notInvited();
+  return user;
+}
+
+export async function sendInvitation(acting: Acting, { id }: { id: string }): Promise<Invited> {
+  const { db, company, services, user: host } = acting;
+  const user = await readInvitee(acting, id);
+  const validMin = VALID_DAYS * 24 * 60;
+  const invitationExpiresAt = addMinutes(acting.now, validMin);
+  await db.updateTable('users').set({ invitationExpiresAt }).where('id', '=', id).execute();
+  await revokeKeys(acting, 'invitation', id);
+  const token = await issueToken(acting, 'invitation', id, validMin);
   const inviteUrl = `${services.settings.PUBLIC_URL}/invite/${token}`;
 
   const content = composeEmail(company.language, {
@@ -33,5 +44,23 @@ export async function invite(
     ),
   });
   await queueMessage(acting, { recipient: user.email, template: 'invitation', content });
-  return { ...user, inviteUrl };
+  return { ...user, invitationExpiresAt, inviteUrl };
+}
+
+export async function invite(acting: Acting, person: Invitation): Promise<Invited> {
+  return sendInvitation(acting, await addMember(acting, person));
+}
+
+/** The row stays, since jobs and the audit log may name it, but the address is free again. */
+export async function withdrawInvitation(acting: Acting, { id }: { id: string }): Promise<User> {
+  await readInvitee(acting, id);
+  const user = await updateMember(acting, { id, active: false });
+  await acting.db
+    .updateTable('users')
+    .set({ invitationWithdrawn: true })
+    .where('id', '=', id)
+    .execute();
+  await revokeKeys(acting, 'invitation', id);
+  await revokeKeys(acting, 'email', id);
+  return user;
 }

@@ -22,6 +22,7 @@ const userColumns = [
   'language',
   'active',
   'joinedAt',
+  'invitationExpiresAt',
   'twoFactor',
 ] as const;
 
@@ -32,5 +33,6 @@ export async function readUser({ db }: Tenant, id: string): Promise<User> {
 }
 
 export function listUsers({ db }: Tenant, paging: Paging): Promise<Page<User>> {
-  return readPage(db.selectFrom('users').select(userColumns), paging, ['name', 'id']);
+  const team = db.selectFrom('users').select(userColumns).where('invitationWithdrawn', '=', false);
+  return readPage(team, paging, ['name', 'id']);
 }

@@ -6,13 +6,23 @@ interface UserColumns extends Omit<User, 'authSubject' | 'workingHours'> {
   passwordHash: string | null;
   totpSecret: string | null;
   totpLastStep: number;
+  /** Their hashes. */
+  recoveryCodes: string[];
+  invitationWithdrawn: boolean;
 }
 
 declare module '../../db/tables' {
   interface Tables {
     users: Row<
       UserColumns,
-      'skills' | 'homeAddress' | 'worksInField' | 'active' | 'twoFactor' | 'totpLastStep'
+      | 'skills'
+      | 'homeAddress'
+      | 'worksInField'
+      | 'active'
+      | 'twoFactor'
+      | 'totpLastStep'
+      | 'recoveryCodes'
+      | 'invitationWithdrawn'
     >;
     sessions: Row<
       { id: string; userId: string; userAgent: string; createdAt: string; expiresAt: string },

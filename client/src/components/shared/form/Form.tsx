@@ -1,5 +1,9 @@
+import { minutesBetween } from '@aplomb/domain/time/calendar';
+import { Duration } from 'luxon';
 import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useNow } from '@/context/useNow';
 import type { FormStatus } from '@/controllers/shared/useEntryForm';
 import { Notice } from '../Notice';
 import { Column } from '../Stack';
@@ -21,6 +25,17 @@ export function Form({ form, children }: PropsWithChildren<{ form: FormStatus }>
   );
 }
 
-export function FormFailure({ form }: { form: FormStatus }): ReactNode {
-  return form.failure && <Notice tone="red" text={form.failure.detail} />;
+function Countdown({ text, seconds }: { text: string; seconds: number }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(1000);
+  const [since] = useState(now);
+  const left = seconds - Math.round(minutesBetween(since, now) * 60);
+  const time = Duration.fromObject({ seconds: left }).toFormat('m:ss');
+  return left > 0 && <Notice text={`${text} ${t('tryAgainIn', { time })}`} />;
+}
+
+export function FormFailure({ form: { failure } }: { form: FormStatus }): ReactNode {
+  if (failure?.retryAfterSec)
+    return <Countdown text={failure.detail} seconds={failure.retryAfterSec} />;
+  return failure && <Notice tone="red" text={failure.detail} />;
 }

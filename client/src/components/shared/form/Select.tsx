@@ -3,9 +3,11 @@ import { type ReactNode, use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { colors, radii } from '@/constants/theme';
+import { Button } from '../Button';
 import { OnNight } from '../Input';
 import { type Option, Options } from '../Options';
 import { Popover } from '../Popover';
+import { Row } from '../Stack';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { FieldBox, FieldFrame, type Labelled } from './FieldFrame';
@@ -88,5 +90,41 @@ export function SelectField<Values extends FieldValues>({
       error={error}
       onChange={(picked) => onChange(picked || null)}
     />
+  );
+}
+
+export function MultiSelectField<Values extends FieldValues>({
+  form,
+  name,
+  options,
+  allLabel,
+  ...words
+}: FieldProps<Values> & { options: Option[]; allLabel: string }): ReactNode {
+  const { t } = useTranslation();
+  const { value, error, onChange } = useField<string[], Values>({ form, name });
+  const chosen = value ?? [];
+  const all = chosen.length === options.length;
+  const names = options.filter((option) => chosen.includes(option.value)).map(({ label }) => label);
+  const toggle = (picked: string): void =>
+    onChange(
+      chosen.includes(picked) ? chosen.filter((other) => other !== picked) : [...chosen, picked],
+    );
+  return (
+    <Picker {...words} error={error} chosen={{ label: all ? allLabel : names.join(', ') }}>
+      {(close) => (
+        <>
+          <Row>
+            <Button
+              grow
+              look="outline"
+              label={t(all ? 'none' : 'all')}
+              onPress={() => onChange(all ? [] : options.map((option) => option.value))}
+            />
+            <Button grow label={t('done')} onPress={close} />
+          </Row>
+          <Options options={options} chosen={chosen} onPick={toggle} />
+        </>
+      )}
+    </Picker>
   );
 }

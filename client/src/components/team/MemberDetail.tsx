@@ -1,0 +1,96 @@
+import type { Invited } from '@aplomb/domain/team/endpoints';
+import type { User } from '@aplomb/domain/team/user';
+import { useRouter } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTrades } from '@/api/trades';
+import { ActionMenu } from '@/components/shared/ActionMenu';
+import { Avatar } from '@/components/shared/Avatar';
+import { Button } from '@/components/shared/Button';
+import { Band, Card, Section } from '@/components/shared/Card';
+import { Columns } from '@/components/shared/Columns';
+import { Fact } from '@/components/shared/Facts';
+import { Notice } from '@/components/shared/Notice';
+import { Pill } from '@/components/shared/Pill';
+import { Column, Row } from '@/components/shared/Stack';
+import { Text } from '@/components/shared/Text';
+import { useCan } from '@/context/session';
+import { useMemberActions } from '@/controllers/team/useMemberActions';
+import { useFormats } from '@/i18n/useFormats';
+import { InvitationLink } from './InvitationLink';
+import { MemberForm } from './MemberForm';
+import { MemberState } from './MemberState';
+
+export function MemberDetail({ member }: { member: User }): ReactNode {
+  const { t } = useTranslation(['team', 'shell', 'common']);
+  const { phone, date } = useFormats();
+  const { skillName } = useTrades();
+  const router = useRouter();
+  const manages = useCan('manageTeam');
+  const [editing, setEditing] = useState(false);
+  const [invited, setInvited] = useState<Invited>();
+  const actions = useMemberActions(member, setInvited);
+  return (
+    <>
+      <Card gap={16}>
+        <Band>
+          <Avatar name={member.name} size={48} />
+          <Column grow gap={0}>
+            <Text variant="heading">{member.name}</Text>
+            <Text variant="secondary">{t(`shell:${member.role}`)}</Text>
+          </Column>
+          <MemberState member={member} />
+        </Band>
+        <Row wrap>
+          {manages && (
+            <Button icon={Pencil} label={t('common:edit')} onPress={() => setEditing(true)} />
+          )}
+          {member.worksInField && member.active && (
+            <Button
+              look="outline"
+              icon={CalendarDays}
+              label={t('seePlan')}
+              onPress={() => router.push(`/planning?view=week&technician=${member.id}`)}
+            />
+          )}
+          {manages && <ActionMenu actions={actions} />}
+        </Row>
+        {member.invitationExpiresAt && (
+          <Notice
+            tone="blue"
+            text={t('invitedUntil', { date: date(member.invitationExpiresAt) })}
+          />
+        )}
+        <Fact label={t('email')} value={member.email} />
+        <Columns min={140}>
+          {member.phone && <Fact label={t('phone')} value={phone(member.phone)} />}
+          {member.joinedAt && <Fact label={t('joined')} value={date(member.joinedAt)} />}
+        </Columns>
+        <Fact
+          label={t('signIn')}
+          value={member.joinedAt && t(member.twoFactor ? 'twoFactor' : 'passwordOnly')}
+          detail={t(`role_${member.role}`)}
+        />
+        <Fact
+          label={t('homeBase')}
+          value={member.homeAddress}
+          detail={member.homeLat === null ? t('homeUnplaced') : null}
+        />
+      </Card>
+      {member.worksInField && (
+        <Section title={t('skills')} aside={member.skills.length}>
+          <Row wrap>
+            {member.skills.map((skill) => (
+              <Pill key={skill} tone="orange" label={skillName(skill)} />
+            ))}
+          </Row>
+          {member.skills.length === 0 && <Notice text={t('noSkills')} />}
+        </Section>
+      )}
+      {editing && <MemberForm member={member} onDone={() => setEditing(false)} />}
+      {invited && <InvitationLink invited={invited} onClose={() => setInvited(undefined)} />}
+    </>
+  );
+}
