@@ -31,6 +31,11 @@ export const equipment = {
     'Son historique reste, et ses plans d’entretien s’arrêtent.',
   ],
   defects: ['Open defects', 'Défauts à traiter'],
+  seeDefects_one: ['See this site’s open defect', 'Voir le défaut à traiter sur ce site'],
+  seeDefects_other: [
+    'See this site’s {{count}} open defects',
+    'Voir les {{count}} défauts à traiter sur ce site',
+  ],
   noDefects: [
     'No open defect. A not-ok item on a checklist opens one here.',
     'Aucun défaut à traiter. Un point non conforme d’une liste en ouvre un ici.',

@@ -2,6 +2,7 @@ import { fieldEndpoints } from '@aplomb/domain/field/endpoints';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call } from '@/api/http';
 import { keyOf, queryClient } from '@/api/queries';
+import { dropDrafts } from '@/controllers/checklists/drafts';
 import { onShelfChange, shelfOf } from '@/device/shelf';
 import { courierFor } from './courier';
 import { type HeldDays, spentEntries } from './entry';
@@ -31,6 +32,9 @@ function createKit(userId: string): FieldKit {
     const days = fieldEndpoints.days.output.parse(await call(fieldEndpoints.days, {}, { signal }));
     const spent = spentEntries(delivered, heldDays(), days).map(({ id }) => id);
     await outbox.remove(({ id }) => spent.includes(id));
+    const gone =
+      heldDays()?.jobs.filter((held) => !days.jobs.some(({ id }) => id === held.id)) ?? [];
+    for (const { id } of gone) dropDrafts(({ jobId }) => jobId === id);
     return { ...days, includes: delivered.map(({ id }) => id) };
   };
 

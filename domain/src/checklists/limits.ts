@@ -16,7 +16,7 @@ export const limits = z.object({
 export type Limits = z.infer<typeof limits>;
 
 export const level = z.enum(['ok', 'warning', 'danger']);
-export type Level = z.infer<typeof level>;
+type Level = z.infer<typeof level>;
 
 /** Null for a reading that has no limits, such as a meter's index. */
 export function levelOf(

@@ -22,3 +22,8 @@ export type Defect = z.infer<typeof defect>;
 
 export const defectClosing = z.object({ id, note: text(500).optional(), at: instant.optional() });
 export type DefectClosing = z.infer<typeof defectClosing>;
+
+/** What other visits left open. A job's own defects are on its checklist. */
+export function earlierDefects(job: { id: string; defects: Defect[] }): Defect[] {
+  return job.defects.filter(({ interventionId }) => interventionId !== job.id);
+}

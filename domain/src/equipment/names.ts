@@ -19,7 +19,7 @@ export const equipmentKinds = new Map<string, Localized>([
   ['emergency_lighting', both('Emergency lighting', 'Éclairage de sécurité')],
 ]);
 
-export function equipmentKindName(kind: string, language: Language): string {
+function equipmentKindName(kind: string, language: Language): string {
   return equipmentKinds.get(kind)?.[language] ?? kind;
 }
 

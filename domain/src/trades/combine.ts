@@ -5,7 +5,7 @@ import type { JobTypeEntry, TradeEntry } from './trade';
 const USUAL_DURATION_MIN = 60;
 const MAX_TITLE_LENGTH = 120;
 
-export interface JobDefaults {
+interface JobDefaults {
   title: string;
   requiredSkills: string[];
   durationMin: number;

@@ -85,5 +85,12 @@ export function ItemRow({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 12, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  tick: { width: 44, height: 44, borderRadius: 11, borderWidth: 1, overflow: 'hidden' },
+  tick: {
+    width: 44,
+    height: 44,
+    borderRadius: 11,
+    borderWidth: 1,
+    borderColor: colors.inputOutline,
+    overflow: 'hidden',
+  },
 });

@@ -67,6 +67,11 @@ export function DefectRow({
     <Band tint={closedAt ? 'page' : 'cream'} align="flex-start">
       <TradeDisc type={trade} size={36} />
       <Column grow gap={8}>
+        {severity && !closedAt && (
+          <Row>
+            <SeverityPill severity={severity} />
+          </Row>
+        )}
         <Column gap={2}>
           <Text variant="strong">{comment}</Text>
           <Text variant="secondary">{say(labels)}</Text>
@@ -79,21 +84,9 @@ export function DefectRow({
             </Text>
           )}
         </Column>
-        {!closedAt && (
+        {!closedAt && onResolve && (
           <Row wrap>
-            {severity && (
-              <Row>
-                <SeverityPill severity={severity} />
-              </Row>
-            )}
-            {onResolve && (
-              <Button
-                look="white"
-                icon={Check}
-                label={t('close')}
-                onPress={() => setClosing(true)}
-              />
-            )}
+            <Button look="white" icon={Check} label={t('close')} onPress={() => setClosing(true)} />
             {children}
           </Row>
         )}

@@ -1,5 +1,6 @@
 import { defectEndpoints } from '@aplomb/domain/equipment/endpoints';
 import { useRouter } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { change, useRemote } from '@/api/queries';
@@ -30,7 +31,9 @@ export function SiteDefects({ siteId }: { siteId: string }): ReactNode {
           onResolve={(closing) => change(defectEndpoints.close, closing)}
         >
           <Button
-            look="link"
+            round
+            look="white"
+            icon={ArrowUpRight}
             label={t('openJob')}
             onPress={() => router.push(`/history/${defect.interventionId}`)}
           />

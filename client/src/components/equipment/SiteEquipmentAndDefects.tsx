@@ -1,8 +1,8 @@
-import type { DefectClosing } from '@aplomb/domain/equipment/defect';
+import { type DefectClosing, earlierDefects } from '@aplomb/domain/equipment/defect';
 import type { Equipment } from '@aplomb/domain/equipment/equipment';
 import { equipmentName } from '@aplomb/domain/equipment/names';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Card, Section, SectionHeading } from '@/components/shared/Card';
@@ -15,10 +15,9 @@ import { DefectRow } from './DefectRow';
 import { EquipmentRow } from './EquipmentRow';
 import { EquipmentSheet } from './EquipmentSheet';
 
-/** What earlier visits left open. This job's own are on its checklist. */
 function EarlierDefects({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
   const { t } = useTranslation('equipment');
-  const open = job.defects.filter(({ interventionId }) => interventionId !== job.id);
+  const open = earlierDefects(job);
   const shown = [...open, ...job.closedDefects];
   if (shown.length === 0) return null;
   const resolve = (closing: DefectClosing): Promise<unknown> =>
@@ -89,11 +88,15 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
   );
 }
 
-/** A job's site as its technician needs it: what is wrong there, and what stands there. */
-export function SiteEquipmentAndDefects(panel: FieldPanelProps): ReactNode {
+/** What is wrong at a job's site, then the children, then what stands there. */
+export function SiteEquipmentAndDefects({
+  children,
+  ...panel
+}: PropsWithChildren<FieldPanelProps>): ReactNode {
   return (
     <>
       <EarlierDefects {...panel} />
+      {children}
       <JobEquipment {...panel} />
     </>
   );

@@ -7,7 +7,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Hand from 'lucide-react-native/icons/hand';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { NextStep } from '@/components/field/NextStep';
 import { Button } from '@/components/shared/Button';
 import { Column, Row } from '@/components/shared/Stack';
@@ -16,6 +16,7 @@ import { Text } from '@/components/shared/Text';
 import { colors, radii, sizes } from '@/constants/theme';
 import { toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
+import { unsavedAnswers } from '@/controllers/checklists/drafts';
 import { useFormats } from '@/i18n/useFormats';
 import { OutcomeSheet } from './OutcomeSheet';
 import type { JobPart } from './PartTabs';
@@ -30,16 +31,18 @@ export function ActionDock({
 }): ReactNode {
   const { t } = useTranslation('field');
   const { say } = useFormats();
-  const { company } = useSession();
+  const { company, user } = useSession();
   const router = useRouter();
   const [asking, setAsking] = useState<'outcome' | 'reason' | null>(null);
 
   const onSite = job.status === 'in_progress';
   const missing = onSite ? missingForCompletion(job, company) : [];
   const complete = (): void => {
-    if (!missing[0]) return setAsking('outcome');
-    toastFailure(jobProblems.incomplete(missing));
-    onShowPart(missing[0].part);
+    Keyboard.dismiss();
+    const left = [...unsavedAnswers(user.id, job), ...missing];
+    if (!left[0]) return setAsking('outcome');
+    toastFailure(jobProblems.incomplete(left));
+    onShowPart(left[0].part);
   };
   const sheet = { job, onClose: () => setAsking(null), onDone: () => router.dismissTo('/today') };
   const WayOut = onSite ? Hand : CalendarClock;

@@ -37,8 +37,9 @@ export function ChecksPanel(panel: FieldPanelProps): ReactNode {
   };
   return (
     <>
-      <ChecklistPanel {...panel} photos={photos} />
-      <SiteEquipmentAndDefects {...panel} />
+      <SiteEquipmentAndDefects {...panel}>
+        <ChecklistPanel {...panel} photos={photos} />
+      </SiteEquipmentAndDefects>
       {wanted && (
         <CameraLayer
           title={wanted.caption}

@@ -15,6 +15,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Pill } from '@/components/shared/Pill';
 import { Row } from '@/components/shared/Stack';
 import { Loaded } from '@/components/shared/States';
+import { Text } from '@/components/shared/Text';
 import { SectionNote } from '@/components/trades/SectionNote';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { useWindowSize } from '@/context/useWindowSize';
@@ -34,28 +35,38 @@ function PlanRow({
   const { date } = useFormats();
   const { jobType, jobTypeName } = useTrades();
   const wide = useWindowSize().desk && withPlace;
-  const facts = (
-    <Row wrap gap={6} style={!wide && styles.below}>
-      {plan.technicianName && (
-        <Pill icon={User} label={t('bookedWith', { name: plan.technicianName, time: plan.time })} />
-      )}
-      <Pill icon={Repeat} label={t(plan.unit, { count: plan.every })} />
-      {plan.nextDueOn ? (
-        <Pill tone="blue" icon={CalendarClock} label={t('next', { date: date(plan.nextDueOn) })} />
-      ) : (
-        <Pill tone="amber" label={t(plan.active ? 'stopped' : 'paused')} />
-      )}
-    </Row>
+  const interval = t(plan.unit, { count: plan.every });
+  const booking =
+    plan.technicianName && t('bookedWith', { name: plan.technicianName, time: plan.time });
+  const next = plan.nextDueOn ? (
+    <Pill tone="blue" icon={CalendarClock} label={t('next', { date: date(plan.nextDueOn) })} />
+  ) : (
+    <Pill tone="amber" label={t(plan.active ? 'stopped' : 'paused')} />
   );
   return (
     <ListRow
       title={jobTypeName(plan.jobType)}
       detail={withPlace && `${plan.customerName} · ${plan.siteAddress}`}
       leading={<TradeDisc type={jobType(plan.jobType)?.trade ?? ''} />}
-      trailing={wide && facts}
       onPress={onPress}
+      trailing={
+        wide && (
+          <Row gap={6}>
+            {booking && <Pill icon={User} label={booking} />}
+            <Pill icon={Repeat} label={interval} />
+            {next}
+          </Row>
+        )
+      }
     >
-      {!wide && facts}
+      {!wide && (
+        <>
+          <Text variant="secondary" color="body">
+            {[interval, booking].filter(Boolean).join(' · ')}
+          </Text>
+          <Row style={styles.below}>{next}</Row>
+        </>
+      )}
     </ListRow>
   );
 }

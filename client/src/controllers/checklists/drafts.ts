@@ -1,10 +1,13 @@
 import type { GivenAnswer } from '@aplomb/domain/checklists/checklist';
+import type { MissingItem } from '@aplomb/domain/interventions/completion';
+import type { JobRecord } from '@aplomb/domain/interventions/record';
+import { both } from '@aplomb/domain/text/localized';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Whose checklist a draft belongs to. The editor's preview has no job. */
-export interface DraftOwner {
+interface DraftOwner {
   userId: string;
   jobId: string | null;
   referenceCode: string;
@@ -40,4 +43,32 @@ export function keepDraft(owner: DraftOwner, answer: GivenAnswer): void {
   useDrafts.setState(({ drafts }) => ({
     drafts: [...drafts.filter((draft) => !replaced(draft)), { ...owner, answer }],
   }));
+}
+
+const beingSaved = new WeakSet<GivenAnswer>();
+
+/** Drafts go only once they are safe elsewhere. One that was typed over meanwhile stays. */
+export async function dropOnceSaved(
+  answers: GivenAnswer[],
+  saving: Promise<unknown>,
+): Promise<void> {
+  for (const answer of answers) beingSaved.add(answer);
+  await saving.finally(() => answers.forEach((answer) => beingSaved.delete(answer)));
+  dropDrafts(({ answer }) => answers.includes(answer));
+}
+
+/** The answers that completing a job now would leave behind, such as a not-ok with no comment. */
+export function unsavedAnswers(userId: string, job: JobRecord): MissingItem[] {
+  const waiting = useDrafts.getState().drafts.filter(({ answer }) => !beingSaved.has(answer));
+  return job.checklists.flatMap(({ referenceCode, items }) => {
+    const own = waiting.filter((draft) =>
+      isOwnedBy(draft, { userId, jobId: job.id, referenceCode }),
+    );
+    return items
+      .filter(({ code }) => own.some(({ answer }) => answer.code === code))
+      .map(({ labels }): MissingItem => ({
+        part: 'checklist',
+        name: both(`a full answer to “${labels.en}”`, `une réponse complète à « ${labels.fr} »`),
+      }));
+  });
 }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { toast, toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { useFormats } from '@/i18n/useFormats';
-import { dropDrafts, isOwnedBy, keepDraft, useDrafts } from './drafts';
+import { dropOnceSaved, isOwnedBy, keepDraft, useDrafts } from './drafts';
 import { fromBoxes, toBoxes } from './given';
 
 export type SaveAnswers = (answers: ChecklistAnswers) => Promise<unknown>;
@@ -68,13 +68,15 @@ export function useChecklistAnswers(
       }
     }
     if (answers.length === 0) return;
-    await save({ referenceCode, version, items: answers });
-    dropDrafts(({ answer }) => sent.includes(answer));
+    await dropOnceSaved(sent, save({ referenceCode, version, items: answers }));
   };
 
-  // A box that is taken off the screen never reports that it lost the focus.
+  // A box never reports losing the focus when it leaves the screen, or when the app is closed.
   const sendWhatIsLeft = useEffectEvent(() => void send(checklist.items).catch(toastFailure));
-  useEffect(() => () => sendWhatIsLeft(), []);
+  useEffect(() => {
+    sendWhatIsLeft();
+    return () => sendWhatIsLeft();
+  }, []);
 
   const controls = checklist.items.map((item): ItemControl => {
     const boxes = draftOf(item, drafts) ?? toBoxes(item, language);

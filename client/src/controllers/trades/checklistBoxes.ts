@@ -8,7 +8,7 @@ import { withCodes, wordingBoxes } from './wordingBoxes';
 type Bound = 'min' | 'max' | 'dangerBelow' | 'dangerFrom';
 
 /** An item with every box of every kind, so that changing its kind loses nothing typed. */
-export interface ItemBoxes {
+interface ItemBoxes {
   code: string;
   kind: ItemKind;
   labels: Localized;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DefectsNotice } from '@/components/equipment/DefectsNotice';
 import { ActionDock } from '@/components/job/ActionDock';
 import { JobEnding } from '@/components/job/JobEnding';
 import { JobSummary } from '@/components/job/JobSummary';
@@ -41,6 +42,9 @@ export default function Job(): ReactNode {
               <ConflictBanners jobId={job.id} />
               <ConflictReview job={job} />
               <JobSummary job={job} workable={workable} />
+              {workable && part !== 'checklist' && (
+                <DefectsNotice job={job} onPress={() => show('checklist')} />
+              )}
               <JobEnding job={job} />
               <ReportActions job={job} />
             </Column>
