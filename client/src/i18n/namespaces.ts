@@ -4,6 +4,7 @@ export { checklists } from './checklists';
 export { common } from './common';
 export { equipment } from './equipment';
 export { field } from './field';
+export { history } from './history';
 export { jobEditor } from './jobEditor';
 export { maintenance } from './maintenance';
 export { map } from './map';

@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { AsYouType, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { fieldProblem } from '../api/problem';
 import { both } from '../text/localized';
 
@@ -9,6 +9,13 @@ export function readPhone(typed: string, country: string): string | null {
     isSupportedCountry(country) ? country : undefined,
   );
   return parsed?.isPossible() ? parsed.number : null;
+}
+
+/** The international form of a number that may be only partly typed. */
+export function phoneBeginning(typed: string, country: string): string | undefined {
+  const partial = new AsYouType(isSupportedCountry(country) ? country : undefined);
+  partial.input(typed);
+  return readPhone(typed, country) ?? partial.getNumberValue();
 }
 
 /** A phone field as it is stored. Absent and cleared values pass through. */

@@ -39,6 +39,8 @@ const entry = z.object({
   changes: z.record(z.string(), z.object({ from: z.unknown(), to: z.unknown() })).nullable(),
   userId: out.id.nullable(),
   userName: z.string().nullable(),
+  /** Whom the event's booking names, if it holds one. */
+  technicianName: z.string().nullable(),
   /** When it happened, on the device. */
   at: out.instant,
   /** When the server heard of it. */

@@ -61,7 +61,10 @@ export const intervention = z.object({
   version: z.number(),
   createdAt: out.instant,
 });
-export type Intervention = z.infer<typeof intervention>;
+export type Intervention = z.infer<typeof intervention> & {
+  /** Outside the schema, so that only the office's answers, which declare it, carry it. */
+  invoiced?: boolean;
+};
 
 export const newIntervention = z.object({
   id: id.optional(),

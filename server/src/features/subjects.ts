@@ -20,3 +20,4 @@ export { presence } from './presence/routes';
 export { team } from './team/routes';
 export { trades } from './trades/routes';
 export { addresses } from './addresses/routes';
+export { history } from './history/routes';

@@ -30,8 +30,10 @@ create table interventions (
   outcome text check (outcome in ('resolved', 'temporary_fix', 'part_needed', 'quote_needed')),
   non_compliant boolean not null default false,
   report_pdf_key uuid,
+  invoiced boolean not null default false,
   version integer not null default 1,
   created_at timestamptz(3) not null default current_moment(),
+  listed_at timestamptz(3) not null generated always as (coalesce(planned_start, created_at)) stored,
   primary key (company_id, id),
   unique (company_id, number),
   foreign key (company_id, customer_id) references customers,
@@ -48,7 +50,7 @@ create index on interventions (company_id, technician_id, planned_start);
 create index on interventions (company_id, follows_id) where follows_id is not null;
 create index on interventions (company_id, status) where status not in ('completed', 'cancelled');
 call isolate('interventions');
-call audit('interventions', 'intervention');
+call audit('interventions', 'intervention', '{listed_at}');
 
 create table intervention_events (
   company_id uuid not null default current_company(),

@@ -1,7 +1,11 @@
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import type { GeneratedAlways } from 'kysely';
 import type { Diff, Json, OptionalJson, Row } from '../../db/tables';
 
-export type JobColumns = Omit<Intervention, 'customerName' | 'siteAddress' | 'technicianName'>;
+export type JobColumns = Omit<
+  Required<Intervention>,
+  'customerName' | 'siteAddress' | 'technicianName'
+>;
 type Needed = 'number' | 'title' | 'customerId' | 'siteId' | 'type' | 'status';
 
 interface EventColumns {
@@ -17,7 +21,9 @@ interface EventColumns {
 
 declare module '../../db/tables' {
   interface Tables {
-    interventions: Row<JobColumns, Exclude<keyof JobColumns, Needed>>;
+    interventions: Row<JobColumns, Exclude<keyof JobColumns, Needed>> & {
+      listedAt: GeneratedAlways<string>;
+    };
     interventionEvents: Row<EventColumns, 'seq' | 'receivedAt'>;
     interventionEventValues: Row<{
       interventionId: string;

@@ -1,0 +1,61 @@
+import type { Download } from '@aplomb/domain/api/endpoint';
+import type { Page, Paging } from '@aplomb/domain/api/paging';
+import type { Language, Localized } from '@aplomb/domain/text/localized';
+import Papa from 'papaparse';
+
+/** A string always stays text. An amount goes as `{ decimal: '-153.00' }`, to stay a number. */
+type Cell = string | number | { decimal: string } | null | undefined;
+
+export type CsvColumn<Item> = [title: Localized, cell: (item: Item) => Cell];
+
+interface Sheet<Item> {
+  fileName: string;
+  language: Language;
+  columns: CsvColumn<Item>[];
+  /** Called for one page after another, as fast as the reader takes them. */
+  read(paging: Paging): Promise<Page<Item>>;
+}
+
+// Without this mark, Excel reads UTF-8 as the computer's own code page.
+const BYTE_ORDER_MARK = '\uFEFF';
+const NEWLINE = '\r\n';
+const ROWS_AT_ONCE = 500;
+const formulaStart = /^(\s*[=+\-@]|[\t\r])/;
+
+const dialects: Record<Language, { delimiter: string; point: string }> = {
+  en: { delimiter: ',', point: '.' },
+  fr: { delimiter: ';', point: ',' },
+};
+
+function lines(rows: Cell[][], language: Language): string {
+  const { delimiter, point } = dialects[language];
+  const written = (cell: Cell): unknown => {
+    if (cell == null || typeof cell === 'string') return cell;
+    const digits = typeof cell === 'number' ? String(cell) : cell.decimal;
+    // Papa guards strings alone against formulas, which leaves a number its minus sign.
+    return { toString: () => digits.replace('.', point) };
+  };
+  const options = { delimiter, newline: NEWLINE, escapeFormulae: formulaStart };
+  return (
+    Papa.unparse(
+      rows.map((row) => row.map(written)),
+      options,
+    ) + NEWLINE
+  );
+}
+
+async function* stream<Item>({ language, columns, read }: Sheet<Item>): AsyncIterable<string> {
+  yield BYTE_ORDER_MARK + lines([columns.map(([title]) => title[language])], language);
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = await read({ limit: ROWS_AT_ONCE, cursor });
+    const rows = items.map((item) => columns.map(([, cell]) => cell(item)));
+    if (rows.length > 0) yield lines(rows, language);
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** A streamed spreadsheet, written the way Excel expects it in the reader's language. */
+export function csvDownload<Item>(sheet: Sheet<Item>): Download {
+  return { contentType: 'text/csv; charset=utf-8', fileName: sheet.fileName, body: stream(sheet) };
+}
