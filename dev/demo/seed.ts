@@ -7,6 +7,7 @@ import { seedEquipment } from './equipment';
 import { type DemoFirm, demoFirms } from './firms';
 import { seedMaintenance } from './maintenance';
 import { fillPlan } from './plan';
+import { seedRegisters } from './registers';
 import { seedStaff } from './staff';
 import { seedWaiting } from './waiting';
 import { playWorkday } from './workday';
@@ -19,6 +20,7 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     if (empty.company) return;
     const admin = await seedStaff(empty, firm, adminId);
     await seedCustomers(admin);
+    await seedRegisters(admin);
     await seedWaiting(admin);
     await seedEquipment(admin);
     await seedMaintenance(admin);

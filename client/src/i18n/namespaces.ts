@@ -20,3 +20,5 @@ export { trades } from './trades';
 export { company } from './company';
 export { team } from './team';
 export { profile } from './profile';
+export { audit } from './audit';
+export { registers } from './registers';

@@ -21,3 +21,5 @@ export { team } from './team/routes';
 export { trades } from './trades/routes';
 export { addresses } from './addresses/routes';
 export { history } from './history/routes';
+export { audit } from './audit/routes';
+export { registers } from './registers/routes';

@@ -17,6 +17,7 @@ import UserIcon from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ComponentType } from 'react';
+import { DueCount } from '@/components/registers/DueCount';
 import type { shell } from '@/i18n/shell';
 
 export interface Destination {
@@ -46,7 +47,13 @@ const office: (Destination & { needs: Permission })[] = [
   { name: 'messages', href: '/messages', icon: Mails, needs: 'seeMessages' },
   { name: 'trades', href: '/trades', icon: Wrench, needs: 'manageTrades' },
   { name: 'team', href: '/team', icon: Users, needs: 'seeTeam' },
-  { name: 'registers', href: '/registers', icon: BadgeCheck, needs: 'manageRegisters' },
+  {
+    name: 'registers',
+    href: '/registers',
+    icon: BadgeCheck,
+    needs: 'manageRegisters',
+    Count: DueCount,
+  },
   { name: 'audit', href: '/audit', icon: ScrollText, needs: 'seeAudit' },
   { name: 'settings', href: '/settings', icon: Settings, needs: 'manageCompany' },
 ];

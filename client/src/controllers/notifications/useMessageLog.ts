@@ -1,7 +1,11 @@
 import { messageEndpoints } from '@aplomb/domain/notifications/endpoints';
-import { channel, deliveryStatus, type Notification } from '@aplomb/domain/notifications/notification';
-import { teamEndpoints } from '@aplomb/domain/team/endpoints';
-import { change, type RemoteList, useRemote, useRemoteList } from '@/api/queries';
+import {
+  channel,
+  deliveryStatus,
+  type Notification,
+} from '@aplomb/domain/notifications/notification';
+import { change, type RemoteList, useRemoteList } from '@/api/queries';
+import { useTeam } from '@/api/team';
 import { useFormats } from '@/i18n/useFormats';
 import { useAddressState } from '../shared/useAddressState';
 
@@ -18,14 +22,17 @@ export interface MessageLog {
 export function useMessageLog(): MessageLog {
   const formats = useFormats();
   const [address, setFilters] = useAddressState<keyof Filters>();
-  const filters = { channel: channel.safeParse(address.channel).data, status: deliveryStatus.safeParse(address.status).data };
-  const team = useRemote(teamEndpoints.list, { limit: 500 }).data?.items;
+  const filters = {
+    channel: channel.safeParse(address.channel).data,
+    status: deliveryStatus.safeParse(address.status).data,
+  };
+  const team = useTeam();
   return {
     filters,
     setFilters,
     messages: useRemoteList(messageEndpoints.list, filters),
     recipientOf: ({ channel: by, recipient }) => {
-      if (by === 'push') return team?.find(({ id }) => id === recipient)?.name ?? '';
+      if (by === 'push') return team.find(({ id }) => id === recipient)?.name ?? '';
       return by === 'sms' ? formats.phone(recipient) : recipient;
     },
     retry: ({ id }) => change(messageEndpoints.retry, { id }),

@@ -10,6 +10,7 @@ create table audit_events (
   primary key (company_id, id)
 );
 create index on audit_events (company_id, at, seq);
+create index on audit_events (company_id, entity, at, seq);
 create index on audit_events (company_id, entity_id);
 call isolate('audit_events');
 call make_append_only('audit_events');

@@ -20,7 +20,35 @@ create table instruments (
   serial text not null,
   last_calibration date not null,
   next_calibration date not null check (next_calibration >= last_calibration),
+  retired boolean not null default false,
   primary key (company_id, id)
 );
 call isolate('instruments');
 call audit('instruments', 'instrument');
+
+create table calibrations (
+  company_id uuid not null default current_company(),
+  id uuid not null default gen_random_uuid(),
+  instrument_id uuid not null,
+  calibrated_on date not null,
+  valid_until date not null,
+  primary key (company_id, id),
+  unique (company_id, instrument_id, calibrated_on),
+  foreign key (company_id, instrument_id) references instruments
+);
+call isolate('calibrations');
+call audit('calibrations', 'calibration');
+
+create table vehicles (
+  company_id uuid not null default current_company() references companies,
+  id uuid not null default gen_random_uuid(),
+  plate text not null,
+  model text not null default '',
+  assigned_user_id uuid,
+  next_inspection date not null,
+  mileage integer not null default 0 check (mileage >= 0),
+  primary key (company_id, id),
+  foreign key (company_id, assigned_user_id) references users
+);
+call isolate('vehicles');
+call audit('vehicles', 'vehicle');

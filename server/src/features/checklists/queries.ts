@@ -12,6 +12,7 @@ import type { Tenant } from '../../db/tenant';
 export function listInstruments({ db }: Tenant): Promise<InstrumentChoice[]> {
   return db
     .selectFrom('instruments')
+    .where('retired', '=', false)
     .select(['id', 'name', 'serial', 'lastCalibration', 'nextCalibration'])
     .orderBy('name')
     .execute();

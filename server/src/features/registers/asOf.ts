@@ -29,10 +29,11 @@ export async function instrumentOn(
   day: string,
 ): Promise<InstrumentChoice> {
   const calibration = await db
-    .selectFrom('instruments')
-    .select(['lastCalibration', 'nextCalibration'])
-    .where('id', '=', named.id)
-    .where('lastCalibration', '<=', day)
+    .selectFrom('calibrations')
+    .select(['calibratedOn as lastCalibration', 'validUntil as nextCalibration'])
+    .where('instrumentId', '=', named.id)
+    .where('calibratedOn', '<=', day)
+    .orderBy('calibratedOn', 'desc')
     .executeTakeFirst();
   return { ...named, ...calibration };
 }

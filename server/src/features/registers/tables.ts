@@ -1,21 +1,18 @@
+import type {
+  Calibration,
+  Instrument,
+  Qualification,
+  Vehicle,
+} from '@aplomb/domain/registers/entries';
 import type { Row } from '../../db/tables';
+
+type Stored<Entry> = Omit<Entry, 'flag' | 'daysLeft' | 'userName'>;
 
 declare module '../../db/tables' {
   interface Tables {
-    welderQualifications: Row<{
-      id: string;
-      userId: string;
-      process: string;
-      standard: string;
-      validUntil: string;
-      certificateKey: string | null;
-    }>;
-    instruments: Row<{
-      id: string;
-      name: string;
-      serial: string;
-      lastCalibration: string;
-      nextCalibration: string;
-    }>;
+    welderQualifications: Row<Stored<Qualification>>;
+    instruments: Row<Stored<Instrument>, 'retired'>;
+    calibrations: Row<Calibration>;
+    vehicles: Row<Stored<Vehicle>, 'model' | 'mileage'>;
   }
 }

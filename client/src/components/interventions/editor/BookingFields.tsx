@@ -1,10 +1,9 @@
 import { priority } from '@aplomb/domain/interventions/intervention';
 import { priorityNames } from '@aplomb/domain/interventions/names';
-import { teamEndpoints } from '@aplomb/domain/team/endpoints';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemote } from '@/api/queries';
+import { useTeam } from '@/api/team';
 import { Consequences } from '@/components/planning/Consequences';
 import { SuggestionList } from '@/components/planning/SuggestionList';
 import { Avatar } from '@/components/shared/Avatar';
@@ -29,7 +28,7 @@ export function BookingFields({
   const { t } = useTranslation(['jobEditor', 'planning']);
   const { say, weekday } = useFormats();
   const [suggesting, setSuggesting] = useState(false);
-  const team = useRemote(teamEndpoints.list, { limit: 500 }).data?.items ?? [];
+  const team = useTeam();
   const people = team
     .filter(({ id, active, worksInField }) => (active && worksInField) || id === technicianId)
     .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={28} /> }));

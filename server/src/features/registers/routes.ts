@@ -1,0 +1,78 @@
+import {
+  countDueEntries,
+  qualificationEndpoints,
+  vehicleEndpoints,
+} from '@aplomb/domain/registers/endpoints';
+import type { Acting } from '../../db/tenant';
+import { type Route, route } from '../../http/route';
+import type { Feature } from '../feature';
+import { attachFile } from '../files/access';
+import { dueEntries, warnOfExpiries } from './due';
+import { instrumentRoutes } from './instruments';
+import { listQualifications, listVehicles, readEntry } from './queries';
+
+async function takeCertificate(
+  acting: Acting,
+  { certificateKey }: { certificateKey?: string | null },
+): Promise<void> {
+  if (certificateKey)
+    await attachFile(acting, certificateKey, ['pdf', 'image'], { audience: 'admins' });
+}
+
+const qualificationRoutes: Route[] = [
+  route(qualificationEndpoints.list, listQualifications),
+  route(qualificationEndpoints.create, async (acting, input) => {
+    await takeCertificate(acting, input);
+    const added = await acting.db
+      .insertInto('welderQualifications')
+      .values(input)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return readEntry(acting, listQualifications, added);
+  }),
+  route(qualificationEndpoints.update, async (acting, changes) => {
+    await takeCertificate(acting, changes);
+    await acting.db
+      .updateTable('welderQualifications')
+      .set(changes)
+      .where('id', '=', changes.id)
+      .execute();
+    return readEntry(acting, listQualifications, changes);
+  }),
+  route(qualificationEndpoints.remove, async (acting, { id }) => {
+    await readEntry(acting, listQualifications, { id });
+    await acting.db.deleteFrom('welderQualifications').where('id', '=', id).execute();
+    return {};
+  }),
+];
+
+const vehicleRoutes: Route[] = [
+  route(vehicleEndpoints.list, listVehicles),
+  route(vehicleEndpoints.create, async (acting, input) => {
+    const added = await acting.db
+      .insertInto('vehicles')
+      .values(input)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return readEntry(acting, listVehicles, added);
+  }),
+  route(vehicleEndpoints.update, async (acting, changes) => {
+    await acting.db.updateTable('vehicles').set(changes).where('id', '=', changes.id).execute();
+    return readEntry(acting, listVehicles, changes);
+  }),
+  route(vehicleEndpoints.remove, async (acting, { id }) => {
+    await readEntry(acting, listVehicles, { id });
+    await acting.db.deleteFrom('vehicles').where('id', '=', id).execute();
+    return {};
+  }),
+];
+
+export const registers: Feature = {
+  routes: [
+    ...qualificationRoutes,
+    ...instrumentRoutes,
+    ...vehicleRoutes,
+    route(countDueEntries, async (acting) => ({ count: (await dueEntries(acting)).length })),
+  ],
+  tasks: [warnOfExpiries],
+};
