@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { assembleServices } from '@aplomb/server/assemble';
 import { builtWebApp } from '@aplomb/server/http/webApp';
@@ -9,9 +6,9 @@ import { serve } from '@aplomb/server/serve';
 import { readSettings } from '@aplomb/server/settings';
 import getPort from 'get-port';
 import { runOnce } from 'graphile-worker';
-import { dropDatabase, ensureDatabase } from '../../dev/databases';
-import { nothingSent, recordedPushes, recordedTexts, startMailbox } from '../../dev/standIns';
+import { recordedPushes, recordedTexts } from '../../dev/standIns';
 import { fakeGeocoder } from './fakeGeocoder';
+import { surroundings } from './surroundings';
 
 /** A clock that runs, and that a test can set. */
 function settableClock() {
@@ -30,16 +27,11 @@ export async function startServer({
   realGeocoder = false,
   environment = {},
 } = {}) {
-  const name = `aplomb_test_${randomUUID().slice(0, 8)}`;
-  const sent = nothingSent();
-  const mailbox = await startMailbox(sent);
+  const { sent, clear, ...around } = await surroundings();
   const clock = settableClock();
   const settings = readSettings({
-    DATABASE_URL: await ensureDatabase(name),
-    APP_SECRET: randomUUID(),
+    ...around.environment,
     PORT: String(await getPort()),
-    SMTP_URL: mailbox.url,
-    FILES_DIR: await mkdtemp(path.join(tmpdir(), 'aplomb-')),
     OPEN_SIGNUP: 'true',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...environment,
@@ -69,11 +61,7 @@ export async function startServer({
     },
     async stop() {
       await running.stop();
-      await Promise.all([
-        mailbox.close(),
-        dropDatabase(name),
-        rm(settings.FILES_DIR, { recursive: true }),
-      ]);
+      await clear();
     },
   };
 }

@@ -51,6 +51,10 @@ export async function readAuditLog(
 
   const page = await readPage(events, { limit, cursor }, ['at', 'seq'], 'desc');
   const known = await namesOf(tenant, idsIn(page.items));
+  const namesIn = (values: object): AuditEvent['names'] => {
+    const ids = idsIn(values);
+    return Object.fromEntries([...known].filter(([id]) => ids.includes(id)));
+  };
   const items = page.items.map(({ diff, ...event }) => ({
     ...event,
     diff:
@@ -62,9 +66,7 @@ export async function readAuditLog(
       [event.entityId, event.interventionId, event.customerId]
         .map((id) => id && known.get(id))
         .find(Boolean) ?? null,
-    names: Object.fromEntries(
-      idsIn([event.userId, diff]).flatMap((id) => (known.has(id) ? [[id, known.get(id)]] : [])),
-    ),
+    names: namesIn([event.userId, diff]),
   }));
   return { ...page, items };
 }
