@@ -2,7 +2,7 @@ import { historyEndpoints } from '@aplomb/domain/history/endpoints';
 import type { ListedJob, Selection } from '@aplomb/domain/history/selection';
 import { addDays, dayOf } from '@aplomb/domain/time/calendar';
 import { type Href, useRouter } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
