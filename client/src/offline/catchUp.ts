@@ -9,6 +9,8 @@ export async function catchUp(): Promise<void> {
   const userId = (await restoredSession())?.user.id;
   if (!userId) return;
   const { send, daysQuery } = fieldKitOf(userId);
+  // A query that failed as the app left the front waits there to retry, and would be joined.
+  await queryClient.cancelQueries();
   const unread = await queryClient.fetchQuery({ ...unreadQuery, retry: false });
   await announceNew(userId, unread.items, false);
   await openCache(userId);

@@ -85,7 +85,7 @@ export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean
         accessibilityHint={t('showDetails')}
         onPress={() => setUnfolded(!open)}
       >
-        <Band gap={10} style={styles.band}>
+        <Band gap={10} tint={job.status === 'scheduled' ? 'page' : 'sky'} style={styles.band}>
           <TradeDisc type={job.type} />
           <Column grow gap={0}>
             <Text variant="heading" numberOfLines={open ? undefined : 2}>

@@ -85,6 +85,19 @@ export function updateConflict(
     .executeTakeFirstOrThrow();
 }
 
+export function latestOwnConflict(
+  { db, user }: Acting,
+  job: Intervention,
+): Promise<StoredConflict | undefined> {
+  return db
+    .selectFrom('conflicts')
+    .selectAll()
+    .where('interventionId', '=', job.id)
+    .where('technicianId', '=', user.id)
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+}
+
 /** Opens a conflict, or finds the one that this visit's earlier actions opened. */
 export async function noteConflict(
   acting: Acting,
@@ -92,13 +105,7 @@ export async function noteConflict(
   unseen: PlanChange[],
 ): Promise<StoredConflict> {
   const { db, user } = acting;
-  const latest = await db
-    .selectFrom('conflicts')
-    .selectAll()
-    .where('interventionId', '=', job.id)
-    .where('technicianId', '=', user.id)
-    .orderBy('createdAt', 'desc')
-    .executeTakeFirst();
+  const latest = await latestOwnConflict(acting, job);
   const news = unseen.filter(({ id }) => !latest?.unseenEventIds.includes(id));
   if (latest && news.length === 0) return latest;
 

@@ -1,10 +1,33 @@
 import { isOverruled } from '@aplomb/domain/field/conflict';
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { mayMove } from '@aplomb/domain/interventions/status';
 import type { Acting } from '../../db/tenant';
 import { admitWork } from '../captures/admission';
 import { deviceTime } from '../interventions/events';
 import { moveJob } from '../interventions/move';
 import { holdJob } from '../interventions/queries';
+import { latestOwnConflict } from './conflicts';
 import { keepForOffice, type TimedMove } from './overruled';
+import type { StoredConflict } from './tables';
+
+async function overrulingConflict(
+  acting: Acting,
+  job: Intervention,
+  move: TimedMove,
+): Promise<StoredConflict | null> {
+  const { user, company } = acting;
+  const crossing = await admitWork(acting, job, move.at);
+  if (crossing) {
+    const { conflict, unseen } = crossing;
+    const ruledOut = isOverruled(job, { ...move, authorId: user.id, unseen }, company.timeZone);
+    return ruledOut || conflict.holdsMessages ? conflict : null;
+  }
+  if (mayMove(user, job.status, move.status)) return null;
+
+  // The phone has heard of the change by now, but not that its last move was overruled by it.
+  const latest = await latestOwnConflict(acting, job);
+  return latest?.reached && mayMove(user, latest.reached, move.status) ? latest : null;
+}
 
 /** Applies a phone's move or, where the office has since ruled it out, keeps its time for review. */
 export async function moveFromField(
@@ -13,20 +36,13 @@ export async function moveFromField(
   given: TimedMove,
 ): Promise<unknown> {
   const move = { ...given, at: deviceTime(acting, given.at) };
-  const authorId = acting.user.id;
   const job = await holdJob(acting, id);
   const alreadyThere =
     job.status === move.status || (job.status === 'in_progress' && move.status === 'en_route');
-  if (alreadyThere && job.technicianId === authorId) return;
+  if (alreadyThere && job.technicianId === acting.user.id) return;
 
-  const crossing = await admitWork(acting, job, move.at);
-  if (!crossing) return moveJob(acting, { ...move, id });
-
-  const { conflict, unseen } = crossing;
-  const overruled =
-    conflict.holdsMessages ||
-    isOverruled(job, { ...move, authorId, unseen }, acting.company.timeZone);
-  return overruled
+  const conflict = await overrulingConflict(acting, job, move);
+  return conflict
     ? keepForOffice(acting, job, conflict.id, move)
     : moveJob(acting, { ...move, id });
 }
