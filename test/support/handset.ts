@@ -40,7 +40,7 @@ export function handsetOf(person: Person) {
       const lost = { status: 0, code: 'unreachable' };
       if (mishap === 'request lost') throw lost;
       const response = await person.send('POST', path, body, { 'idempotency-key': key });
-      killed = mishap === 'killed';
+      killed ||= mishap === 'killed';
       if (mishap) throw lost;
       if (response.status >= 400) throw response.body;
       return response.body;

@@ -12,7 +12,7 @@ export function canTranscribe(): boolean {
   return Speech.isRecognitionAvailable() && (!recogniserRecords || Speech.supportsRecording());
 }
 
-export interface Transcription {
+interface Transcription {
   stop(): void;
   /** It may also end by itself: on a phone call, a long silence or a lost signal. */
   ended: Promise<{ uri: string | null }>;

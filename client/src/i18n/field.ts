@@ -124,7 +124,7 @@ export const field = {
     'With the office, until this job ends',
     'Avec le bureau, jusqu’à la fin de l’intervention',
   ],
-  sharingOff: ['Your position is not shared', 'Votre position n’est pas partagée'],
+  sharingOff: ['Your position is not shared', 'Position non partagée'],
   sharingOffHint: ['The job goes on without it', 'L’intervention se poursuit sans elle'],
   sharingPaused: ['Paused during your break', 'Suspendu pendant votre pause'],
   sharingUnavailable: [

@@ -14,7 +14,7 @@ export interface Shelf {
   inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
 }
 
-export interface OutboxState {
+interface OutboxState {
   entries: Entry[];
   /** The entry on its way, and the share of its file that has gone. */
   sending: { id: string; share: number } | null;

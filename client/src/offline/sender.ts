@@ -45,21 +45,37 @@ async function afterFailure(outbox: Outbox, entry: Entry, failure: ProblemBody):
   return faults < FAULTS_BEFORE_YIELDING ? 'stop' : 'set_aside';
 }
 
-async function sendOne(outbox: Outbox, courier: Courier, entry: Entry): Promise<Turn> {
-  const { id, file, fileKey } = entry;
+/** The entry as it now stands, with its file uploaded. Nothing if it has gone meanwhile. */
+async function withFileUp(
+  outbox: Outbox,
+  courier: Courier,
+  { id, file, fileKey }: Entry,
+): Promise<Entry | undefined> {
   const report = (share: number): void => outbox.state.setState({ sending: { id, share } });
+  report(fileKey ? 1 : 0);
+  if (!file || fileKey) return outbox.shelf.get(id);
+  return outbox.amend(id, { fileKey: await courier.upload(file, report) });
+}
+
+async function sendOne(
+  outbox: Outbox,
+  courier: Courier,
+  entry: Entry,
+  following: Entry | undefined,
+): Promise<Turn> {
+  let headStart: Promise<unknown> | undefined;
   try {
-    report(0);
-    const ready =
-      file && !fileKey
-        ? await outbox.amend(id, { fileKey: await courier.upload(file, report) })
-        : await outbox.shelf.get(id);
+    const ready = await withFileUp(outbox, courier, entry);
+    // The next file goes up while this answer is awaited. If it fails, its own turn finds out why.
+    if (following?.file && !following.refusal)
+      headStart = withFileUp(outbox, courier, following).catch(() => undefined);
     if (ready) await courier.deliver(ready);
-    await outbox.amend(id, { delivered: true });
+    await outbox.amend(entry.id, { delivered: true });
     return 'settled';
   } catch (error) {
     return await afterFailure(outbox, entry, courier.describe(error));
   } finally {
+    await headStart;
     outbox.state.setState({ sending: null });
   }
 }
@@ -75,7 +91,7 @@ async function sendInOrder(outbox: Outbox, courier: Courier): Promise<void> {
     const { id, action, refusal } = entry;
     tried.add(id);
     const held = refusal || setAside.some((earlier) => waitsFor(action, earlier.action));
-    const turn = held ? 'set_aside' : await sendOne(outbox, courier, entry);
+    const turn = held ? 'set_aside' : await sendOne(outbox, courier, entry, next());
     outbox.state.setState({ stalled: turn === 'stop' });
     if (turn === 'stop') return;
     if (turn === 'set_aside') setAside.push(entry);

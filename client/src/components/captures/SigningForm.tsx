@@ -85,7 +85,7 @@ export function SigningForm({ job, onLeave }: { job: FieldJob; onLeave(): void }
 
 const styles = StyleSheet.create({
   sideways: { flexDirection: 'row-reverse' },
-  side: { width: 300 },
+  side: { width: '32%', minWidth: 220, maxWidth: 320 },
   pad: {
     overflow: 'hidden',
     borderWidth: 1,
