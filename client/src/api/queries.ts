@@ -68,6 +68,8 @@ export function useRemote<E extends Endpoint>(
 }
 
 export interface RemoteList<Item> extends Remote<Item[]> {
+  /** The items answer an earlier input, and stand in while the new one loads. */
+  outdated?: boolean;
   hasMore: boolean;
   loadMore(): void;
 }
@@ -78,7 +80,7 @@ export function useRemoteList<E extends ListEndpoint>(
   endpoint: E,
   input: Sent<E>,
 ): RemoteList<Answer<E>['items'][number]> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey: [...keyOf(endpoint, input), 'pages'],
     queryFn: ({ pageParam, signal }) =>
       call(endpoint, { ...(input as object), cursor: pageParam } as Sent<E>, { signal }),
@@ -91,6 +93,7 @@ export function useRemoteList<E extends ListEndpoint>(
     data: data?.pages.flatMap((page) => page.items),
     error,
     refetch,
+    outdated: isPlaceholderData,
     hasMore: hasNextPage,
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

@@ -63,7 +63,6 @@ export const history = {
   days_one: ['{{count}} day', '{{count}} jour'],
   days_other: ['{{count}} days', '{{count}} jours'],
   byMonth: ['By month and trade', 'Par mois et par métier'],
-  wholePeriod: ['All months shown', 'Tous les mois affichés'],
 
   spreadsheet: ['Spreadsheet of this selection (CSV)', 'Tableur de cette sélection (CSV)'],
   booklet: ['History as one PDF', 'Historique en un seul PDF'],
@@ -73,14 +72,11 @@ export const history = {
   ],
 
   readings: ['Readings', 'Relevés'],
+  expected: ['Expected {{range}}', 'Attendu : {{range}}'],
   noReadings: [
     'Readings appear here once a checklist is filled on a job about this equipment.',
     'Les relevés apparaissent ici dès qu’une fiche de contrôle est remplie pour cet équipement.',
   ],
-  view: ['View', 'Affichage'],
-  overview: ['Overview', 'Aperçu'],
-  jobs: ['Interventions', 'Interventions'],
-  openCustomer: ['Customer’s page', 'Fiche du client'],
 
   visits_one: ['visit', 'visite'],
   visits_other: ['visits', 'visites'],
@@ -105,7 +101,8 @@ export const history = {
   ],
   recentVisit: ['Visited in the last {{days}} days', 'Site visité ces {{days}} derniers jours'],
   returnVisit: [
-    'Same trade: this will count as a return visit.',
-    'Même métier : ce sera un retour sur site.',
+    'Visited for the same trade in the last {{days}} days',
+    'Site visité pour le même métier ces {{days}} derniers jours',
   ],
+  noVisitMatchHint: ['Try the beginning of a word.', 'Essayez le début d’un mot.'],
 } as const satisfies Wording;

@@ -5,6 +5,8 @@ export { common } from './common';
 export { equipment } from './equipment';
 export { field } from './field';
 export { history } from './history';
+export { record } from './record';
+export { timeline } from './timeline';
 export { jobEditor } from './jobEditor';
 export { maintenance } from './maintenance';
 export { map } from './map';

@@ -24,6 +24,8 @@ export const story = z.object({
   /** The customer's name on the latest report, if they have another today. */
   formerName: z.string().nullable(),
   hasReport: z.boolean(),
+  /** Its customer's data has been erased, so nothing more can be done with it. */
+  erased: z.boolean(),
 });
 export type Story = z.infer<typeof story>;
 

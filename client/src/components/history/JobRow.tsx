@@ -29,6 +29,14 @@ export function JobStanding({
   return <StatusPill status={status} />;
 }
 
+export function GroupLabel({ text }: { text: string }): ReactNode {
+  return (
+    <Text variant="label" style={styles.group}>
+      {text}
+    </Text>
+  );
+}
+
 interface JobRowProps {
   job: ListedJob;
   /** The searched words, to mark. */
@@ -105,6 +113,7 @@ export function JobRow({ job, terms = [], wide, ...row }: JobRowProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  group: { paddingHorizontal: 12, paddingTop: 12, paddingBottom: 4 },
   day: { minWidth: 52 },
   person: { width: 30 },
   foot: { marginTop: 3 },

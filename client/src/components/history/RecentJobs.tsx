@@ -1,5 +1,4 @@
 import { historyEndpoints } from '@aplomb/domain/history/endpoints';
-import type { ListedJob, Selection } from '@aplomb/domain/history/selection';
 import { addDays, dayOf } from '@aplomb/domain/time/calendar';
 import { type Href, useRouter } from 'expo-router';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -11,10 +10,9 @@ import { Section } from '@/components/shared/Card';
 import { Loaded } from '@/components/shared/States';
 import { SectionNote } from '@/components/trades/SectionNote';
 import { useNow } from '@/context/useNow';
+import type { Subject } from '@/controllers/history/useHistory';
 import { useFormats } from '@/i18n/useFormats';
 import { JobRow } from './JobRow';
-
-type Subject = Pick<Selection, 'customerId' | 'siteId' | 'technicianId' | 'equipmentId'>;
 
 const SHOWN = 5;
 
@@ -35,7 +33,7 @@ export function RecentJobs({ filter }: { filter: Subject }): ReactNode {
     historyEndpoints.list,
     room > 0 ? { ...filter, from: addDays(today, 1), limit: room } : null,
   );
-  const jobs: ListedJob[] = [...(coming.data?.items ?? []), ...(past.data?.items ?? [])];
+  const jobs = [...(coming.data?.items ?? []), ...(past.data?.items ?? [])];
   return (
     <Section flush title={t('title')}>
       <Loaded remote={past} rows={2}>

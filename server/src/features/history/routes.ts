@@ -1,6 +1,7 @@
 import { historyEndpoints, noteEndpoints } from '@aplomb/domain/history/endpoints';
 import { route, slowRoute } from '../../http/route';
 import type { Feature } from '../feature';
+import { exportBooklet } from './booklet';
 import { readFigures } from './figures';
 import { listJobs } from './list';
 import { addNote, removeNote } from './notes';
@@ -22,5 +23,6 @@ export const history: Feature = {
     route(noteEndpoints.add, addNote),
     route(noteEndpoints.remove, removeNote),
     slowRoute(historyEndpoints.spreadsheet, exportSpreadsheet),
+    slowRoute(historyEndpoints.booklet, exportBooklet),
   ],
 };

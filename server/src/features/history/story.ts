@@ -2,6 +2,7 @@ import { historyProblems } from '@aplomb/domain/history/problems';
 import type { Story } from '@aplomb/domain/history/story';
 import { sql } from 'kysely';
 import type { Acting, Tenant } from '../../db/tenant';
+import { readCustomer } from '../customers/queries';
 import { holdJob, readJob } from '../interventions/queries';
 import { recordOf } from '../interventions/record';
 import { wholeTimeline } from '../interventions/timeline';
@@ -32,6 +33,7 @@ export async function readStory(acting: Acting, { id }: { id: string }): Promise
     related: await listedJobs(acting.db, linked).orderBy('createdAt').execute(),
     formerName: report && report.issuedTo !== job.customerName ? report.issuedTo : null,
     hasReport: report !== undefined,
+    erased: (await readCustomer(acting, job.customerId)).deletedAt !== null,
   };
 }
 

@@ -23,7 +23,7 @@ export async function submitReview(
     .executeTakeFirst();
   if (!saved) return false;
 
-  await recordEvent(tenant, job, { type: 'reviewed', facts: { rating } });
+  await recordEvent(tenant, job, { type: 'reviewed', facts: { rating }, note: comment });
   await signal(tenant, 'reviews', { office: true });
   if (isPoor(rating)) {
     const stars = starCount(rating);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/shell/Screen';
+import { OfficeHistory } from '@/components/history/OfficeHistory';
 
-export default function BareRoute(): ReactNode {
-  const { t } = useTranslation('shell');
-  return <Screen title={t('history')} />;
+export default function History(): ReactNode {
+  const { t } = useTranslation('history');
+  return <OfficeHistory title={t('title')} />;
 }

@@ -1,0 +1,34 @@
+import type { Story } from '@aplomb/domain/history/story';
+import { usePathname, useRouter } from 'expo-router';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancelJobSheet, PostponeJobSheet } from '@/components/interventions/CallOffSheets';
+import { JobEditor } from '@/components/interventions/editor/JobEditor';
+import { ActionMenu } from '@/components/shared/ActionMenu';
+import { Button } from '@/components/shared/Button';
+import { Row } from '@/components/shared/Stack';
+import { useRecordActions } from '@/controllers/history/useRecordActions';
+
+export function RecordActions({ story }: { story: Story }): ReactNode {
+  const { t } = useTranslation('record');
+  const router = useRouter();
+  const { job } = story;
+  const { main, followUp, others, dialog, closeDialog } = useRecordActions(story);
+  const page = `/history/${job.id}` as const;
+  const enlarge = usePathname() !== page && {
+    label: t('openPage'),
+    icon: Maximize2,
+    run: () => router.push(page),
+  };
+  return (
+    <Row wrap>
+      {main && <Button icon={main.icon} label={main.label} onPress={main.run} />}
+      <Button look="outline" label={t('followUp')} onPress={followUp} />
+      <ActionMenu actions={[enlarge, ...others]} />
+      {dialog === 'postpone' && <PostponeJobSheet job={job} onClose={closeDialog} />}
+      {dialog === 'cancel' && <CancelJobSheet job={job} onClose={closeDialog} />}
+      {typeof dialog === 'object' && <JobEditor seed={dialog} onClose={closeDialog} />}
+    </Row>
+  );
+}

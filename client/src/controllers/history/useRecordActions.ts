@@ -1,0 +1,101 @@
+import { fileEndpoints } from '@aplomb/domain/files/endpoints';
+import { historyEndpoints } from '@aplomb/domain/history/endpoints';
+import type { Story } from '@aplomb/domain/history/story';
+import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
+import { isClosed, mayMove } from '@aplomb/domain/interventions/status';
+import { reportFileName } from '@aplomb/domain/reports/report';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Copy from 'lucide-react-native/icons/copy';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileText from 'lucide-react-native/icons/file-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { change } from '@/api/queries';
+import type { MenuAction } from '@/components/shared/ActionMenu';
+import { confirm, toast } from '@/context/feedback';
+import { useSession } from '@/context/session';
+import type { JobSeed } from '@/controllers/interventions/jobValues';
+import { openPdf } from '@/device/documents';
+
+type Dialog = 'postpone' | 'cancel' | JobSeed | undefined;
+
+interface RecordActions {
+  /** What the job's state calls for first. */
+  main: MenuAction | null;
+  followUp(): void;
+  others: (MenuAction | false)[];
+  dialog: Dialog;
+  closeDialog(): void;
+}
+
+export function useRecordActions({ job, hasReport }: Story): RecordActions {
+  const { t } = useTranslation(['record', 'common']);
+  const { user } = useSession();
+  const [dialog, setDialog] = useState<Dialog>();
+  const { id, number, status, version, reportPdfKey: key } = job;
+  const copy = {
+    ...job,
+    id: undefined,
+    followsId: null,
+    technicianId: null,
+    plannedStart: null,
+    priority: undefined,
+  };
+
+  const buildReport = async (): Promise<void> => {
+    await change(historyEndpoints.buildReport, { id });
+    toast(t('building'));
+  };
+  const reopen = async (): Promise<void> => {
+    const question = {
+      title: t('reopenTitle', { number }),
+      body: t('reopenBody', { name: job.technicianName }),
+      confirmLabel: t('reopen'),
+    };
+    if (!(await confirm(question))) return;
+    await change(interventionEndpoints.move, { id, version, status: 'in_progress' });
+    toast(t('reopened'));
+  };
+  const main = (): MenuAction | null => {
+    if (!isClosed(status))
+      return { label: t('common:edit'), icon: Pencil, run: () => setDialog(job) };
+    if (status === 'cancelled') return null;
+    if (key)
+      return {
+        label: t('reportPdf'),
+        icon: FileText,
+        run: () => openPdf(fileEndpoints.read, { key }, reportFileName(number)),
+      };
+    return hasReport ? null : { label: t('buildReport'), icon: FilePlus, run: buildReport };
+  };
+
+  return {
+    main: main(),
+    followUp: () => setDialog({ ...copy, followsId: id, description: t('follows', { number }) }),
+    others: [
+      { label: t('duplicate'), icon: Copy, run: () => setDialog(copy) },
+      status === 'completed' &&
+        mayMove(user, status, 'in_progress') && {
+          label: t('reopen'),
+          icon: RotateCcw,
+          run: reopen,
+        },
+      mayMove(user, status, 'postponed') && {
+        label: t('postpone'),
+        icon: CalendarClock,
+        run: () => setDialog('postpone'),
+      },
+      mayMove(user, status, 'cancelled') && {
+        label: t('cancelJob'),
+        icon: Ban,
+        danger: true,
+        run: () => setDialog('cancel'),
+      },
+    ],
+    dialog,
+    closeDialog: () => setDialog(undefined),
+  };
+}
