@@ -18,7 +18,7 @@ export const fieldCatalogueQueries = [
   queryOf(checklistEndpoints.instruments, {}),
 ] as const;
 
-interface Trades {
+export interface Trades {
   /** Every trade, with those switched off and the archived job types. */
   remote: Remote<Trade[]>;
   /** What can be chosen for a new job. Empty while loading. */
