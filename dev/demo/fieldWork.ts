@@ -12,7 +12,7 @@ import { readCatalogue } from '@aplomb/server/features/trades/catalogue';
 import { between } from './chance';
 import { drawScene, drawSignature } from './pictures';
 
-function passingAnswer({ code, kind, limits, options }: ChecklistItem): GivenAnswer {
+export function passingAnswer({ code, kind, limits, options }: ChecklistItem): GivenAnswer {
   if (kind === 'choice') return { code, value: options?.find((option) => !option.fails)?.code };
   if (kind === 'check' || kind === 'tick') return { code, result: 'ok' };
   if (limits?.min == null && limits?.max == null) return { code, result: 'na' };

@@ -47,13 +47,13 @@ export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
 
 /** Books a job as if it had been agreed two days before, so that nobody is told of it now. */
 export async function bookQuietly(tenant: Tenant, job: NewIntervention): Promise<void> {
-  const booked = await createJob(tenant, job);
-  await announce(tenant, booked, 'technician');
-  await announce(tenant, booked, 'customer');
   const createdAt = addMinutes(
     found(job.plannedStart) < tenant.now ? found(job.plannedStart) : tenant.now,
     -2 * 24 * 60,
   );
+  const booked = await createJob({ ...tenant, now: createdAt }, job);
+  await announce(tenant, booked, 'technician');
+  await announce(tenant, booked, 'customer');
   await tenant.db
     .updateTable('interventions')
     .set({ createdAt, seenAt: addMinutes(createdAt, 9) })

@@ -5,6 +5,7 @@ import { seedAddressBook } from './addressBook';
 import { seedCustomers } from './customers';
 import { seedEquipment } from './equipment';
 import { type DemoFirm, demoFirms } from './firms';
+import { seedHistory } from './history';
 import { seedMaintenance } from './maintenance';
 import { fillPlan } from './plan';
 import { seedRegisters } from './registers';
@@ -21,8 +22,9 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     const admin = await seedStaff(empty, firm, adminId);
     await seedCustomers(admin);
     await seedRegisters(admin);
-    await seedWaiting(admin);
     await seedEquipment(admin);
+    await seedHistory(admin);
+    await seedWaiting(admin);
     await seedMaintenance(admin);
   });
 }

@@ -5,7 +5,7 @@ import {
   hasJsonBody,
   type Sent,
 } from '@aplomb/domain/api/endpoint';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import { useSessionState } from '@/context/session';
 import { credentialHeaders, serverUrl } from '@/device/credentials';
 import { currentLanguage } from '@/i18n';
@@ -18,7 +18,16 @@ http.interceptors.request.use((request) => {
   return request;
 });
 
-http.interceptors.response.use(undefined, (error: unknown) => {
+/** A refused download arrives as bytes, like the file would have, and its reason is among them. */
+async function decodeRefusal({ response }: AxiosError): Promise<void> {
+  if (!response || !String(response.headers['content-type']).includes('json')) return;
+  const { data } = response;
+  if (data instanceof Blob) response.data = JSON.parse(await data.text());
+  if (data instanceof ArrayBuffer) response.data = JSON.parse(new TextDecoder().decode(data));
+}
+
+http.interceptors.response.use(undefined, async (error: AxiosError) => {
+  await decodeRefusal(error);
   if (describeFailure(error).code === 'signed_out') useSessionState.setState({ expired: true });
   throw error;
 });

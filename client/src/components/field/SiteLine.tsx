@@ -1,5 +1,7 @@
 import { distanceKm, pointAt } from '@aplomb/domain/addresses/place';
 import type { FieldJob } from '@aplomb/domain/field/days';
+import { useRouter } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -59,20 +61,25 @@ export function SiteLine({ job: { site, customer, status } }: { job: FieldJob })
   );
 }
 
-export function LastVisit({ job: { lastVisit, status } }: { job: FieldJob }): ReactNode {
+/** What was said at the site's last visit. It leads to all the others. */
+export function LastVisit({ job: { id, lastVisit, status } }: { job: FieldJob }): ReactNode {
   const { t } = useTranslation('field');
   const { date } = useFormats();
+  const router = useRouter();
   if (!lastVisit || status === 'completed') return null;
   return (
-    <Band tint="page" gap={10}>
-      <History size={16} color={colors.body} />
-      <Text grow variant="secondary" color="body" numberOfLines={2}>
-        <Text variant="inline" weight="bold">
-          {t('lastVisit', { day: date(lastVisit.completedAt) })}
-        </Text>{' '}
-        {lastVisit.summary}
-      </Text>
-    </Band>
+    <Tap role="link" onPress={() => router.push(`/jobs/${id}/site`)}>
+      <Band tint="page" gap={10}>
+        <History size={16} color={colors.body} />
+        <Text grow variant="secondary" color="body" numberOfLines={2}>
+          <Text variant="inline" weight="bold">
+            {t('lastVisit', { day: date(lastVisit.completedAt) })}
+          </Text>{' '}
+          {lastVisit.summary}
+        </Text>
+        <ChevronRight size={16} color={colors.muted} />
+      </Band>
+    </Tap>
   );
 }
 

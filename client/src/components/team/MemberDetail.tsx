@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTrades } from '@/api/trades';
+import { RecentJobs } from '@/components/history/RecentJobs';
 import { ActionMenu } from '@/components/shared/ActionMenu';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
@@ -89,6 +90,7 @@ export function MemberDetail({ member }: { member: User }): ReactNode {
           {member.skills.length === 0 && <Notice text={t('noSkills')} />}
         </Section>
       )}
+      {member.worksInField && <RecentJobs filter={{ technicianId: member.id }} />}
       {editing && <MemberForm member={member} onDone={() => setEditing(false)} />}
       {invited && <InvitationLink invited={invited} onClose={() => setInvited(undefined)} />}
     </>

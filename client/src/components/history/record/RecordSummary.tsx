@@ -72,7 +72,7 @@ export function RecordSummary({ story, terms }: { story: Story; terms: string[] 
     <Card gap={14}>
       <JobBand
         job={job}
-        detail={dotted(job.customerName, date(job.plannedStart ?? job.createdAt), job.number)}
+        detail={`${job.customerName}\n${dotted(job.number, date(job.plannedStart ?? job.createdAt))}`}
       >
         <StatusPill status={status} />
       </JobBand>

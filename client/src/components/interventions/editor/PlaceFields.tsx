@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
+import { RecentVisitNotice } from '@/components/history/RecentVisitNotice';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { Columns } from '@/components/shared/Columns';
@@ -26,7 +27,10 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
   const { country } = useSession().company;
   const { error, onChange } = useField({ form, name: 'customerId' });
   const { customerId, siteId } = values;
-  const customer = useRemote(customerEndpoints.read, customerId && customerId !== NEW ? { id: customerId } : null).data;
+  const customer = useRemote(
+    customerEndpoints.read,
+    customerId && customerId !== NEW ? { id: customerId } : null,
+  ).data;
 
   const choose = (id: string | null): void => {
     onChange(id);
@@ -36,26 +40,65 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
     form.setValue(readPhone(typed, country) ? 'phone' : 'name', typed);
     choose(NEW);
   };
-  if (!customerId) return <CustomerFinder error={error} onPick={({ id }) => choose(id)} onNew={startNew} />;
+  if (!customerId)
+    return <CustomerFinder error={error} onPick={({ id }) => choose(id)} onNew={startNew} />;
 
   const isNew = customerId === NEW;
-  const siteOptions = [...sites.map(({ id, address }) => ({ value: id, label: address })), { value: NEW, label: t('newSite') }];
+  const siteOptions = [
+    ...sites.map(({ id, address }) => ({ value: id, label: address })),
+    { value: NEW, label: t('newSite') },
+  ];
   const unplaced = sites.some(({ id, lat }) => id === siteId && lat === null);
   return (
     <>
-      <ListRow ground="page" title={isNew ? t('newCustomer') : customer?.name} detail={customer?.phone && formats.phone(customer.phone)}
+      <ListRow
+        ground="page"
+        title={isNew ? t('newCustomer') : customer?.name}
+        detail={customer?.phone && formats.phone(customer.phone)}
         leading={customer && <Avatar name={customer.name} />}
-        trailing={<Button round look="soft" icon={X} label={t('changeCustomer')} onPress={() => choose(null)} />} />
+        trailing={
+          <Button
+            round
+            look="soft"
+            icon={X}
+            label={t('changeCustomer')}
+            onPress={() => choose(null)}
+          />
+        }
+      />
       {isNew ? (
         <>
           <TextField form={form} name="name" label={t('name')} autoFocus />
           <Columns min={170}>
-            <TextField form={form} name="phone" kind="phone" autoComplete="off" label={t('phone')} />
-            <TextField form={form} name="email" kind="email" autoComplete="off" label={t('email')} />
+            <TextField
+              form={form}
+              name="phone"
+              kind="phone"
+              autoComplete="off"
+              label={t('phone')}
+            />
+            <TextField
+              form={form}
+              name="email"
+              kind="email"
+              autoComplete="off"
+              label={t('email')}
+            />
           </Columns>
           <ToggleField form={form} name="consentSms" label={t('consentSms')} />
         </>
-      ) : <SelectField form={form} name="siteId" label={t('site')} options={siteOptions} hint={unplaced ? t('unplaced') : undefined} />}
+      ) : (
+        <SelectField
+          form={form}
+          name="siteId"
+          label={t('site')}
+          options={siteOptions}
+          hint={unplaced ? t('unplaced') : undefined}
+        />
+      )}
+      {siteId !== null && siteId !== NEW && (
+        <RecentVisitNotice siteId={siteId} type={values.type} />
+      )}
       {siteId === NEW && <AddressField form={form} name="address" label={t('address')} />}
     </>
   );

@@ -19,8 +19,8 @@ const OFFLINE_FROM_MIN = 2;
 const TOGETHER_WITHIN_MIN = 30;
 const toldTogether: EventType[] = ['photo_added', 'material_changed', 'checklist_saved'];
 
-const wasOffline = ({ at, receivedAt }: TimelineEvent): boolean =>
-  minutesBetween(at, receivedAt) >= OFFLINE_FROM_MIN;
+const wasOffline = ({ userId, at, receivedAt }: TimelineEvent): boolean =>
+  userId !== null && minutesBetween(at, receivedAt) >= OFFLINE_FROM_MIN;
 const likeness = (event: TimelineEvent): string =>
   JSON.stringify([event.type, event.facts, event.userId, wasOffline(event)]);
 
