@@ -88,7 +88,7 @@ test('the core job: invite, book by suggestion, complete on a phone, and the cus
   await fill(office, 'Address', '12 avenue de Belfort, 93140 Bondy');
   await button(office, /^93140 Bondy/).click();
   await button(office, /^Type of work/).click();
-  await button(office, /^Leak repair/).click();
+  await button(office, 'Leak repair Plumbing').click();
   // An emergency stays on Today even if midnight passes during the test.
   await office.getByRole('radio', { name: 'Emergency' }).click();
   await button(office, 'Suggest technician').click();

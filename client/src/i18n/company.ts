@@ -69,4 +69,6 @@ export const company = {
     'Confirmation, reminder, changes and arrival',
     'Confirmation, rappel, changements et arrivée',
   ],
+  data: ['Data and privacy', 'Données personnelles'],
+  dataHint: ['Exports and erasure requests', 'Exports et demandes d’effacement'],
 } as const satisfies Wording;

@@ -24,3 +24,4 @@ export { team } from './team';
 export { profile } from './profile';
 export { audit } from './audit';
 export { registers } from './registers';
+export { privacy } from './privacy';

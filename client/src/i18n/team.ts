@@ -86,6 +86,11 @@ export const team = {
     '{{count}} coming jobs go back to “To plan”.',
     '{{count}} interventions à venir retournent dans « À planifier ».',
   ],
+  anonymise: ['Anonymise', 'Anonymiser'],
+  anonymiseBody: [
+    'The name, contact details, positions, absences and qualifications of {{name}} are erased for good. Their jobs and issued reports stay.',
+    'Le nom, les coordonnées, les positions, les absences et les qualifications de {{name}} sont effacés définitivement. Ses interventions et les rapports émis restent.',
+  ],
   reactivate: ['Let back in', 'Réactiver'],
   alone: ['It is just you so far', 'Vous êtes seul pour l’instant'],
   aloneHint: [

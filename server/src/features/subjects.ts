@@ -23,3 +23,4 @@ export { addresses } from './addresses/routes';
 export { history } from './history/routes';
 export { audit } from './audit/routes';
 export { registers } from './registers/routes';
+export { privacy } from './privacy/routes';

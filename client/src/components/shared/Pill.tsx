@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, type Tone, tones } from '@/constants/theme';
+import { colors, radii, type Tone, tones } from '@/constants/theme';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -26,5 +26,12 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: radii.capsule },
+  // The white edge keeps its shape on a band of its own tint.
+  pill: {
+    borderWidth: 1,
+    borderColor: colors.white,
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: radii.capsule,
+  },
 });

@@ -4,7 +4,6 @@ import { customerEndpoints, siteEndpoints } from '@aplomb/domain/customers/endpo
 import type { Site } from '@aplomb/domain/customers/site';
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
 import { type Intervention, newIntervention } from '@aplomb/domain/interventions/intervention';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +12,20 @@ import { change, type Remote, useRemote } from '@/api/queries';
 import { toast, toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { useSettled } from '@/context/useSettled';
+import { newId } from '@/device/ids';
 import { type Advice, type Remedy, useAdvice } from '../planning/useAdvice';
 import { rebook } from '../planning/useJobMoves';
 import type { Choice } from '../planning/useSelectedJob';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
-import { entryOf, jobEntry, type JobSeed, type JobValues, NEW, startOf, valuesOf } from './jobValues';
+import {
+  entryOf,
+  jobEntry,
+  type JobSeed,
+  type JobValues,
+  NEW,
+  startOf,
+  valuesOf,
+} from './jobValues';
 
 export interface JobEditing {
   form: EntryForm<JobValues>;
@@ -32,11 +40,22 @@ export interface JobEditing {
 type Entry = z.output<typeof jobEntry>;
 
 /** Creates what was typed in place. Each id goes back in the form, so a second try adds no copy. */
-async function placeOf(entry: Entry, setValue: EntryForm<JobValues>['setValue']): Promise<Pick<Entry, 'customerId' | 'siteId'>> {
+async function placeOf(
+  entry: Entry,
+  setValue: EntryForm<JobValues>['setValue'],
+): Promise<Pick<Entry, 'customerId' | 'siteId'>> {
   const { name = '', address = '', phone, email, consentSms } = entry;
   let { customerId, siteId } = entry;
   if (customerId === NEW) {
-    customerId = (await change(customerEndpoints.create, { name, phone, email, consentSms, billingAddress: address })).id;
+    customerId = (
+      await change(customerEndpoints.create, {
+        name,
+        phone,
+        email,
+        consentSms,
+        billingAddress: address,
+      })
+    ).id;
     setValue('customerId', customerId);
   }
   if (siteId === NEW) {
@@ -51,7 +70,7 @@ export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void
   const { t } = useTranslation('jobEditor');
   const zone = useSession().company.timeZone;
   // The version is the one that the form was filled from, even if a live update brings a newer.
-  const [opened] = useState(() => ({ ...seed, id: seed.id ?? randomUUID() }));
+  const [opened] = useState(() => ({ ...seed, id: seed.id ?? newId() }));
   const [remedy, setRemedy] = useState<Remedy>('shift');
 
   const form: EntryForm<JobValues> = useEntryForm({
@@ -64,30 +83,45 @@ export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void
   const values = useWatch({ control }) as JobValues;
   const { customerId, siteId, requiredSkills, priority } = values;
 
-  const sites = useRemote(siteEndpoints.list, customerId && customerId !== NEW ? { customerId, limit: 500 } : null).data?.items;
+  const sites = useRemote(
+    siteEndpoints.list,
+    customerId && customerId !== NEW ? { customerId, limit: 500 } : null,
+  ).data?.items;
   const obviousSiteId = sites && sites.length <= 1 ? (sites[0]?.id ?? NEW) : null;
   useEffect(() => {
     if (!siteId && obviousSiteId) setValue('siteId', obviousSiteId);
   }, [siteId, obviousSiteId, setValue]);
 
   const address = useSettled(values.address.trim(), 400);
-  const typedPlace = useRemote(addressEndpoints.locate, siteId === NEW && address ? { q: address } : null).data?.place;
+  const typedPlace = useRemote(
+    addressEndpoints.locate,
+    siteId === NEW && address ? { q: address } : null,
+  ).data?.place;
   const place = typedPlace ?? sites?.find(({ id }) => id === siteId);
   const plannedStart = startOf(values, opened, zone);
-  const timing = newIntervention.pick({ plannedStart: true, durationMin: true }).safeParse({ plannedStart, durationMin: Number(values.durationMin) });
+  const timing = newIntervention
+    .pick({ plannedStart: true, durationMin: true })
+    .safeParse({ plannedStart, durationMin: Number(values.durationMin) });
   const durationMin = timing.data?.durationMin;
-  const need = plannedStart && durationMin ? { id: opened.id, plannedStart, durationMin, requiredSkills, priority } : null;
+  const need =
+    plannedStart && durationMin
+      ? { id: opened.id, plannedStart, durationMin, requiredSkills, priority }
+      : null;
   const advice = useAdvice(need, pointAt(place?.lat, place?.lng));
 
   async function save(entry: Entry): Promise<void> {
-    const displaced = entry.technicianId ? advice.data?.movesFor(entry.technicianId, remedy) : undefined;
+    const displaced = entry.technicianId
+      ? advice.data?.movesFor(entry.technicianId, remedy)
+      : undefined;
     const details = { ...entry, ...(await placeOf(entry, setValue)), id: opened.id };
     const job = seed.id
       ? await change(interventionEndpoints.update, { ...details, version: opened.version })
       : await change(interventionEndpoints.create, { ...details, followsId: opened.followsId });
     const warnings = displaced?.length ? [] : job.warnings.map(({ detail }) => detail);
     if (displaced?.length) await rebook(displaced).catch(toastFailure);
-    toast([t('saved', job), ...warnings].join(' '), { kind: warnings.length > 0 ? 'warning' : 'success' });
+    toast([t('saved', job), ...warnings].join(' '), {
+      kind: warnings.length > 0 ? 'warning' : 'success',
+    });
     onSaved(job);
   }
 

@@ -1,5 +1,7 @@
+import { privacyEndpoints } from '@aplomb/domain/privacy/endpoints';
 import { type Invited, teamEndpoints } from '@aplomb/domain/team/endpoints';
 import type { User } from '@aplomb/domain/team/user';
+import Eraser from 'lucide-react-native/icons/eraser';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
@@ -46,14 +48,21 @@ export function useMemberActions(
       change(teamEndpoints.resetAuthenticator, { id }),
     );
 
-  if (!active)
+  const anonymise = (): Promise<void> =>
+    ifConfirmed(t('anonymise'), t('anonymiseBody', { name }), () =>
+      change(privacyEndpoints.anonymiseUser, { id }),
+    );
+
+  if (!active) {
     return [
       {
         label: t('reactivate'),
         icon: UserCheck,
         run: () => change(teamEndpoints.update, { id, active: true }),
       },
+      { label: t('anonymise'), icon: Eraser, danger: true, run: anonymise },
     ];
+  }
   if (!joinedAt) {
     return [
       {

@@ -21,7 +21,8 @@ create table users (
   active boolean not null default true,
   joined_at timestamptz(3),
   invitation_expires_at timestamptz(3),
-  invitation_withdrawn boolean not null default false,
+  -- Withdrawn or anonymised: kept for the records that name it, but in no list.
+  unlisted boolean not null default false,
   password_hash text,
   totp_secret text,
   totp_last_step integer not null default 0,

@@ -1,5 +1,6 @@
 import { addDays, addMinutes, atTime, dayOf } from '@aplomb/domain/time/calendar';
 import { enqueue, type Task } from '../../queue/task';
+import { customerMessagesHeld } from '../field/conflicts';
 import type { EventListener } from '../interventions/events';
 import { readJob } from '../interventions/queries';
 import { announce, changesThePlan } from '../planning/announcements';
@@ -16,7 +17,8 @@ export const remindCustomer: Task<{ id: string }> = {
       const job = await readJob(tenant, id);
       const { customerId, plannedStart } = job;
       const zone = tenant.company.timeZone;
-      if (job.status !== 'scheduled' || !plannedStart) return;
+      if (job.status !== 'scheduled' || !plannedStart || (await customerMessagesHeld(tenant, id)))
+        return;
       if (dayOf(plannedStart, zone) !== addDays(dayOf(tenant.now, zone), 1)) return;
       await sendVisitMessage(tenant, job, 'visit_reminder', { customerId, plannedStart });
     }),
@@ -27,6 +29,7 @@ export const tellCustomer: Task<{ id: string }> = {
   run: ({ transact }, { id }) =>
     transact(async (tenant) => {
       const job = await readJob(tenant, id);
+      if (await customerMessagesHeld(tenant, id)) return;
       const { before, after } = await announce(tenant, job, 'customer');
       const sameCustomer = before.toldId === after.toldId || before.siteId === after.siteId;
       if (sameCustomer && before.plannedStart === after.plannedStart) return;
@@ -55,7 +58,7 @@ export const tellCustomer: Task<{ id: string }> = {
 };
 
 export const tellCustomerOfChanges: EventListener = async (tenant, { id }, event) => {
-  if (changesThePlan(event))
+  if (changesThePlan(event) || event.type === 'conflict_reviewed')
     await enqueue(
       tenant,
       tellCustomer,

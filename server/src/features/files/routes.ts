@@ -3,6 +3,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { slowRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { readFileFor } from './access';
+import { removeFiles, sweepUnclaimed } from './discard';
 import { readBytes, removeBytes, storeBytes } from './storage';
 
 export const files: Feature = {
@@ -24,4 +25,5 @@ export const files: Feature = {
       return { body, contentType: picture?.mime ?? file.contentType, inline: true };
     }),
   ],
+  tasks: [removeFiles, sweepUnclaimed],
 };

@@ -55,11 +55,7 @@ export async function invite(acting: Acting, person: Invitation): Promise<Invite
 export async function withdrawInvitation(acting: Acting, { id }: { id: string }): Promise<User> {
   await readInvitee(acting, id);
   const user = await updateMember(acting, { id, active: false });
-  await acting.db
-    .updateTable('users')
-    .set({ invitationWithdrawn: true })
-    .where('id', '=', id)
-    .execute();
+  await acting.db.updateTable('users').set({ unlisted: true }).where('id', '=', id).execute();
   await revokeKeys(acting, 'invitation', id);
   await revokeKeys(acting, 'email', id);
   return user;

@@ -67,7 +67,7 @@ export async function updateMember(tenant: Tenant, { id, ...changes }: UserChang
       .updateTable('users')
       .set({ ...changes, name: name || email, phone, worksInField })
       .where('id', '=', id)
-      .where('invitationWithdrawn', '=', false)
+      .where('unlisted', '=', false)
       .returning('id')
       .executeTakeFirst(),
   );

@@ -33,6 +33,6 @@ export async function readUser({ db }: Tenant, id: string): Promise<User> {
 }
 
 export function listUsers({ db }: Tenant, paging: Paging): Promise<Page<User>> {
-  const team = db.selectFrom('users').select(userColumns).where('invitationWithdrawn', '=', false);
+  const team = db.selectFrom('users').select(userColumns).where('unlisted', '=', false);
   return readPage(team, paging, ['name', 'id']);
 }

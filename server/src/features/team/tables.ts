@@ -8,7 +8,7 @@ interface UserColumns extends Omit<User, 'authSubject' | 'workingHours'> {
   totpLastStep: number;
   /** Their hashes. */
   recoveryCodes: string[];
-  invitationWithdrawn: boolean;
+  unlisted: boolean;
 }
 
 declare module '../../db/tables' {
@@ -22,7 +22,7 @@ declare module '../../db/tables' {
       | 'twoFactor'
       | 'totpLastStep'
       | 'recoveryCodes'
-      | 'invitationWithdrawn'
+      | 'unlisted'
     >;
     sessions: Row<
       { id: string; userId: string; userAgent: string; createdAt: string; expiresAt: string },

@@ -1,0 +1,191 @@
+import { found } from '@aplomb/domain/api/problem';
+import type { Customer } from '@aplomb/domain/customers/customer';
+import { isClosed } from '@aplomb/domain/interventions/status';
+import { both } from '@aplomb/domain/text/localized';
+import { type RawBuilder, sql } from 'kysely';
+import { auditAct } from '../../db/audit';
+import { anyOf } from '../../db/expressions';
+import type { Acting, Tenant } from '../../db/tenant';
+import { readCustomer } from '../customers/queries';
+import { discardFiles } from '../files/discard';
+import { recordMove } from '../interventions/move';
+import { selectJobs } from '../interventions/queries';
+import { signal } from '../live/signal';
+
+const erasedName = both('Erased customer', 'Client effacé');
+const erased = both('Erased', 'Effacé');
+
+/** Tables whose rows go whole, each before those that it refers to. */
+const ofItsJobs = [
+  'photos',
+  'reportEntries',
+  'signatures',
+  'defects',
+  'jobChecklists',
+  'materials',
+  'jobEquipment',
+  'jobNotes',
+  'reviews',
+  'locationFixes',
+  'conflicts',
+  'interventionEventValues',
+] as const;
+const ofTheCustomer = ['maintenancePlans', 'equipment'] as const;
+
+interface Reach {
+  id: string;
+  jobIds: string[];
+  /** Jobs that were theirs before the office gave them to another customer. */
+  formerJobIds: string[];
+}
+
+function about(id: string, jobIds: string[]): RawBuilder<boolean> {
+  return sql`(customer_id = ${id} or intervention_id = any(${jobIds}))`;
+}
+
+async function blankRecords({ db, company, now }: Tenant, { id }: Reach): Promise<void> {
+  const gone = erased[company.language];
+  await db
+    .updateTable('customers')
+    .set({
+      name: erasedName[company.language],
+      email: null,
+      phone: null,
+      billingAddress: '',
+      companyNumber: '',
+      vatNumber: '',
+      notes: '',
+      consentSms: false,
+      consentSmsAt: null,
+      deletedAt: now,
+    })
+    .where('id', '=', id)
+    .execute();
+  await db
+    .updateTable('sites')
+    .set({
+      address: gone,
+      lat: null,
+      lng: null,
+      precision: null,
+      accessNotes: '',
+      gasMeterNumber: null,
+      contactName: '',
+      contactPhone: null,
+    })
+    .where('customerId', '=', id)
+    .execute();
+  await db
+    .updateTable('interventions')
+    .set({
+      title: gone,
+      description: '',
+      orderReference: '',
+      postponeReason: null,
+      cancelReason: null,
+      reportPdfKey: null,
+    })
+    .where('customerId', '=', id)
+    .execute();
+}
+
+async function deleteRows({ db }: Tenant, { id, jobIds }: Reach): Promise<void> {
+  const linked = db
+    .selectFrom('reports')
+    .select('id')
+    .where(about(id, jobIds))
+    .unionAll(db.selectFrom('reviews').select('id').where('interventionId', '=', anyOf(jobIds)));
+  await db.deleteFrom('publicKeys').where('subjectId', 'in', linked).execute();
+  await db
+    .deleteFrom('jobEquipment')
+    .where(
+      'equipmentId',
+      'in',
+      db.selectFrom('equipment').select('id').where('customerId', '=', id),
+    )
+    .execute();
+  for (const table of ofItsJobs)
+    await db.deleteFrom(table).where('interventionId', '=', anyOf(jobIds)).execute();
+  for (const table of ofTheCustomer)
+    await db.deleteFrom(table).where('customerId', '=', id).execute();
+}
+
+async function deleteReportsAndFiles(tenant: Tenant, { id, jobIds }: Reach): Promise<void> {
+  const { db } = tenant;
+  const reports = await db
+    .deleteFrom('reports')
+    .where(about(id, jobIds))
+    .returning(['pdfKey', 'fieldCopyKey'])
+    .execute();
+  const pdfKeys = reports.flatMap(({ pdfKey, fieldCopyKey }) => [pdfKey, fieldCopyKey]);
+  await db
+    .updateTable('interventions')
+    .set({ reportPdfKey: null })
+    .where('reportPdfKey', '=', anyOf(pdfKeys))
+    .execute();
+  await discardFiles(tenant, sql`${about(id, jobIds)} or id = any(${pdfKeys})`);
+}
+
+/** Runs last: every deletion before it has written its old values to the audit log. */
+async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach): Promise<void> {
+  const everTheirs = [...jobIds, ...formerJobIds];
+  await db.deleteFrom('inboxItems').where('interventionId', '=', anyOf(everTheirs)).execute();
+  await db.deleteFrom('notifications').where(about(id, everTheirs)).execute();
+  await db
+    .updateTable('interventionEventValues')
+    .set({ changes: sql`changes - '{customerName, siteAddress}'::text[]` })
+    .where('interventionId', '=', anyOf(formerJobIds))
+    .execute();
+  const deliveries = db
+    .selectFrom('interventionEvents')
+    .select('id')
+    .where('interventionId', '=', anyOf(formerJobIds))
+    .where('type', '=', 'message');
+  await db.deleteFrom('interventionEventValues').where('eventId', 'in', deliveries).execute();
+  await db
+    .updateTable('storedReplies')
+    .set({ body: null })
+    .where(sql<boolean>`regexp_split_to_array(body::text, '"') && ${[id, ...everTheirs]}`)
+    .execute();
+  await db.deleteFrom('auditValues').where(about(id, everTheirs)).execute();
+}
+
+export async function eraseCustomer(acting: Acting, { id }: { id: string }): Promise<Customer> {
+  const { db } = acting;
+  // Waits for every write that holds the customer, and turns away those that follow.
+  const customer = found(
+    await db
+      .selectFrom('customers')
+      .selectAll()
+      .where('id', '=', id)
+      .forUpdate()
+      .executeTakeFirst(),
+  );
+  if (customer.deletedAt) return readCustomer(acting, id);
+
+  const jobs = await selectJobs(db).where('customerId', '=', id).execute();
+  for (const job of jobs.filter(({ status }) => !isClosed(status)))
+    await recordMove(acting, job, { status: 'cancelled' }, { status: 'cancelled' });
+
+  const jobIds = jobs.map((job) => job.id);
+  const logged = await db
+    .selectFrom('auditValues')
+    .select('interventionId')
+    .distinct()
+    .where('customerId', '=', id)
+    .execute();
+  const formerJobIds = logged
+    .flatMap(({ interventionId }) => interventionId ?? [])
+    .filter((jobId) => !jobIds.includes(jobId));
+
+  for (const step of [blankRecords, deleteRows, deleteReportsAndFiles, deleteEchoes])
+    await step(acting, { id, jobIds, formerJobIds });
+  await auditAct(acting, 'erase', 'customer', id);
+  for (const technicianId of new Set([null, ...jobs.map((job) => job.technicianId)])) {
+    await signal(acting, 'interventions', {
+      office: technicianId === null,
+      userIds: [technicianId],
+    });
+  }
+  return readCustomer(acting, id);
+}

@@ -1,0 +1,176 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { strFromU8, unzipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import {
+  addPhoto,
+  addReport,
+  arrive,
+  moveTo,
+  sign,
+  workJob,
+} from '../../../../test/support/fieldWork';
+import { createFirm } from '../../../../test/support/firm';
+import { readPdf } from '../../../../test/support/pdf';
+import { serverForSuite } from '../../../../test/support/suite';
+
+const server = await serverForSuite();
+const { admin, hire, book, addCustomer } = await createFirm(server);
+const technician = await hire();
+const { database, secrets, settings } = server.services;
+
+const storedFiles = () =>
+  readdirSync(settings.FILES_DIR, { recursive: true })
+    .map((name) => path.join(settings.FILES_DIR, name))
+    .filter((file) => statSync(file).isFile());
+
+/** Every table, sealed message and stored PDF in which the pattern is found. */
+async function placesHolding(pattern: RegExp) {
+  const places = new Set();
+  const rowsOf = async (query) => (await database.shared.query(query)).rows;
+  for (const { name } of await rowsOf(
+    `select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'graphile_worker')`,
+  )) {
+    if (
+      (await rowsOf(`select each_row::text as text from ${name} as each_row`)).some(({ text }) =>
+        pattern.test(text),
+      )
+    )
+      places.add(name);
+  }
+  for (const { content } of await rowsOf('select content from notifications')) {
+    if (pattern.test(await secrets.unseal(content))) places.add('a sealed message');
+  }
+  for (const bytes of storedFiles().map((file) => readFileSync(file))) {
+    if (
+      bytes.subarray(0, 4).toString() === '%PDF' &&
+      pattern.test((await readPdf(bytes)).text + bytes.toString())
+    )
+      places.add('a PDF');
+  }
+  return [...places];
+}
+
+async function customerWithAPast() {
+  const customer = await addCustomer(
+    {
+      name: 'Zoé Quarantine',
+      email: 'quarantine@courriel.example',
+      phone: '06 39 98 77 41',
+      billingAddress: '7 impasse Xylophone',
+      notes: 'Mrs Quarantine is deaf',
+    },
+    { address: '7 impasse Xylophone, Bondy', accessNotes: 'Bell marked Quarantine' },
+  );
+  const siteId = customer.site.id;
+  const details = {
+    siteId,
+    type: 'gas',
+    title: 'Quarantine’s meter',
+    description: 'Call Mrs Quarantine',
+    technicianId: technician.id,
+    plannedStart: server.clock.now(),
+  };
+  const job = (await admin.send('POST', '/interventions', details, { 'idempotency-key': siteId }))
+    .body;
+  const tomorrow = { siteId, plannedStart: new Date(Date.now() + 86_400_000).toISOString() };
+  const [coming, misfiled] = [await book(technician, tomorrow), await book(technician, tomorrow)];
+  await server.settle(3);
+  await admin.patch(`/interventions/${misfiled.id}`, { siteId: (await addCustomer()).site.id });
+
+  await arrive(technician, job);
+  const [{ items }] = (await technician.get(`/interventions/${job.id}`)).checklists;
+  await technician.put(`/interventions/${job.id}/checklists/REAL0622`, {
+    items: [{ code: items[0].code, result: 'nok', comment: 'Told Mrs Quarantine' }],
+  });
+  const photo = await addPhoto(technician, job);
+  await addReport(technician, job, 'Mrs Quarantine let me in.');
+  await sign(technician, job, 'Zoé Quarantine');
+  await moveTo(technician, job, 'completed', { outcome: 'part_needed' });
+  await admin.post(`/interventions/${job.id}/notes`, { text: 'Quarantine pays late' });
+  await server.settle(3);
+
+  const [reviewUrl] = /http\S+\/review\/\S+/.exec(
+    server.sent.emails.findLast(({ recipient }) => recipient === customer.email).text,
+  );
+  await fetch(reviewUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ rating: '1', comment: 'Signed, Quarantine' }),
+  });
+  await server.settle();
+  return { customer, job, coming, photo, reviewUrl };
+}
+
+test('a customer’s ZIP holds their data and files alone, and erasure leaves none of it', async () => {
+  const bystander = await workJob(technician, await book(technician));
+  const { customer, job, coming, photo, reviewUrl } = await customerWithAPast();
+  const personal = /quarantine|xylophone|639987741|39 98 77 41/i;
+  expect(await placesHolding(personal)).toEqual(
+    expect.arrayContaining([
+      'public.reviews',
+      'public.stored_replies',
+      'public.audit_values',
+      'a sealed message',
+      'a PDF',
+    ]),
+  );
+
+  const zip = unzipSync(await admin.get(`/customers/${customer.id}/export`));
+  expect(JSON.parse(strFromU8(zip['data/customers.json']))).toMatchObject([
+    { name: 'Zoé Quarantine' },
+  ]);
+  expect(Object.keys(zip)).toEqual(
+    expect.arrayContaining([`files/${photo.fileKey}.jpg`, `reports/${job.number}-v1.pdf`]),
+  );
+  expect(strFromU8(zip['data/interventions.json'])).not.toContain(bystander.id);
+
+  expect(await admin.delete(`/customers/${customer.id}`)).toMatchObject({
+    name: 'Erased customer',
+    email: null,
+  });
+  await server.settle(3);
+  expect(await placesHolding(personal)).toEqual([]);
+  expect(storedFiles().filter((file) => file.includes(photo.fileKey))).toEqual([]);
+  expect((await fetch(reviewUrl)).status).toBe(404);
+  expect((await admin.get(`/interventions/${coming.id}`)).status).toBe('cancelled');
+  await expect(addReport(technician, coming)).rejects.toThrow('"erased"');
+  expect((await admin.get(`/interventions/${bystander.id}`)).photos).toHaveLength(1);
+});
+
+test('someone who has left can be anonymised, and their jobs stay', async () => {
+  const leaver = await hire({
+    name: 'Ulysse Wagonnet',
+    email: 'wagonnet@firm.example',
+    phone: '06 39 98 55 12',
+    homeAddress: '3 rue Wagonnet',
+  });
+  const job = await book(leaver, { priority: 'emergency' });
+  await server.settle();
+  await server.settle(2);
+  await expect(admin.post(`/users/${leaver.id}/anonymise`)).rejects.toThrow('still_active');
+
+  await admin.patch(`/users/${leaver.id}`, { active: false });
+  await admin.post(`/users/${leaver.id}/anonymise`);
+  expect(await placesHolding(/wagonnet|639985512/i)).toEqual([]);
+  expect(JSON.stringify(await admin.get(`/interventions/${job.id}/timeline`))).toContain(
+    'Former team member',
+  );
+});
+
+test('the company’s export pages through every table, holds no secret and is audited', async () => {
+  await createFirm(server, { name: 'Somebody Else' });
+  await database.shared.query(
+    `insert into customers (company_id, name) select $1, 'Bulk ' || n from generate_series(1, 1100) as n`,
+    [admin.user.companyId],
+  );
+  const zip = unzipSync(await admin.get('/company/export'));
+  const data = Object.keys(zip)
+    .filter((name) => name.startsWith('data/'))
+    .map((name) => strFromU8(zip[name]))
+    .join();
+  expect(
+    JSON.parse(strFromU8(zip['data/customers.json'])).filter(({ name }) => name.startsWith('Bulk')),
+  ).toHaveLength(1100);
+  expect(data).not.toMatch(/argon2|totp_secret|Somebody Else/);
+  expect((await admin.get('/audit-events?action=export&entity=company')).items).toHaveLength(1);
+});

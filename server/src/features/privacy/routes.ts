@@ -1,0 +1,71 @@
+import { type Holdings, privacyEndpoints } from '@aplomb/domain/privacy/endpoints';
+import { dayOf } from '@aplomb/domain/time/calendar';
+import { found } from '@aplomb/domain/api/problem';
+import { sql } from 'kysely';
+import { auditAct } from '../../db/audit';
+import type { Tenant } from '../../db/tenant';
+import { route, slowRoute } from '../../http/route';
+import { readCustomer } from '../customers/queries';
+import type { Feature } from '../feature';
+import { anonymiseUser } from './anonymiseUser';
+import { archive, type RowChoice } from './archive';
+import { eraseCustomer } from './eraseCustomer';
+
+async function countHoldings({ db }: Tenant, { id }: { id: string }): Promise<Holdings> {
+  const { rows } = await sql<Holdings>`
+    with jobs as (select id, status from interventions where customer_id = ${id})
+    select
+      (select count(*) from sites where customer_id = customers.id) as sites,
+      (select count(*) from jobs) as jobs,
+      (select count(*) from jobs where status not in ('completed', 'cancelled')) as open_jobs,
+      (select count(*) from files where intervention_id in (select id from jobs)) as files,
+      0 as invoices
+    from customers where id = ${id}`.execute(db);
+  return found(rows[0]);
+}
+
+/** These are about the staff, even where they name a job. */
+const ofTheStaff = ['audit_values', 'inbox_items', 'location_fixes'];
+
+function rowsAbout(id: string): RowChoice {
+  return ({ name, columns }) => {
+    if (name === 'customers') return sql`id = ${id}`;
+    const links = [
+      columns.includes('customer_id') && sql`customer_id = ${id}`,
+      columns.includes('intervention_id') &&
+        sql`intervention_id in (select id from interventions where customer_id = ${id})`,
+    ].filter((link) => link !== false);
+    if (links.length === 0 || ofTheStaff.includes(name)) return null;
+    // A job may have been another customer's, whose report or message is not this one's to read.
+    const nobodyElse = columns.includes('customer_id')
+      ? sql`coalesce(customer_id = ${id}, true)`
+      : sql`true`;
+    return sql`(${sql.join(links, sql` or `)}) and ${nobodyElse}`;
+  };
+}
+
+export const privacy: Feature = {
+  routes: [
+    route(privacyEndpoints.holdings, countHoldings),
+    route(privacyEndpoints.eraseCustomer, eraseCustomer),
+    route(privacyEndpoints.anonymiseUser, anonymiseUser),
+    slowRoute(privacyEndpoints.exportCustomer, (visit, { id }) =>
+      visit.transact(async (acting) => {
+        const { name } = await readCustomer(acting, id);
+        await auditAct(acting, 'export', 'customer', id);
+        return archive(visit, `${name}.zip`, rowsAbout(id));
+      }),
+    ),
+    slowRoute(privacyEndpoints.exportCompany, (visit) =>
+      visit.transact(async (acting) => {
+        const { company, now } = acting;
+        await auditAct(acting, 'export', 'company', company.id);
+        return archive(
+          visit,
+          `${company.name} ${dayOf(now, company.timeZone)}.zip`,
+          () => sql`true`,
+        );
+      }),
+    ),
+  ],
+};
