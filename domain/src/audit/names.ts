@@ -6,6 +6,7 @@ export const actionNames: Record<string, Localized> = {
   delete: both('Deleted', 'Suppression'),
   erase: both('Erased', 'Effacement'),
   export: both('Exported', 'Export'),
+  merge: both('Merged', 'Fusion'),
   password_change: both('Password changed', 'Mot de passe modifié'),
   sign_in_failed: both('Sign-in refused', 'Connexion refusée'),
   sign_in: both('Signed in', 'Connexion'),

@@ -1,7 +1,14 @@
-import { endpoint } from '../api/endpoint';
+import { download, endpoint, nothing } from '../api/endpoint';
 import { byId, id, text } from '../api/fields';
 import { pageOf, paging } from '../api/paging';
-import { customer, customerChanges, newCustomer } from './customer';
+import {
+  customer,
+  customerChanges,
+  likeness,
+  listedCustomer,
+  lookalike,
+  newCustomer,
+} from './customer';
 import { newSite, site, siteChanges } from './site';
 
 const permission = 'manageCustomers';
@@ -11,7 +18,26 @@ export const customerEndpoints = {
     summary: 'List or search customers',
     permission,
     input: paging.extend({ q: text(200).optional() }),
-    output: pageOf(customer),
+    output: pageOf(listedCustomer),
+    follows: ['sites'],
+  }),
+  lookalikes: endpoint('get', '/customers/lookalikes', {
+    summary: 'List the customers who share a name, phone number or email address',
+    permission,
+    input: likeness,
+    output: pageOf(lookalike),
+  }),
+  spreadsheet: endpoint('get', '/customers/export', {
+    summary: 'Download every customer as CSV, one row a site',
+    permission,
+    input: nothing,
+    output: download,
+  }),
+  merge: endpoint('post', '/customers/:id/merge', {
+    summary: 'Move everything of a duplicate to this customer, and remove the duplicate',
+    permission,
+    input: byId.extend({ duplicateId: id }),
+    output: customer,
   }),
   read: endpoint('get', '/customers/:id', {
     summary: 'Read a customer',
@@ -39,6 +65,7 @@ export const siteEndpoints = {
     permission,
     input: paging.extend({ customerId: id.optional() }),
     output: pageOf(site),
+    follows: ['sites'],
   }),
   read: endpoint('get', '/sites/:id', {
     summary: 'Read a site',
@@ -57,5 +84,11 @@ export const siteEndpoints = {
     permission,
     input: siteChanges,
     output: site,
+  }),
+  remove: endpoint('delete', '/sites/:id', {
+    summary: 'Remove a site that has no intervention, equipment or maintenance plan',
+    permission,
+    input: byId,
+    output: nothing,
   }),
 };

@@ -1,7 +1,7 @@
 import type { Tenant } from './tenant';
 
 export type Act =
-  'sign_in' | 'sign_in_failed' | 'sign_out' | 'password_change' | 'erase' | 'export';
+  'sign_in' | 'sign_in_failed' | 'sign_out' | 'password_change' | 'erase' | 'merge' | 'export';
 
 /** Audits an act that changes no row. Creates, updates and deletes are audited by triggers. */
 export async function auditAct(

@@ -44,12 +44,14 @@ test('every table is audited, but for logs, bookkeeping and positions', () => {
     'audit_events',
     'audit_values',
     'counters',
+    'customer_search',
     'inbox_items',
     'intervention_event_values',
     'intervention_events',
     'location_fixes',
     'public_keys',
     'sessions',
+    'sites_to_place',
     'stored_replies',
   ]);
 });

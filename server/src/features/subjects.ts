@@ -2,6 +2,7 @@ export { accounts } from './accounts/routes';
 export { captures } from './captures/routes';
 export { checklists } from './checklists/routes';
 export { company } from './company/routes';
+export { customerImport } from './customerImport/routes';
 export { customerMessages } from './customerMessages/routes';
 export { customers } from './customers/routes';
 export { equipment } from './equipment/routes';

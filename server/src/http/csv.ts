@@ -44,6 +44,11 @@ function lines(rows: Cell[][], language: Language): string {
   );
 }
 
+/** Takes off the apostrophe that keeps a spreadsheet from running a text as a formula. */
+export function unguarded(cell: string): string {
+  return cell.startsWith("'") && formulaStart.test(cell.slice(1)) ? cell.slice(1) : cell;
+}
+
 async function* stream<Item>({ language, columns, read }: Sheet<Item>): AsyncIterable<string> {
   yield BYTE_ORDER_MARK + lines([columns.map(([title]) => title[language])], language);
   let cursor: string | undefined;

@@ -16,7 +16,8 @@ create table customers (
   deleted_at timestamptz(3),
   primary key (company_id, id)
 );
-create index on customers (company_id, name, id);
+create index on customers (company_id, email);
+create index on customers (company_id, phone);
 call isolate('customers');
 call audit('customers', 'customer');
 
@@ -39,3 +40,12 @@ create table sites (
 create index on sites (company_id, customer_id);
 call isolate('sites');
 call audit('sites', 'site');
+
+-- Imported sites that the geocoder has yet to look at.
+create table sites_to_place (
+  company_id uuid not null default current_company(),
+  site_id uuid not null,
+  primary key (company_id, site_id),
+  foreign key (company_id, site_id) references sites on delete cascade
+);
+call isolate('sites_to_place');

@@ -2,18 +2,21 @@ import type { Customer, CustomerChanges, NewCustomer } from '@aplomb/domain/cust
 import { storedPhone } from '@aplomb/domain/customers/phone';
 import type { Tenant } from '../../db/tenant';
 import { holdCustomer } from './queries';
+import { createSite } from './sites';
 
-export function createCustomer(
-  { db, company, now }: Tenant,
-  customer: NewCustomer,
+export async function createCustomer(
+  tenant: Tenant,
+  { site, ...details }: NewCustomer,
 ): Promise<Customer> {
-  const phone = storedPhone(customer.phone, company.country);
-  const consentSmsAt = customer.consentSms ? now : null;
-  return db
+  const phone = storedPhone(details.phone, tenant.company.country);
+  const consentSmsAt = details.consentSms ? tenant.now : null;
+  const customer = await tenant.db
     .insertInto('customers')
-    .values({ ...customer, phone, consentSmsAt })
+    .values({ ...details, phone, consentSmsAt })
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (site) await createSite(tenant, { ...site, customerId: customer.id });
+  return customer;
 }
 
 export async function updateCustomer(

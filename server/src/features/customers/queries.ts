@@ -2,7 +2,6 @@ import type { Page, Paging } from '@aplomb/domain/api/paging';
 import { found, problems } from '@aplomb/domain/api/problem';
 import type { Customer } from '@aplomb/domain/customers/customer';
 import type { Site } from '@aplomb/domain/customers/site';
-import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
 
@@ -24,15 +23,6 @@ export async function holdCustomer({ db }: Tenant, id: string): Promise<Customer
   );
   if (customer.deletedAt) throw problems.erased();
   return customer;
-}
-
-export function listCustomers(
-  { db }: Tenant,
-  { q, ...paging }: Paging & { q?: string },
-): Promise<Page<Customer>> {
-  let customers = db.selectFrom('customers').selectAll().where('deletedAt', 'is', null);
-  if (q) customers = customers.where(sql<boolean>`strpos(lower(name), lower(${q})) > 0`);
-  return readPage(customers, paging, ['name', 'id']);
 }
 
 export async function readSite({ db }: Tenant, id: string): Promise<Site> {

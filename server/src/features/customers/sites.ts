@@ -1,5 +1,6 @@
 import { pointAt } from '@aplomb/domain/addresses/place';
 import { storedPhone } from '@aplomb/domain/customers/phone';
+import { customerProblems } from '@aplomb/domain/customers/problems';
 import type { NewSite, Site, SiteChanges } from '@aplomb/domain/customers/site';
 import type { Tenant } from '../../db/tenant';
 import { whereaboutsOf } from '../addresses/whereabouts';
@@ -42,4 +43,23 @@ export async function updateSite(tenant: Tenant, { id, ...changes }: SiteChanges
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+export async function removeSite(
+  tenant: Tenant,
+  { id }: { id: string },
+): Promise<Record<string, never>> {
+  const { db } = tenant;
+  await holdCustomer(tenant, (await readSite(tenant, id)).customerId);
+  for (const table of ['interventions', 'equipment', 'maintenancePlans'] as const) {
+    const used = await db
+      .selectFrom(table)
+      .select('id')
+      .where('siteId', '=', id)
+      .limit(1)
+      .executeTakeFirst();
+    if (used) throw customerProblems.siteInUse();
+  }
+  await db.deleteFrom('sites').where('id', '=', id).execute();
+  return {};
 }

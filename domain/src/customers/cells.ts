@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import { precision } from '../addresses/place';
+import { email, instant, latitude, longitude } from '../api/fields';
+import { fold } from '../text/fold';
+import type { Language } from '../text/localized';
+import type { Customer } from './customer';
+import { readPhone } from './phone';
+
+/** Gives nothing for a cell that it cannot read. */
+export type CellReader<Value> = (cell: string) => Value | null | undefined;
+
+export function checkedBy<Value>(schema: z.ZodType<Value>): CellReader<Value> {
+  return (cell) => schema.safeParse(cell).data;
+}
+
+const degrees =
+  (schema: z.ZodNumber): CellReader<number> =>
+  (cell) =>
+    schema.safeParse(Number(cell.replace(',', '.'))).data;
+
+const business = /^(business|company|pro|entreprise|societe|syndic|te_(small|medium|group|admin))/;
+// A spreadsheet shortens a long number to 3.364E+10, and its last digits are gone.
+const rounded = /\de\+?\d/i;
+
+export function phoneIn(country: string): CellReader<string> {
+  return (cell) =>
+    rounded.test(cell) ? null : readPhone(cell.replace(/^(\d{8,})[.,]0+$/, '$1'), country);
+}
+
+export function codeBy<Value>(schema: z.ZodType<Value>): CellReader<Value> {
+  return (cell) => (/^\d[.,]\d+e\+\d+$/i.test(cell) ? null : schema.safeParse(cell).data);
+}
+
+export const cellReaders = {
+  email: checkedBy(email),
+  lat: degrees(latitude),
+  lng: degrees(longitude),
+  precision: checkedBy(precision),
+  kind: (cell: string): Customer['kind'] => (business.test(fold(cell)) ? 'business' : 'private'),
+  language: (cell: string): Language | null => {
+    if (/^fr/i.test(cell)) return 'fr';
+    return /^(en|anglais)/i.test(cell) ? 'en' : null;
+  },
+  // Only year-first dates: 01/02/2027 names two days. Noon keeps the day across time zones.
+  consentSmsAt: (cell: string): string | undefined =>
+    instant.safeParse(cell.includes('T') ? cell : `${cell}T12:00:00Z`).data,
+};
