@@ -121,6 +121,24 @@ export const timeline = {
     'La version {{version}} du rapport n’a pas pu être établie',
   ],
   reviewed: ['The customer gave {{stars}}', 'Le client a donné {{stars}}'],
+  billing_issued: ['{{who}} issued {{number}}', '{{who}} a émis {{number}}'],
+  billing_accepted: [
+    '{{who}} marked {{number}} as accepted',
+    '{{who}} a noté l’acceptation de {{number}}',
+  ],
+  billing_planned: [
+    '{{who}} made this job from {{number}}',
+    '{{who}} a créé l’intervention à partir de {{number}}',
+  ],
+  billing_paid: [
+    '{{who}} marked {{number}} as paid',
+    '{{who}} a enregistré le paiement de {{number}}',
+  ],
+  billing_unpaid: [
+    '{{who}} marked {{number}} as unpaid',
+    '{{who}} a retiré le paiement de {{number}}',
+  ],
+  billing_void: ['{{who}} voided {{number}}', '{{who}} a annulé {{number}}'],
   noteAdded: ['{{who}} added an internal note', '{{who}} a ajouté une note interne'],
   noteRemoved: ['{{who}} removed an internal note', '{{who}} a retiré une note interne'],
 

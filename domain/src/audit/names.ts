@@ -1,3 +1,4 @@
+import { methodNames } from '../billing/names';
 import { outcomeNames, priorityNames, statusNames } from '../interventions/names';
 import { both, type Localized } from '../text/localized';
 
@@ -16,6 +17,7 @@ export const actionNames: Record<string, Localized> = {
 
 export const entityNames: Record<string, Localized> = {
   absence: both('Absence', 'Absence'),
+  billing_terms: both('Billing settings', 'Réglages de facturation'),
   break: both('Break', 'Pause'),
   calibration: both('Calibration', 'Étalonnage'),
   checklist_answer: both('Checklist answer', 'Réponse de contrôle'),
@@ -25,6 +27,8 @@ export const entityNames: Record<string, Localized> = {
   customer_messages: both('Customer messages', 'Messages aux clients'),
   customer: both('Customer', 'Client'),
   defect: both('Defect', 'Anomalie'),
+  document: both('Quote or invoice', 'Devis ou facture'),
+  document_wording: both('Quote’s or invoice’s wording', 'Texte de devis ou de facture'),
   equipment: both('Equipment', 'Équipement'),
   file: both('File', 'Fichier'),
   instrument: both('Instrument', 'Instrument'),
@@ -54,6 +58,8 @@ export const valueNames: Record<string, Localized> = {
   ...statusNames,
   ...priorityNames,
   ...outcomeNames,
+  ...methodNames,
+  accepted: both('Accepted', 'Accepté'),
   admin: both('Admin', 'Administrateur'),
   after: both('After', 'Après'),
   audio: both('Recording', 'Enregistrement'),
@@ -61,6 +67,7 @@ export const valueNames: Record<string, Localized> = {
   building: both('Being built', 'En préparation'),
   built: both('Built', 'Généré'),
   business: both('Business', 'Professionnel'),
+  credit_note: both('Credit note', 'Avoir'),
   danger: both('Danger', 'Danger'),
   email: both('Email', 'E-mail'),
   en: both('English', 'Anglais'),
@@ -68,6 +75,8 @@ export const valueNames: Record<string, Localized> = {
   fr: both('French', 'Français'),
   housenumber: both('House number', 'Numéro'),
   image: both('Picture', 'Image'),
+  invoice: both('Invoice', 'Facture'),
+  issued: both('Issued', 'Émis'),
   leave: both('Leave', 'Congé'),
   major: both('Major', 'Majeure'),
   manual: both('By hand', 'À la main'),
@@ -77,12 +86,14 @@ export const valueNames: Record<string, Localized> = {
   nok: both('Not OK', 'Non conforme'),
   ok: both('OK', 'Conforme'),
   other: both('Other', 'Autre'),
+  paid: both('Paid', 'Payé'),
   pdf: both('PDF', 'PDF'),
   planner: both('Planner', 'Planificateur'),
   postcode: both('Postcode', 'Code postal'),
   private: both('Private', 'Particulier'),
   push: both('Push', 'Notification'),
   queued: both('Waiting', 'En attente'),
+  quote: both('Quote', 'Devis'),
   sent: both('Sent', 'Envoyé'),
   sickness: both('Sick leave', 'Arrêt maladie'),
   sms: both('Text', 'SMS'),
@@ -90,6 +101,7 @@ export const valueNames: Record<string, Localized> = {
   technician: both('Technician', 'Technicien'),
   town: both('Town', 'Commune'),
   training: both('Training', 'Formation'),
+  void: both('Void', 'Annulé'),
   warning: both('Warning', 'Alerte'),
   weeks: both('Weeks', 'Semaines'),
   welding: both('Welding', 'Soudage'),

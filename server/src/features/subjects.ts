@@ -1,4 +1,5 @@
 export { accounts } from './accounts/routes';
+export { billing } from './billing/routes';
 export { captures } from './captures/routes';
 export { checklists } from './checklists/routes';
 export { company } from './company/routes';

@@ -14,6 +14,7 @@ const namedBy = {
   customers: 'name',
   sites: 'address',
   interventions: 'number',
+  documents: 'number',
   equipment: 'kind',
   instruments: 'name',
   vehicles: 'plate',

@@ -21,6 +21,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { clockFace } from '@/components/field/Stopwatch';
+import { billing } from '@/controllers/billing/billingSentence';
 import { message } from './messageSentence';
 import { changed, created, status } from './planSentences';
 import { bold, type Teller } from './voice';
@@ -31,6 +32,7 @@ export const sentences: { [Type in EventType]: Teller<Type> } = {
   changed,
   status,
   message,
+  billing,
   seen: (_, { t, who }) => ({ icon: Eye, text: t('seen', { who }) }),
 
   photo_added: ({ facts }, { t, who, run }) => ({

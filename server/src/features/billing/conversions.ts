@@ -1,0 +1,91 @@
+import type { Received } from '@aplomb/domain/api/endpoint';
+import type { BillingDocument } from '@aplomb/domain/billing/document';
+import type { documentEndpoints } from '@aplomb/domain/billing/endpoints';
+import { linesFromJob } from '@aplomb/domain/billing/lines';
+import { billingProblems } from '@aplomb/domain/billing/problems';
+import { allows } from '@aplomb/domain/billing/standing';
+import { dayOf } from '@aplomb/domain/time/calendar';
+import type { Tenant } from '../../db/tenant';
+import { createJob } from '../interventions/create';
+import { holdJob } from '../interventions/queries';
+import { recordOf } from '../interventions/record';
+import { readPrices } from '../materials/priceList';
+import { insertDraft } from './drafts';
+import { standingDocuments, tellJob } from './jobLink';
+import { readDocument, saveDocument } from './queries';
+import { acceptQuote, holdFor } from './steps';
+import { readTerms } from './terms';
+
+const MAX_BRIEFING = 4000;
+
+export async function convertQuote(
+  tenant: Tenant,
+  { id }: { id: string },
+): Promise<BillingDocument> {
+  const quote = await holdFor(tenant, id, 'convert');
+  const onJob = quote.interventionId ? await standingDocuments(tenant, quote.interventionId) : [];
+  if (
+    [...quote.related, ...onJob].some(({ kind, status }) => kind === 'invoice' && status !== 'void')
+  )
+    throw billingProblems.alreadyInvoiced();
+  if (allows(quote, 'accept')) await acceptQuote(tenant, quote);
+  return insertDraft(tenant, { ...quote, id: undefined, kind: 'invoice', sourceId: id });
+}
+
+/** The job waits in "To plan". Its technician reads what was quoted, without prices or discounts. */
+export async function planQuote(
+  tenant: Tenant,
+  { id, siteId, type }: Received<typeof documentEndpoints.plan>,
+): Promise<BillingDocument> {
+  const quote = await holdFor(tenant, id, 'plan');
+  if (quote.interventionId) throw billingProblems.alreadyPlanned();
+  if (allows(quote, 'accept')) await acceptQuote(tenant, quote);
+  const work = quote.lines
+    .filter(({ unitPrice }) => Number(unitPrice) >= 0)
+    .map(({ desc }) => desc);
+  const job = await createJob(tenant, {
+    siteId,
+    type,
+    customerId: quote.customerId,
+    title: quote.title || undefined,
+    orderReference: quote.orderReference,
+    description: [...work.join('\n')].slice(0, MAX_BRIEFING).join(''),
+  });
+  const link = { interventionId: job.id };
+  for (const invoice of quote.related) await saveDocument(tenant, invoice.id, link);
+  const planned = await saveDocument(tenant, id, link);
+  await tellJob(tenant, planned, 'planned');
+  return planned;
+}
+
+/** A second press opens the same draft. */
+export async function invoiceJob(tenant: Tenant, { id }: { id: string }): Promise<BillingDocument> {
+  const job = await holdJob(tenant, id);
+  if (job.status !== 'completed') throw billingProblems.notCompleted();
+  if (job.invoiced) throw billingProblems.alreadyInvoiced();
+  const standing = await standingDocuments(tenant, id);
+  const draft = standing.find(({ kind }) => kind === 'invoice');
+  if (draft) return readDocument(tenant, draft);
+
+  const serviceOn = dayOf(job.completedAt ?? tenant.now, tenant.company.timeZone);
+  const quote = standing.find(({ status }) => status === 'accepted');
+  if (quote) return saveDocument(tenant, (await convertQuote(tenant, quote)).id, { serviceOn });
+
+  const record = await recordOf(tenant, job);
+  const lines = linesFromJob(
+    record,
+    await readPrices(tenant),
+    record.customer.language ?? tenant.company.language,
+  );
+  const { vatExempt } = await readTerms(tenant);
+  return insertDraft(tenant, {
+    kind: 'invoice',
+    customerId: job.customerId,
+    interventionId: id,
+    title: job.title,
+    place: job.siteAddress,
+    orderReference: job.orderReference,
+    serviceOn,
+    lines: vatExempt ? lines.map((line) => ({ ...line, vatRate: 0 })) : lines,
+  });
+}

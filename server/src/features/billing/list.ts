@@ -1,0 +1,63 @@
+import type { Page, Paging } from '@aplomb/domain/api/paging';
+import type { ListedDocument } from '@aplomb/domain/billing/document';
+import type { BillingFigures, DocumentFilters } from '@aplomb/domain/billing/endpoints';
+import { awaitedStatuses } from '@aplomb/domain/billing/standing';
+import { readDecimal } from '@aplomb/domain/text/decimal';
+import { dayOf, inZone, toDay } from '@aplomb/domain/time/calendar';
+import { type RawBuilder, sql } from 'kysely';
+import { readPage } from '../../db/paging';
+import type { Tenant } from '../../db/tenant';
+import { selectDocuments, toDocument } from './queries';
+
+const awaited = sql<boolean>`status in (${sql.join(awaitedStatuses.map(sql.lit))})`;
+
+function standsAs(
+  status: DocumentFilters['status'],
+  { now, company }: Tenant,
+): RawBuilder<boolean> {
+  const today = dayOf(now, company.timeZone);
+  if (status === 'awaited') return awaited;
+  if (status === 'overdue') return sql`${awaited} and due_on < ${today}`;
+  if (status === 'expired') return sql`${awaited} and valid_until < ${today}`;
+  return sql`status = ${status}`;
+}
+
+function matches(q: string): RawBuilder<boolean> {
+  const holds = (column: string): RawBuilder<boolean> =>
+    sql`strpos(lower(unaccent(${sql.ref(column)})), (select lower(unaccent(${q})))) > 0`;
+  return sql`(
+    strpos(number, ${q.toUpperCase()}) > 0
+    or total_inc_vat = ${readDecimal(q)?.toFixed() ?? null}
+    or customer_id in (select id from customers where ${holds('name')})
+    or id in (select id from document_wordings where ${holds('title')} or ${holds('buyerName')})
+  )`;
+}
+
+export async function listDocuments(
+  tenant: Tenant,
+  { q, status, limit, cursor, ...exact }: DocumentFilters & Paging,
+): Promise<Page<ListedDocument>> {
+  let documents = selectDocuments(tenant).where((eb) => eb.and(exact));
+  if (status) documents = documents.where(standsAs(status, tenant));
+  if (q) documents = documents.where(matches(q));
+  const page = await readPage(documents, { limit, cursor }, ['listedAt', 'id'], 'desc');
+  return { ...page, items: page.items.map((row) => toDocument(row, tenant.language)) };
+}
+
+export async function readFigures(tenant: Tenant): Promise<BillingFigures> {
+  const firstOfMonth = toDay(inZone(tenant.now, tenant.company.timeZone).startOf('month'));
+  const sumOf = (condition: RawBuilder<unknown>): RawBuilder<BillingFigures['overdue']> => sql`(
+    select json_build_object('count', count(*), 'amount', coalesce(sum(total_inc_vat), 0.00)::text)
+    from documents where kind = 'invoice' and ${condition}
+  )`;
+  return tenant.db
+    .selectNoFrom([
+      sumOf(awaited).as('outstanding'),
+      sumOf(standsAs('overdue', tenant)).as('overdue'),
+      sumOf(sql`status = 'paid' and paid_on >= ${firstOfMonth}`).as('paidThisMonth'),
+      sql<number>`(select count(*) from interventions where status = 'completed' and not invoiced)`.as(
+        'toInvoice',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,37 @@
+import { both } from '@aplomb/domain/text/localized';
+
+/** The labels of documents, their emails and the accountant's file. */
+export const words = {
+  draft: both('Draft', 'Brouillon'),
+  seller: both('From', 'Émetteur'),
+  buyer: both('Customer', 'Client'),
+  issuedAt: both('Issue date', 'Date d’émission'),
+  serviceOn: both('Date of work', 'Date des travaux'),
+  dueOn: both('Due date', 'Échéance'),
+  validUntil: both('Valid until', 'Valable jusqu’au'),
+  orderReference: both('Order reference', 'N° de commande'),
+  job: both('Intervention', 'Intervention'),
+  quote: both('Quote', 'Devis'),
+  cancels: both('Cancels invoice', 'Annule la facture'),
+  place: both('Place of work', 'Lieu des travaux'),
+  description: both('Description', 'Désignation'),
+  quantity: both('Quantity', 'Quantité'),
+  unitPrice: both('Unit price', 'Prix unit. HT'),
+  net: both('Excl. VAT', 'Montant HT'),
+  vat: both('VAT', 'TVA'),
+  vatRate: both('VAT rate', 'Taux de TVA'),
+  totalExVat: both('Total excl. VAT', 'Total HT'),
+  totalIncVat: both('Total incl. VAT', 'Total TTC'),
+  notes: both('Notes', 'Remarques'),
+  reason: both('Reason', 'Motif'),
+  bank: both('Pay by transfer to IBAN', 'Règlement par virement, IBAN'),
+  reference: both('Reference to quote', 'Référence à rappeler'),
+  terms: both('Terms', 'Conditions'),
+  insurance: both('Professional insurance', 'Assurance professionnelle'),
+  agreement: both('Agreed', 'Bon pour accord'),
+  signHere: both(
+    'Quote received before the work began. Date and customer’s signature:',
+    'Devis reçu avant l’exécution des travaux. Date et signature du client :',
+  ),
+  reminder: both('Reminder', 'Relance'),
+};
