@@ -3,7 +3,7 @@ import type { Page, Paging } from '@aplomb/domain/api/paging';
 import type { Language, Localized } from '@aplomb/domain/text/localized';
 import Papa from 'papaparse';
 
-/** A string always stays text. An amount goes as `{ decimal: '-153.00' }`, to stay a number. */
+/** A string is never run as a formula. An amount goes as `{ decimal: '-153.00' }`, to stay a number. */
 type Cell = string | number | { decimal: string } | null | undefined;
 
 export type CsvColumn<Item> = [title: Localized, cell: (item: Item) => Cell];
@@ -20,7 +20,8 @@ interface Sheet<Item> {
 const BYTE_ORDER_MARK = '\uFEFF';
 const NEWLINE = '\r\n';
 const ROWS_AT_ONCE = 500;
-const formulaStart = /^(\s*[=+\-@]|[\t\r])/;
+// A plain number below zero is no formula, and keeps its sign.
+const formulaStart = /^(?!-\d+([.,]\d+)?$)(\s*[=+\-@]|[\t\r])/;
 
 const dialects: Record<Language, { delimiter: string; point: string }> = {
   en: { delimiter: ',', point: '.' },
@@ -32,8 +33,7 @@ function lines(rows: Cell[][], language: Language): string {
   const written = (cell: Cell): unknown => {
     if (cell == null || typeof cell === 'string') return cell;
     const digits = typeof cell === 'number' ? String(cell) : cell.decimal;
-    // Papa guards strings alone against formulas, which leaves a number its minus sign.
-    return { toString: () => digits.replace('.', point) };
+    return digits.replace('.', point);
   };
   const options = { delimiter, newline: NEWLINE, escapeFormulae: formulaStart };
   return (

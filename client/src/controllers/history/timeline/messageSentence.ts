@@ -1,3 +1,4 @@
+import { kindNames } from '@aplomb/domain/billing/names';
 import { both, type Localized } from '@aplomb/domain/text/localized';
 import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
@@ -19,6 +20,8 @@ const subjects: Record<string, Localized> = {
   visit_moved: both('New date of the visit', 'Nouvelle date de la visite'),
   visit_postponed: both('Postponement of the visit', 'Report de la visite'),
   visit_cancelled: both('Cancellation of the visit', 'Annulation de la visite'),
+  ...kindNames,
+  invoice_reminder: both('Payment reminder', 'Relance de paiement'),
   arrival: both('Arrival notice', 'Avis d’arrivée'),
   report: both('Report', 'Rapport'),
   report_failed: both('Alert about the report', 'Alerte sur le rapport'),
