@@ -3,7 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/device/GestureRoot';
 import { followLive } from '@/api/live';
 import { queryClient } from '@/api/queries';
 import { followOtherTabs, refreshSession } from '@/api/session';
@@ -51,7 +51,7 @@ export function Providers({ children }: PropsWithChildren): ReactNode {
     <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
         {fieldWorkerId && <FieldWork key={fieldWorkerId} userId={fieldWorkerId} />}
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        <GestureRoot>{children}</GestureRoot>
       </QueryClientProvider>
     </I18nextProvider>
   );

@@ -18,3 +18,6 @@ export function holdScrolling(_held: boolean): void {}
 export function wheelEvents(_onTurn: (pixels: number) => void): object {
   return {};
 }
+
+/** The style of a surface that takes every touch for itself. A phone's responder already does. */
+export const ownsTouches: object = {};

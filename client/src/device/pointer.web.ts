@@ -36,3 +36,5 @@ export function deskEvents({ onKey, onMenu }: DeskEvents): object {
 export function wheelEvents(onTurn: (pixels: number) => void): object {
   return { onWheel: (event: WheelEvent) => onTurn(event.deltaY) };
 }
+
+export const ownsTouches: object = { touchAction: 'none', userSelect: 'none', cursor: 'grab' };

@@ -7,7 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureRoot } from '@/device/GestureRoot';
 import { FeedbackLayer } from './FeedbackLayer';
 
 interface LayerProps {
@@ -33,13 +33,13 @@ export function Layer({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
+      <GestureRoot>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
           {children}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </KeyboardAvoidingView>
         <FeedbackLayer />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
