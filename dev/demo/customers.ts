@@ -39,6 +39,12 @@ const lyon: Entry[] = [
   ['Martine Jacquet', '41 cours Gambetta, 69003 Lyon', 45.7539, 4.8474],
 ];
 
+const otherSites: Entry[] = [
+  ['SCI Bastille', '96 rue de Charonne, 75011 Paris', 48.8539, 2.3822, 'Lina Costa'],
+  ['Syndic Nation', '71 rue de Picpus, 75012 Paris', 48.8409, 2.399, 'Marius Roy'],
+  ['Syndic Nation', '88 avenue Philippe-Auguste, 75011 Paris', 48.855, 2.3919, 'Irène Vasseur'],
+];
+
 const accessNotes = [
   'Door code 4721B, second courtyard on the left.',
   'Ring at the service entrance.',
@@ -57,6 +63,8 @@ export async function seedCustomers(tenant: Tenant): Promise<void> {
       email: contactName ? `contact@${login}.example` : `${login}@courriel.example`,
       phone: `06 39 98 12 ${34 + index}`,
       billingAddress: address,
+      companyNumber: contactName && `000 412 ${310 + index}`,
+      vatNumber: contactName && `FR00000412${310 + index}`,
       consentSms: index % 4 !== 3,
     });
     await createSite(tenant, {
@@ -70,4 +78,39 @@ export async function seedCustomers(tenant: Tenant): Promise<void> {
       gasMeterNumber: index % 3 === 1 ? null : `G4-${218_400 + index * 137}`,
     });
   }
+}
+
+/** What a directory gathers over time. It comes last, since the other seeds expect one site each. */
+export async function seedLooseEnds(tenant: Tenant): Promise<void> {
+  if (tenant.company.id !== roux.id) return;
+  for (const [index, [name, address, lat, lng, contactName]] of otherSites.entries()) {
+    const { id } = await tenant.db
+      .selectFrom('customers')
+      .select('id')
+      .where('name', '=', name)
+      .executeTakeFirstOrThrow();
+    await createSite(tenant, {
+      customerId: id,
+      address,
+      lat,
+      lng,
+      precision: 'housenumber',
+      contactName,
+      contactPhone: `06 39 98 41 ${10 + index}`,
+    });
+  }
+  await createCustomer(tenant, {
+    name: 'Gaston Peyrac',
+    phone: '06 39 98 55 02',
+    site: {
+      address: 'Péniche Zéphyr, amarrage 7',
+      accessNotes: 'Green hull. Ring the ship’s bell.',
+    },
+  });
+  await createCustomer(tenant, {
+    name: 'Mme LEFEVRE Helene',
+    phone: '01 99 00 27 61',
+    notes: 'Prefers mornings.',
+    site: { address: '8 rue Oberkampf, 75011 Paris' },
+  });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { inCompany } from '@aplomb/server/db/tenant';
 import type { Services } from '@aplomb/server/services/services';
 import { seedAddressBook } from './addressBook';
-import { seedCustomers } from './customers';
+import { seedCustomers, seedLooseEnds } from './customers';
 import { seedEquipment } from './equipment';
 import { type DemoFirm, demoFirms } from './firms';
 import { seedHistory } from './history';
@@ -26,6 +26,7 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     await seedHistory(admin);
     await seedWaiting(admin);
     await seedMaintenance(admin);
+    await seedLooseEnds(admin);
   });
 }
 

@@ -2,6 +2,8 @@ export { access } from './access';
 export { captures } from './captures';
 export { checklists } from './checklists';
 export { common } from './common';
+export { customerImport } from './customerImport';
+export { customers } from './customers';
 export { equipment } from './equipment';
 export { field } from './field';
 export { history } from './history';

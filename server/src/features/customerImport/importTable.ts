@@ -60,9 +60,16 @@ export async function importTable(
     );
   }
 
+  // A part ends between two names, so that one customer's rows are read together.
+  const nameAt = (index: number): string | undefined => rows[index]?.cells[fields.indexOf('name')];
+  const cutAt = (wanted: number): number => {
+    let cut = wanted;
+    while (nameAt(cut) && nameAt(cut) === nameAt(cut - 1)) cut++;
+    return cut;
+  };
   const layout = { fields, language, country: company.country };
   const readings = named
-    ? rows.slice(offset, offset + limit).map((row) => readRow(row, layout))
+    ? rows.slice(cutAt(offset), cutAt(offset + limit)).map((row) => readRow(row, layout))
     : [];
   const entries = readings.flatMap(({ entry }) => entry ?? []);
   const additions = additionsOf(entries, await readDirectory(tenant), randomUUID);

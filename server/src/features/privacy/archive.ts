@@ -17,7 +17,9 @@ export type RowChoice = (table: Table) => RawBuilder<unknown> | null;
 
 const bookkeeping = [
   'announced_bookings',
+  'customer_search',
   'job_search',
+  'sites_to_place',
   'customer_search',
   'public_keys',
   'sessions',

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { RecentVisitNotice } from '@/components/history/RecentVisitNotice';
+import { Lookalikes } from '@/components/customers/Lookalikes';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { Columns } from '@/components/shared/Columns';
@@ -85,6 +86,12 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
               label={t('email')}
             />
           </Columns>
+          <Lookalikes
+            name={values.name}
+            phone={values.phone}
+            email={values.email}
+            onPick={({ id }) => choose(id)}
+          />
           <ToggleField form={form} name="consentSms" label={t('consentSms')} />
         </>
       ) : (
