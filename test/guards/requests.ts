@@ -36,6 +36,7 @@ const kindByPath = {
   vehicles: 'vehicle',
   conflicts: 'conflict',
   defects: 'defect',
+  documents: 'document',
 };
 
 const kindByField = {
@@ -44,6 +45,8 @@ const kindByField = {
   technicianId: 'user',
   assignedUserId: 'user',
   customerId: 'customer',
+  duplicateId: 'customer',
+  exceptId: 'customer',
   siteId: 'site',
   interventionId: 'intervention',
   followsId: 'intervention',
@@ -78,6 +81,7 @@ const byName = {
   trade: () => 'plumbing',
   jobType: () => 'toilet',
   referenceCode: () => 'REAL0622',
+  lines: () => [{ desc: 'sample', qty: 1, unitPrice: 1, vatRate: 20 }],
   bounds: () => '2,48,3,49',
   accent: () => '#112233',
   durationMin: () => 30,

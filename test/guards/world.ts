@@ -74,6 +74,11 @@ export async function buildWorld(server, mark: string) {
       standard: mark,
       validUntil: day,
     }),
+    document: await idOf('/documents', {
+      kind: 'quote',
+      customerId: customer.id,
+      lines: [{ desc: mark, qty: 1, unitPrice: 1, vatRate: 20 }],
+    }),
     vehicle: await idOf('/vehicles', { plate: mark, nextInspection: day }),
   };
   return { ...firm, technician, ids };

@@ -40,6 +40,7 @@ export const entityNames: Record<string, Localized> = {
   letterhead: both('Letterhead', 'En-tête'),
   maintenance_plan: both('Maintenance plan', 'Plan d’entretien'),
   material: both('Material', 'Fourniture'),
+  note: both('Internal note', 'Note interne'),
   notification: both('Message', 'Message'),
   photo: both('Photo', 'Photo'),
   price_item: both('Price', 'Tarif'),

@@ -48,6 +48,7 @@ test('every table is audited, but for logs, bookkeeping and positions', () => {
     'inbox_items',
     'intervention_event_values',
     'intervention_events',
+    'job_search',
     'location_fixes',
     'public_keys',
     'sessions',

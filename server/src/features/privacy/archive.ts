@@ -82,9 +82,9 @@ async function* asJsonArray(pages: AsyncIterable<string[]>): AsyncIterable<strin
 async function pdfNames({ db }: Tenant, keys: string[]): Promise<Map<string, string>> {
   const { rows } = await sql<{ pdfKey: string; name: string }>`
     select pdf_key, 'reports/' || number || '-v' || reports.version as name
-    from reports join interventions on interventions.id = intervention_id where pdf_key = any(${keys})`.execute(
-    db,
-  );
+    from reports join interventions on interventions.id = intervention_id where pdf_key = any(${keys})
+    union all
+    select pdf_key, 'billing/' || number from documents where pdf_key = any(${keys})`.execute(db);
   return new Map(rows.map(({ pdfKey, name }) => [pdfKey, name]));
 }
 

@@ -6,6 +6,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { auditAct } from '../../db/audit';
 import { anyOf } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
+import { eraseCustomerDocuments } from '../billing/erase';
 import { readCustomer } from '../customers/queries';
 import { discardFiles } from '../files/discard';
 import { recordMove } from '../interventions/move';
@@ -178,6 +179,7 @@ export async function eraseCustomer(acting: Acting, { id }: { id: string }): Pro
     .flatMap(({ interventionId }) => interventionId ?? [])
     .filter((jobId) => !jobIds.includes(jobId));
 
+  await eraseCustomerDocuments(acting, id);
   for (const step of [blankRecords, deleteRows, deleteReportsAndFiles, deleteEchoes])
     await step(acting, { id, jobIds, formerJobIds });
   await auditAct(acting, 'erase', 'customer', id);

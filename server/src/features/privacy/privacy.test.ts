@@ -97,13 +97,22 @@ async function customerWithAPast() {
     method: 'POST',
     body: new URLSearchParams({ rating: '1', comment: 'Signed, Quarantine' }),
   });
+  const lines = [{ desc: 'Meter at Quarantine’s', qty: 2, unitPrice: 50, vatRate: 20 }];
+  const draft = await admin.post('/documents', {
+    kind: 'invoice',
+    customerId: customer.id,
+    interventionId: job.id,
+    lines,
+  });
+  await admin.post(`/documents/${draft.id}/issue`);
+  const invoice = await admin.post(`/documents/${draft.id}/send`);
   await server.settle();
-  return { customer, job, coming, photo, reviewUrl };
+  return { customer, job, invoice, coming, photo, reviewUrl };
 }
 
 test('a customer’s ZIP holds their data and files alone, and erasure leaves none of it', async () => {
   const bystander = await workJob(technician, await book(technician));
-  const { customer, job, coming, photo, reviewUrl } = await customerWithAPast();
+  const { customer, job, invoice, coming, photo, reviewUrl } = await customerWithAPast();
   const personal = /quarantine|xylophone|639987741|39 98 77 41/i;
   expect(await placesHolding(personal)).toEqual(
     expect.arrayContaining([
@@ -120,7 +129,11 @@ test('a customer’s ZIP holds their data and files alone, and erasure leaves no
     { name: 'Zoé Quarantine' },
   ]);
   expect(Object.keys(zip)).toEqual(
-    expect.arrayContaining([`files/${photo.fileKey}.jpg`, `reports/${job.number}-v1.pdf`]),
+    expect.arrayContaining([
+      `files/${photo.fileKey}.jpg`,
+      `reports/${job.number}-v1.pdf`,
+      `billing/${invoice.number}.pdf`,
+    ]),
   );
   expect(strFromU8(zip['data/interventions.json'])).not.toContain(bystander.id);
 
@@ -131,6 +144,9 @@ test('a customer’s ZIP holds their data and files alone, and erasure leaves no
   await server.settle(3);
   expect(await placesHolding(personal)).toEqual([]);
   expect(storedFiles().filter((file) => file.includes(photo.fileKey))).toEqual([]);
+  const kept = await admin.get(`/documents/${invoice.id}`);
+  expect(kept).toMatchObject({ number: invoice.number, totalIncVat: '120.00' });
+  expect((await readPdf(await admin.get(`/files/${kept.pdfKey}`))).text).toContain(invoice.number);
   expect((await fetch(reviewUrl)).status).toBe(404);
   expect((await admin.get(`/interventions/${coming.id}`)).status).toBe('cancelled');
   await expect(addReport(technician, coming)).rejects.toThrow('"erased"');

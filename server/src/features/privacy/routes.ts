@@ -19,7 +19,10 @@ async function countHoldings({ db }: Tenant, { id }: { id: string }): Promise<Ho
       (select count(*) from jobs) as jobs,
       (select count(*) from jobs where status not in ('completed', 'cancelled')) as open_jobs,
       (select count(*) from files where intervention_id in (select id from jobs)) as files,
-      0 as invoices
+      (
+        select count(*) from documents
+        where customer_id = customers.id and kind = 'invoice' and status <> 'draft'
+      ) as invoices
     from customers where id = ${id}`.execute(db);
   return found(rows[0]);
 }
