@@ -3,6 +3,8 @@ import { inCompany } from '@aplomb/server/db/tenant';
 import type { Services } from '@aplomb/server/services/services';
 import { seedAddressBook } from './addressBook';
 import { seedCustomers, seedLooseEnds } from './customers';
+import { seedBilling } from './billing';
+import { seedCustomers } from './customers';
 import { seedEquipment } from './equipment';
 import { type DemoFirm, demoFirms } from './firms';
 import { seedHistory } from './history';
@@ -24,6 +26,7 @@ async function seedOnce(services: Services, firm: DemoFirm): Promise<void> {
     await seedRegisters(admin);
     await seedEquipment(admin);
     await seedHistory(admin);
+    await seedBilling(admin);
     await seedWaiting(admin);
     await seedMaintenance(admin);
     await seedLooseEnds(admin);

@@ -62,6 +62,11 @@ export const company = {
   setUp: ['Set up', 'Configuré'],
   notSetUp: ['Not set up', 'Non configuré'],
   more: ['Documents and data', 'Documents et données'],
+  billing: ['Billing details', 'Mentions légales'],
+  billingHint: [
+    'Legal details, insurance, terms and bank account',
+    'Identité, assurance, conditions et coordonnées bancaires',
+  ],
   report: ['Letterhead and report', 'En-tête et rapport'],
   reportHint: ['Logo, colour, footer and sections', 'Logo, couleur, pied de page et rubriques'],
   messages: ['Messages to customers', 'Messages aux clients'],

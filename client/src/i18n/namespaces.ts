@@ -1,4 +1,6 @@
 export { access } from './access';
+export { billing } from './billing';
+export { billingTerms } from './billingTerms';
 export { captures } from './captures';
 export { checklists } from './checklists';
 export { common } from './common';

@@ -5,6 +5,7 @@ import Mails from 'lucide-react-native/icons/mails';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ReceiptEuro from 'lucide-react-native/icons/receipt-euro';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyDetails } from '@/components/company/CompanyDetails';
@@ -24,6 +25,7 @@ import { updateCompany } from '@/controllers/company/useCompanySettings';
 
 const pages = [
   { name: 'report', icon: FileText, href: '/settings/report' },
+  { name: 'billing', icon: ReceiptEuro, href: '/settings/billing' },
   { name: 'messages', icon: Mails, href: '/messages' },
   { name: 'data', icon: ShieldCheck, href: '/settings/data' },
 ] as const;

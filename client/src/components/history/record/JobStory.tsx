@@ -1,6 +1,7 @@
 import type { Story } from '@aplomb/domain/history/story';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { JobBilling } from '@/components/billing/JobBilling';
 import { ChecklistResults } from '@/components/checklists/ChecklistResults';
 import { DefectRow } from '@/components/equipment/DefectRow';
 import { MaterialsList } from '@/components/materials/MaterialsList';
@@ -38,6 +39,7 @@ function Paperwork({ story }: { story: Story }): ReactNode {
   const { job, hasReport, timeline } = story;
   return (
     <>
+      <JobBilling job={job} />
       <LinkedJobs story={story} />
       <InternalNotes story={story} />
       {hasReport && <ReportVersions job={job} />}

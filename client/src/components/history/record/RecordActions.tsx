@@ -3,6 +3,7 @@ import { usePathname, useRouter } from 'expo-router';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvoiceJobButton } from '@/components/billing/JobBilling';
 import { CancelJobSheet, PostponeJobSheet } from '@/components/interventions/CallOffSheets';
 import { JobEditor } from '@/components/interventions/editor/JobEditor';
 import { ActionMenu } from '@/components/shared/ActionMenu';
@@ -24,6 +25,7 @@ export function RecordActions({ story }: { story: Story }): ReactNode {
   return (
     <Row wrap>
       {main && <Button icon={main.icon} label={main.label} onPress={main.run} />}
+      <InvoiceJobButton job={job} />
       <Button look="outline" label={t('followUp')} onPress={followUp} />
       <ActionMenu actions={[enlarge, ...others]} />
       {dialog === 'postpone' && <PostponeJobSheet job={job} onClose={closeDialog} />}

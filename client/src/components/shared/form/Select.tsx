@@ -16,11 +16,13 @@ import { type FieldProps, useField } from './useField';
 interface PickerProps extends Labelled {
   chosen?: Omit<Option, 'value'>;
   placeholder?: string;
+  /** Hides the label, in a table whose column already shows it. */
+  bare?: boolean;
   children(close: () => void): ReactNode;
 }
 
 /** A box that shows what is chosen, and opens its children to choose again. */
-export function Picker({ chosen, placeholder, children, ...frame }: PickerProps): ReactNode {
+export function Picker({ chosen, placeholder, bare, children, ...frame }: PickerProps): ReactNode {
   const { t } = useTranslation();
   const [ink, faint] = use(OnNight)
     ? (['white', 'nightText'] as const)
@@ -38,7 +40,7 @@ export function Picker({ chosen, placeholder, children, ...frame }: PickerProps)
     </Tap>
   );
   return (
-    <FieldFrame {...frame}>
+    <FieldFrame {...frame} label={bare ? undefined : frame.label}>
       <Popover title={frame.label} trigger={box}>
         {children}
       </Popover>
@@ -50,6 +52,7 @@ interface SelectProps<Value extends string> extends Labelled {
   options: Option<Value>[];
   value: string | null | undefined;
   placeholder?: string;
+  bare?: boolean;
   onChange(value: Value): void;
 }
 
@@ -81,7 +84,7 @@ export function SelectField<Values extends FieldValues>({
   form,
   name,
   ...select
-}: FieldProps<Values> & { options: Option[]; placeholder?: string }): ReactNode {
+}: FieldProps<Values> & { options: Option[]; placeholder?: string; bare?: boolean }): ReactNode {
   const { value, error, onChange } = useField<string, Values>({ form, name });
   return (
     <Select

@@ -28,7 +28,16 @@ const kinds = {
 interface TextFieldProps<Values extends FieldValues>
   extends
     FieldProps<Values>,
-    Pick<InputProps, 'placeholder' | 'multiline' | 'autoFocus' | 'autoComplete' | 'readOnly'> {
+    Pick<
+      InputProps,
+      | 'placeholder'
+      | 'multiline'
+      | 'autoFocus'
+      | 'autoComplete'
+      | 'readOnly'
+      | 'numberOfLines'
+      | 'selectTextOnFocus'
+    > {
   kind?: keyof typeof kinds;
   /** A unit, shown after the value. */
   suffix?: string;

@@ -1,0 +1,105 @@
+import AxeBuilder from '@axe-core/playwright';
+import { phone } from '../support/chromium';
+import { workJob } from '../support/fieldWork';
+import { readPdf } from '../support/pdf';
+import { button, expect, test } from './fixtures';
+
+const box = (within, name) => within.getByRole('textbox', { name, exact: true });
+const lineOf = (page, rank) => page.getByRole('group', { name: `Line ${rank}` });
+
+async function issue(page) {
+  await button(page, 'Issue').click();
+  await expect(page.getByText('It takes the next number')).toBeVisible();
+  await button(page, 'Issue').last().click();
+}
+
+test('a completed job becomes an emailed, paid invoice', async ({ server, firm, open }) => {
+  const technician = await firm.hire();
+  const customer = await firm.addCustomer({ email: null });
+  const job = await firm.book(technician, { siteId: customer.site.id });
+  await firm.admin.patch('/price-list/labour', { unitPrice: 55, vatRate: 10 });
+  await firm.admin.patch('/price-list/travel', { unitPrice: 35, vatRate: 10 });
+  await technician.put(`/interventions/${job.id}/labour`, { minutes: 90 });
+  await technician.put(`/interventions/${job.id}/materials/${crypto.randomUUID()}`, {
+    names: { en: 'Valve', fr: 'Vanne' },
+    quantity: 2,
+    unit: 'piece',
+  });
+  await workJob(technician, job);
+
+  const page = await open(firm.admin, `/history/${job.id}`);
+  await button(page, 'Invoice this job').click();
+  await expect(page.getByText('1 line is priced at zero.')).toBeVisible();
+  await expect(page.getByText(/Your SIREN/)).toBeVisible();
+  await box(lineOf(page, 3), 'Unit price').fill('12,40');
+  await box(lineOf(page, 3), 'VAT').press('Enter');
+  for (const [name, typed] of [
+    ['Description', 'Copper pipe'],
+    ['Quantity', '3,5'],
+    ['Unit price', '8.20'],
+    ['VAT', '110'],
+  ]) {
+    await expect(box(lineOf(page, 4), name)).toBeFocused();
+    await box(lineOf(page, 4), name).fill(typed);
+    await page.keyboard.press('Enter');
+  }
+  await button(page, 'Save draft').click();
+  await expect(lineOf(page, 4).getByText('The limit is 100.')).toBeVisible();
+  await box(lineOf(page, 4), 'VAT').fill('10');
+  await expect(page.getByText('€188.10')).toBeVisible();
+  expect(
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
+  ).toEqual([]);
+  await issue(page);
+
+  const to = 'accounts@fournil.example';
+  await button(page, 'Send by email').click();
+  await button(page, 'Send').click();
+  await expect(page.getByText('This is required.')).toBeVisible();
+  await box(page, 'To').fill(to);
+  await box(page, 'Message').fill('Thank you for the coffee.');
+  await button(page, 'Send').click();
+  await expect(page.getByText(`Emailed to ${to}`)).toBeVisible();
+  const email = server.sent.emails.find(({ recipient }) => recipient === to);
+  expect(email.text).toContain('Thank you for the coffee.');
+  expect((await readPdf(email.attachments[0].content)).text).toContain('€188.10');
+
+  await button(page, 'Mark paid').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText(/· Bank transfer/)).toBeVisible();
+  await page.goto('/billing?tab=jobs');
+  await expect(button(page, /Paid this month €188\.10/i)).toBeVisible();
+  await expect(page.getByText('Nothing to invoice')).toBeVisible();
+});
+
+test('a quote written on a phone is previewed, issued once online, and converted', async ({
+  firm,
+  open,
+}) => {
+  await firm.addCustomer();
+  const page = await open(firm.admin, '/billing?tab=quotes', phone);
+  await button(page, 'New quote').click();
+  await page.getByRole('searchbox').fill('Fournil');
+  await button(page, /Fournil des Lilas/).click();
+  await button(page, 'From the price list').click();
+  await button(page, /^Labour/).click();
+  await button(page, 'Preview').click();
+  await expect(page.getByRole('img', { name: /page 1/i }).first()).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page).toHaveURL(/billing\/[\da-f-]{36}$/);
+
+  await page.context().setOffline(true);
+  await button(page, 'Issue').click();
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
+  await page.context().setOffline(false);
+  await issue(page);
+  await button(page, 'Mark accepted').click();
+  await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await button(page, 'Convert to invoice').click();
+  await expect(box(page, 'Description')).toHaveValue(/^Labour/);
+  await box(page, 'Title').fill('Second thoughts');
+  await button(page, 'Delete the draft').click();
+  await expect(page.getByText('Delete this draft?')).toBeVisible();
+  await button(page, 'Delete the draft').last().click();
+  await expect(page.getByText('No invoices yet')).toBeVisible();
+});
