@@ -18,6 +18,7 @@ const namesOf = (matches) => tables.filter(matches).map(({ name }) => name);
 
 test('every table but the shared ones belongs to a company, under row-level security', () => {
   expect(namesOf(({ ofCompany, secured }) => !ofCompany || !secured)).toEqual([
+    'busy_workers',
     'migrations',
     'rate_limits',
     'streets',

@@ -96,3 +96,9 @@ begin
     job_key => current_company() || ':' || task || ':' || task_key
   );
 end $$;
+
+-- Each copy of the server signs here while it has tasks running.
+create table busy_workers (
+  id text primary key,
+  seen_at timestamptz not null
+);
