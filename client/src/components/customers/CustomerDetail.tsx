@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
+import { CustomerDocuments } from '@/components/billing/CustomerDocuments';
 import { RecentJobs } from '@/components/history/RecentJobs';
 import { ReviewList } from '@/components/reviews/ReviewList';
 import { Band, Card } from '@/components/shared/Card';
@@ -58,6 +59,7 @@ export function CustomerDetail({ id, onMerged }: CustomerDetailProps): ReactNode
           </Card>
           {!customer.deletedAt && <CustomerSites customerId={id} />}
           <RecentJobs filter={{ customerId: id }} />
+          <CustomerDocuments key={id} customerId={id} erased={customer.deletedAt !== null} />
           {!customer.deletedAt && <ReviewList customerId={id} />}
         </>
       )}

@@ -25,7 +25,7 @@ export const words = {
   notes: both('Notes', 'Remarques'),
   reason: both('Reason', 'Motif'),
   bank: both('Pay by transfer to IBAN', 'Règlement par virement, IBAN'),
-  reference: both('Reference to quote', 'Référence à rappeler'),
+  reference: both('Payment reference', 'Référence à rappeler'),
   terms: both('Terms', 'Conditions'),
   insurance: both('Professional insurance', 'Assurance professionnelle'),
   agreement: both('Agreed', 'Bon pour accord'),

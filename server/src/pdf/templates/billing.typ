@@ -15,7 +15,7 @@
 #let party(label, name, details, fill: none) = panel(fill: fill, lines(
   caps(label),
   bold(size: 11pt, one-line(name)),
-  ..details.map(one-line),
+  ..details,
 ))
 
 #let remark(label, body) = block(inset: (x: indent), above: 13pt, {
@@ -35,7 +35,7 @@
     ..data.rates.flatten(),
   ),
   {
-    let sums = grid.with(columns: (1fr, auto), align: horizon, inset: (x: indent, y: 6pt))
+    let sums = grid.with(columns: (1fr, auto), align: (horizon, horizon + right), inset: (x: indent, y: 6pt))
     sums(words.totalExVat, bold(data.totalExVat), words.vat, bold(data.totalVat))
     block(above: 4pt, fill: rgb(data.firm.tint), radius: 8pt, inset: (y: 5pt), sums(
       bold(words.totalIncVat),
