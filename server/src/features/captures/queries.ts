@@ -1,23 +1,44 @@
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
-import { sql } from 'kysely';
+import { anyOf } from '../../db/expressions';
 import type { Tenant } from '../../db/tenant';
 
+type Captures = Pick<JobRecord, 'photos' | 'reportEntries' | 'signature'>;
+
+/** Reads several jobs' captures at once, and returns the way to pick out each job's. */
 export async function capturesOf(
   { db }: Tenant,
-  id: string,
-): Promise<Pick<JobRecord, 'photos' | 'reportEntries' | 'signature'>> {
-  const photos = db.selectFrom('photos').selectAll().where('interventionId', '=', id);
-  const entries = db.selectFrom('reportEntries').selectAll().where('interventionId', '=', id);
-  const signatures = db.selectFrom('signatures').selectAll().where('interventionId', '=', id);
-  // A late signature from someone who lost the job never takes the place of its technician's.
-  const byItsTechnician = sql`author_id = (select technician_id from interventions where id = ${id})`;
-  return {
-    photos: await photos.orderBy('takenAt').execute(),
-    reportEntries: await entries.orderBy('createdAt').execute(),
-    signature:
-      (await signatures
-        .orderBy(byItsTechnician, 'desc')
-        .orderBy('signedAt', 'desc')
-        .executeTakeFirst()) ?? null,
+  jobs: Intervention[],
+): Promise<(job: Intervention) => Captures> {
+  const ids = anyOf(jobs.map(({ id }) => id));
+  const photos = await db
+    .selectFrom('photos')
+    .selectAll()
+    .where('interventionId', '=', ids)
+    .orderBy('takenAt')
+    .execute();
+  const entries = await db
+    .selectFrom('reportEntries')
+    .selectAll()
+    .where('interventionId', '=', ids)
+    .orderBy('createdAt')
+    .execute();
+  const signatures = await db
+    .selectFrom('signatures')
+    .selectAll()
+    .where('interventionId', '=', ids)
+    .orderBy('signedAt', 'desc')
+    .execute();
+
+  return (job) => {
+    const isIts = ({ interventionId }: { interventionId: string }): boolean =>
+      interventionId === job.id;
+    const signed = signatures.filter(isIts);
+    return {
+      photos: photos.filter(isIts),
+      reportEntries: entries.filter(isIts),
+      // A late signature from someone who lost the job never takes the place of its technician's.
+      signature: signed.find(({ authorId }) => authorId === job.technicianId) ?? signed[0] ?? null,
+    };
   };
 }

@@ -6,7 +6,6 @@ import {
 import { withOutcome } from '@aplomb/domain/checklists/outcome';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { Tenant } from '../../db/tenant';
-import { sheetsFromCatalogue } from './sheets';
 import type { Sheet, StoredAnswer } from './tables';
 
 export interface ChecklistRows {
@@ -35,12 +34,12 @@ function filledIn(
   };
 }
 
-export async function assembleChecklists(
+export function assembleChecklists(
   tenant: Tenant,
   job: Intervention,
   rows: ChecklistRows,
-): Promise<JobChecklist[]> {
-  const coming = job.arrivedAt ? [] : await sheetsFromCatalogue(tenant, job);
+  coming: Sheet[],
+): JobChecklist[] {
   const sheets = new Map([...coming, ...rows.sheets].map((sheet) => [sheet.referenceCode, sheet]));
   return [...sheets.values()].map((sheet) => {
     const blank = blankChecklist(sheet, tenant.language);

@@ -3,31 +3,42 @@ import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { anyOf } from '../../db/expressions';
 import type { Tenant } from '../../db/tenant';
 import type { EventListener } from '../interventions/events';
-import { readCatalogue } from '../trades/catalogue';
+import { type Catalogue, readCatalogue } from '../trades/catalogue';
 import { changesTrades } from '../trades/jobDefaults';
 import type { Sheet } from './tables';
 import { latestTemplates } from './templates';
 
-/** The checklists that the catalogue gives a job today: its job types', then its trades'. */
-export async function sheetsFromCatalogue(tenant: Tenant, job: Intervention): Promise<Sheet[]> {
-  const catalogue = await readCatalogue(tenant);
+/** A job's checklists by code, each with whether it is required: its job types', then its trades'. */
+function codesFor(catalogue: Catalogue, job: Intervention): Map<string, boolean> {
   const jobTypes = job.jobTypes.flatMap((code) => catalogue.jobTypes.get(code) ?? []);
   const trades = [job.type, ...jobTypes.map(({ trade }) => trade)].flatMap(
     (code) => catalogue.trades.get(code) ?? [],
   );
-  const codes = [...new Set([...jobTypes, ...trades].flatMap(({ checklist }) => checklist ?? []))];
-  if (codes.length === 0) return [];
+  const codes = [...jobTypes, ...trades].flatMap(({ checklist }) => checklist ?? []);
+  const isRequired = (code: string): boolean =>
+    jobTypes.some((jobType) => jobType.checklist === code && jobType.checklistRequired);
+  return new Map(codes.map((code) => [code, isRequired(code)]));
+}
 
-  const templates = await latestTemplates(tenant, codes);
-  return codes.flatMap((code) => {
-    const template = templates.get(code);
-    const required = jobTypes.some(
-      (jobType) => jobType.checklist === code && jobType.checklistRequired,
-    );
-    return template && !template.archived
-      ? { ...template, required, instrumentId: null, instrument: null }
-      : [];
-  });
+/** The checklists that the catalogue gives each job today, by the job's id. */
+export async function sheetsFromCatalogue(
+  tenant: Tenant,
+  jobs: Intervention[],
+): Promise<Map<string, Sheet[]>> {
+  if (jobs.length === 0) return new Map();
+  const catalogue = await readCatalogue(tenant);
+  const allCodes = jobs.flatMap((job) => [...codesFor(catalogue, job).keys()]);
+  if (allCodes.length === 0) return new Map();
+
+  const templates = await latestTemplates(tenant, [...new Set(allCodes)]);
+  const sheetsOf = (job: Intervention): Sheet[] =>
+    [...codesFor(catalogue, job)].flatMap(([code, required]) => {
+      const template = templates.get(code);
+      return template && !template.archived
+        ? { ...template, required, instrumentId: null, instrument: null }
+        : [];
+    });
+  return new Map(jobs.map((job) => [job.id, sheetsOf(job)]));
 }
 
 /** Gives a job its own copy. If it has one, that copy takes only the columns to `replace`. */
@@ -106,7 +117,7 @@ export const pinChecklists: EventListener = async (tenant, job, event) => {
   const retyped = event.type === 'changed' && changesTrades(event.facts);
   if (!begins && !retyped) return;
 
-  const wanted = await sheetsFromCatalogue(tenant, job);
+  const wanted = (await sheetsFromCatalogue(tenant, [job])).get(job.id) ?? [];
   if (retyped) await releaseOthers(tenant, job.id, wanted);
   if (job.arrivedAt)
     for (const sheet of wanted) await storeSheet(tenant, job.id, sheet, 'required');

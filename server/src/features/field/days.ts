@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Acting } from '../../db/tenant';
 import { readableBy } from '../interventions/access';
 import { selectJobs } from '../interventions/queries';
-import { recordOf } from '../interventions/record';
+import { recordsOf } from '../interventions/record';
 import { breaksWithin } from '../presence/queries';
 import { withBothVersions } from './conflicts';
 import { haltedAt } from './halt';
@@ -49,9 +49,7 @@ async function ownJobs(acting: Acting, today: string, lastDay: string): Promise<
     .select(lastVisitTo(acting, sql.ref('job.siteId')).as('lastVisit'))
     .where('customers.deletedAt', 'is', null)
     .execute();
-  const jobs = [];
-  for (const row of rows) jobs.push({ ...row, ...(await recordOf(acting, row)) });
-  return jobs;
+  return recordsOf(acting, rows);
 }
 
 async function unreadConflicts(acting: Acting, jobs: FieldJob[]): Promise<Conflict[]> {

@@ -1,21 +1,50 @@
 import { found } from '@aplomb/domain/api/problem';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
+import { anyOf } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
 import { capturesOf } from '../captures/queries';
-import { readCustomer, readSite } from '../customers/queries';
+import { sheetsFromCatalogue } from '../checklists/sheets';
 import { tradeWorkOf } from '../trades/jobWork';
 import { readableBy } from './access';
 import { selectJobs } from './queries';
 
+export async function recordsOf<Job extends Intervention>(
+  tenant: Tenant,
+  jobs: Job[],
+): Promise<(Job & JobRecord)[]> {
+  const { db } = tenant;
+  const customers = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('id', '=', anyOf(jobs.map((job) => job.customerId)))
+    .execute();
+  const sites = await db
+    .selectFrom('sites')
+    .selectAll()
+    .where('id', '=', anyOf(jobs.map((job) => job.siteId)))
+    .execute();
+  const captures = await capturesOf(tenant, jobs);
+  const sheets = await sheetsFromCatalogue(
+    tenant,
+    jobs.filter((job) => !job.arrivedAt),
+  );
+
+  const records = [];
+  for (const job of jobs) {
+    records.push({
+      ...job,
+      customer: found(customers.find(({ id }) => id === job.customerId)),
+      site: found(sites.find(({ id }) => id === job.siteId)),
+      ...captures(job),
+      ...(await tradeWorkOf(tenant, job, sheets.get(job.id) ?? [])),
+    });
+  }
+  return records;
+}
+
 export async function recordOf(tenant: Tenant, job: Intervention): Promise<JobRecord> {
-  return {
-    ...job,
-    customer: await readCustomer(tenant, job.customerId),
-    site: await readSite(tenant, job.siteId),
-    ...(await capturesOf(tenant, job.id)),
-    ...(await tradeWorkOf(tenant, job)),
-  };
+  return found((await recordsOf(tenant, [job]))[0]);
 }
 
 export async function readRecord(acting: Acting, { id }: { id: string }): Promise<JobRecord> {

@@ -4,12 +4,17 @@ import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { sql } from 'kysely';
 import type { Tenant } from '../../db/tenant';
 import { assembleChecklists, type ChecklistRows } from '../checklists/assemble';
+import type { Sheet } from '../checklists/tables';
 
 type Stored = Pick<JobRecord, 'materials' | 'labour' | 'equipment' | 'defects'>;
 export type TradeWork = Stored & Pick<JobRecord, 'checklists' | 'closedDefects'>;
 
-/** A job's checklists, materials, equipment and defects. Once it has begun, this is one query. */
-export async function tradeWorkOf(tenant: Tenant, job: Intervention): Promise<TradeWork> {
+/** A job's checklists, materials, equipment and defects. Until it begins, its sheets are the catalogue's. */
+export async function tradeWorkOf(
+  tenant: Tenant,
+  job: Intervention,
+  comingSheets: Sheet[],
+): Promise<TradeWork> {
   const { id, siteId } = job;
   const { rows } = await sql<Stored & ChecklistRows>`
     with sheet as (
@@ -62,7 +67,7 @@ export async function tradeWorkOf(tenant: Tenant, job: Intervention): Promise<Tr
 
   const { materials, labour, equipment, defects, ...checklistRows } = found(rows[0]);
   return {
-    checklists: await assembleChecklists(tenant, job, checklistRows),
+    checklists: assembleChecklists(tenant, job, checklistRows, comingSheets),
     materials,
     labour,
     equipment,
