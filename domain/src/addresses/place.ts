@@ -7,7 +7,6 @@ export interface Point {
 
 /** How exact a position is, from best to worst. */
 export const precision = z.enum(['manual', 'housenumber', 'street', 'postcode', 'town']);
-export type Precision = z.infer<typeof precision>;
 
 export const place = z.object({ label: z.string(), lat: z.number(), lng: z.number(), precision });
 export type Place = z.infer<typeof place>;

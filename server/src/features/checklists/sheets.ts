@@ -21,7 +21,7 @@ function codesFor(catalogue: Catalogue, job: Intervention): Map<string, boolean>
 }
 
 /** The checklists that the catalogue gives each job today, by the job's id. */
-export async function sheetsFromCatalogue(
+export async function sheetsByJob(
   tenant: Tenant,
   jobs: Intervention[],
 ): Promise<Map<string, Sheet[]>> {
@@ -39,6 +39,10 @@ export async function sheetsFromCatalogue(
         : [];
     });
   return new Map(jobs.map((job) => [job.id, sheetsOf(job)]));
+}
+
+export async function sheetsFromCatalogue(tenant: Tenant, job: Intervention): Promise<Sheet[]> {
+  return (await sheetsByJob(tenant, [job])).get(job.id) ?? [];
 }
 
 /** Gives a job its own copy. If it has one, that copy takes only the columns to `replace`. */
@@ -117,7 +121,7 @@ export const pinChecklists: EventListener = async (tenant, job, event) => {
   const retyped = event.type === 'changed' && changesTrades(event.facts);
   if (!begins && !retyped) return;
 
-  const wanted = (await sheetsFromCatalogue(tenant, [job])).get(job.id) ?? [];
+  const wanted = await sheetsFromCatalogue(tenant, job);
   if (retyped) await releaseOthers(tenant, job.id, wanted);
   if (job.arrivedAt)
     for (const sheet of wanted) await storeSheet(tenant, job.id, sheet, 'required');

@@ -4,7 +4,7 @@ import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { anyOf } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
 import { capturesOf } from '../captures/queries';
-import { sheetsFromCatalogue } from '../checklists/sheets';
+import { sheetsByJob } from '../checklists/sheets';
 import { tradeWorkOf } from '../trades/jobWork';
 import { readableBy } from './access';
 import { selectJobs } from './queries';
@@ -25,7 +25,7 @@ export async function recordsOf<Job extends Intervention>(
     .where('id', '=', anyOf(jobs.map((job) => job.siteId)))
     .execute();
   const captures = await capturesOf(tenant, jobs);
-  const sheets = await sheetsFromCatalogue(
+  const sheets = await sheetsByJob(
     tenant,
     jobs.filter((job) => !job.arrivedAt),
   );

@@ -1,0 +1,96 @@
+import { atTime, dayOf } from '@aplomb/domain/time/calendar';
+import { TOTP } from 'otpauth';
+import { DEMO_PASSWORD, DEMO_TOTP_SECRET } from '../../dev/demo/firms';
+import { seedDemo } from '../../dev/demo/seed';
+import { callerFor } from './caller';
+import { startServer } from './server';
+
+/** A server that holds the demo at mid-morning, with its admin and a technician signed in, and all their screens. */
+export async function startDemo() {
+  const server = await startServer({ realGeocoder: true });
+  server.clock.set(atTime(dayOf(server.clock.now(), 'Europe/Paris'), '11:10', 'Europe/Paris'));
+  await seedDemo(server.services);
+
+  async function signIn(login: string) {
+    const nobody = callerFor(server.url);
+    const { challenge, token } = await nobody.post('/auth/login', {
+      email: `${login}@ateliers-roux.example`,
+      password: DEMO_PASSWORD,
+    });
+    const code = new TOTP({ secret: DEMO_TOTP_SECRET }).generate({
+      timestamp: Date.parse(server.clock.now()),
+    });
+    return callerFor(
+      server.url,
+      token ?? (await nobody.post('/auth/totp', { challenge, code })).token,
+    );
+  }
+  const [admin, technician] = [await signIn('claire'), await signIn('ines')];
+
+  const first = async (path) => (await admin.get(path)).items[0];
+  const customer = await first('/customers?q=fournil');
+  const site = await first(`/sites?customerId=${customer.id}`);
+  const equipment = await first(`/equipment?siteId=${site.id}`);
+  const [done, invoice, user] = await Promise.all(
+    ['/interventions?status=completed', '/documents?kind=invoice&status=paid', '/users'].map(first),
+  );
+  const job = (await technician.get('/field/days')).jobs.find(
+    ({ status }) => status !== 'completed',
+  );
+
+  const screens = {
+    nobody: ['/sign-in', '/setup', '/forgot-password', '/reset/link', '/nowhere'],
+    admin: [
+      '/planning',
+      '/planning?view=week',
+      '/map',
+      '/history',
+      `/history/${done.id}`,
+      `/history/sites/${site.id}`,
+      `/history/equipment/${equipment.id}`,
+      '/customers',
+      `/customers/${customer.id}`,
+      `/customers/sites/${site.id}`,
+      '/customers/import',
+      '/customers/reviews',
+      '/billing',
+      `/billing/${invoice.id}`,
+      '/billing/new',
+      '/messages',
+      '/trades',
+      '/team',
+      `/team/${user.id}`,
+      '/registers',
+      '/audit',
+      '/settings',
+      '/settings/report',
+      '/settings/billing',
+      `/settings/data?customer=${customer.id}`,
+      '/more',
+      '/inbox',
+    ],
+    technician: [
+      '/today',
+      `/jobs/${job.id}`,
+      `/sites/${job.siteId}`,
+      '/my-map',
+      '/my-history',
+      '/sync',
+      '/profile',
+    ],
+  };
+  return { server, people: { nobody: null, admin, technician }, screens };
+}
+
+export async function openScreen(page, path: string) {
+  await page.goto(path);
+  await page.getByRole('main').waitFor();
+  // Twice, since a list that has loaded may open its first record.
+  for (let round = 0; round < 2; round++) {
+    await page.waitForTimeout(150);
+    await page
+      .getByRole('progressbar', { name: /Loading|Chargement/ })
+      .first()
+      .waitFor({ state: 'detached' });
+  }
+}
