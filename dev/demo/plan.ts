@@ -22,7 +22,6 @@ export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
   const catalogue = await readCatalogue(tenant);
   const sites = await tenant.db
     .selectFrom('sites')
-    .where('lat', 'is not', null)
     .select('id')
     .where('lat', 'is not', null)
     .limit(60)

@@ -20,15 +20,24 @@ const degrees =
 
 const business = /^(business|company|pro|entreprise|societe|syndic|te_(small|medium|group|admin))/;
 // A spreadsheet shortens a long number to 3.364E+10, and its last digits are gone.
-const rounded = /\de\+?\d/i;
+const rounded = /^\d([.,]\d+)?e\+\d+$/i;
 
 export function phoneIn(country: string): CellReader<string> {
   return (cell) =>
     rounded.test(cell) ? null : readPhone(cell.replace(/^(\d{8,})[.,]0+$/, '$1'), country);
 }
 
+export function postcodeIn(inFrance: boolean): CellReader<string> {
+  return (cell) => {
+    if (rounded.test(cell)) return null;
+    // A spreadsheet takes 01000 for a number, and may write it as 1000, 1 000 or 1000.0.
+    const digits = cell.replace(/[.,]0{1,2}$|[ .,']/g, '');
+    return inFrance && /^\d{4,5}$/.test(digits) ? digits.padStart(5, '0') : cell;
+  };
+}
+
 export function codeBy<Value>(schema: z.ZodType<Value>): CellReader<Value> {
-  return (cell) => (/^\d[.,]\d+e\+\d+$/i.test(cell) ? null : schema.safeParse(cell).data);
+  return (cell) => (rounded.test(cell) ? null : schema.safeParse(cell).data);
 }
 
 export const cellReaders = {

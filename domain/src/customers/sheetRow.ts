@@ -1,7 +1,7 @@
 import { pointAt } from '../addresses/place';
 import { foldedWords } from '../text/fold';
 import { both, type Language, type Localized } from '../text/localized';
-import { type CellReader, cellReaders, checkedBy, codeBy, phoneIn } from './cells';
+import { type CellReader, cellReaders, checkedBy, codeBy, phoneIn, postcodeIn } from './cells';
 import { columnTitles } from './columns';
 import { type Customer, newCustomer } from './customer';
 import type { RowProblem, SheetField } from './import';
@@ -52,14 +52,11 @@ function unreadable(field: SheetField, cell: string): Localized {
 
 const oneLine = (lines: string[]): string => lines.join('\n').replace(/[ ,]*\n\s*/g, ', ');
 
-function addressIn({ all }: Cells, country: string): string {
+function addressIn({ all, read }: Cells, country: string): string {
   const street = oneLine(all('address'));
   const [land = ''] = all('country');
-  const inFrance = land ? /^fr(ance)?$/i.test(land) : country === 'FR';
-  const [typed = ''] = all('postcode');
-  // A spreadsheet takes 01000 for a number, and may write it as 1000, 1 000 or 1000.0.
-  const digits = typed.replace(/[.,]0{1,2}$|[ .,']/g, '');
-  const postcode = inFrance && /^\d{4,5}$/.test(digits) ? digits.padStart(5, '0') : typed;
+  const inFrance = land ? /^fr(a|ance)?\b/i.test(land) : country === 'FR';
+  const postcode = read('postcode', postcodeIn(inFrance)) ?? '';
   const town = [postcode, ...all('town')].join(' ').trim();
   const repeats = postcode && foldedWords(street).join(' ').endsWith(foldedWords(town).join(' '));
   const parts = [street, repeats ? '' : town].filter(Boolean);

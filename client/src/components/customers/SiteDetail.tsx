@@ -52,11 +52,7 @@ export function SiteDetail({ site }: { site: Site }): ReactNode {
   return (
     <Column gap={12} style={styles.detail}>
       {pin ? (
-        <MapView
-          key={`${pin.lat} ${pin.lng}`}
-          markers={[siteMarker(site, pin)]}
-          style={styles.map}
-        />
+        <MapView still markers={[siteMarker(site, pin)]} style={styles.map} />
       ) : (
         <Notice text={t('unplacedHint')} />
       )}

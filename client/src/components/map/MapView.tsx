@@ -21,6 +21,8 @@ interface MapViewProps {
   /** What the view holds until it is moved. The markers, if left out. */
   frame?: Point[];
   loading?: boolean;
+  /** A picture only, which a page can scroll past. */
+  still?: boolean;
   onPressAt?(point: Point): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +31,7 @@ function Surface({
   markers,
   frame = markers,
   onPressAt,
+  still,
   size,
 }: MapViewProps & { size: Size }): ReactNode {
   const { t } = useTranslation('map');
@@ -56,7 +59,7 @@ function Surface({
       ) : (
         <DrawnMap {...surface} />
       )}
-      <Column gap={6} style={styles.controls}>
+      <Column gap={6} style={still ? styles.hidden : styles.controls}>
         {moved && (
           <Button
             round
@@ -93,7 +96,7 @@ export function MapView({ children, ...map }: PropsWithChildren<MapViewProps>): 
     <View
       role="group"
       aria-label={t('label')}
-      style={[styles.map, map.style]}
+      style={[styles.map, map.still && styles.inert, map.style]}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })
       }
@@ -114,5 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: mapColors.land,
   },
+  inert: { pointerEvents: 'none' },
+  hidden: { display: 'none' },
   controls: { position: 'absolute', right: 14, bottom: 14 },
 });

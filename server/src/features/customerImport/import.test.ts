@@ -122,3 +122,13 @@ test('a file that is too large or unreadable is refused with its cause', async (
   expect((await take('Name,Town\nRoy,Lille\n"Fabre,Laon\nPons,Metz')).detail).toContain('row 3');
   expect(await customers()).toEqual([]);
 });
+
+test('a total is no customer, and numbers that a spreadsheet rounded are told, not guessed', async () => {
+  const { take, customers } = await office();
+  const { problems } = await take('Nom;Tél;CP;Ville\nRoy;3,364E+10;7,5E+04;Paris\nTotal;;1;');
+  expect(problems.map(({ detail }) => detail)).toEqual([
+    'Postcode: “7,5E+04” is not valid.',
+    'Phone: “3,364E+10” is not valid.',
+  ]);
+  expect(await customers()).toMatchObject([{ name: 'Roy', phone: null, siteAddress: 'Paris' }]);
+});

@@ -13,6 +13,7 @@ export interface Table {
 
 const MAX_COLUMNS = 256;
 const TITLE_LENGTH = 100;
+const totalLabel = /^(grand total|total|totaux|total général) ?:?$/i;
 const noValue = /^(-+|#?n\/a|null|\\n)$/i;
 
 function textOf(cell: unknown): string {
@@ -58,6 +59,7 @@ export async function readTable(bytes: Buffer): Promise<Table> {
       rows.push({ number: index + 1, cells });
     if (rows.length > MAX_IMPORT_ROWS) throw customerProblems.tooManyRows();
   }
+  if (totalLabel.test(rows.at(-1)?.cells.find(Boolean) ?? '')) rows.pop();
   if (!header.known && rows.length === 0) throw customerProblems.emptyFile();
   return { titles, rows };
 }

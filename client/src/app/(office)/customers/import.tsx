@@ -18,10 +18,10 @@ export default function ImportCustomers(): ReactNode {
     <Screen title={t('title')} back="/customers" maxWidth={820}>
       {file ? <ImportSummary {...importing} /> : <ImportWelcome onChoose={importing.choose} />}
       {reading && !report && <Skeleton />}
+      {report && <RowProblems problems={report.problems} />}
       {report && previewing && (
         <ColumnMatching columns={report.columns} onMatch={importing.match} />
       )}
-      {report && <RowProblems problems={report.problems} />}
       {report && previewing && <ImportSample sample={report.sample} />}
     </Screen>
   );
