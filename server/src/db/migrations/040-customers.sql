@@ -16,8 +16,9 @@ create table customers (
   deleted_at timestamptz(3),
   primary key (company_id, id)
 );
-create index on customers (company_id, email);
-create index on customers (company_id, phone);
+-- Partial, or a company too new for the statistics would have its ids looked up through them.
+create index on customers (company_id, email) where email is not null;
+create index on customers (company_id, phone) where phone is not null;
 call isolate('customers');
 call audit('customers', 'customer');
 

@@ -10,7 +10,7 @@ create table customer_search (
   foreign key (company_id, customer_id) references customers on delete cascade
 );
 create index on customer_search (company_id, sort_name, customer_id);
-create index on customer_search (company_id, name_words);
+create index on customer_search (company_id, name_words) where name_words <> '';
 create index on customer_search using gin (company_id, words) with (gin_pending_list_limit = 128);
 call isolate('customer_search');
 

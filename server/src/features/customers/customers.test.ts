@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { issued } from '../../../../test/support/billing';
 import { workJob } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
 import { serverForSuite } from '../../../../test/support/suite';
@@ -110,10 +111,13 @@ test('a merge moves everything, and erasing the survivor reaches the duplicateâ€
     unit: 'years',
     startsOn: '2099-01-01',
   });
+  await issued(firm, { customerId: duplicate.id });
   await server.settle(10);
   expect(await tablesHolding(duplicate.id)).toEqual(
     expect.arrayContaining([
       'announced_bookings',
+      'document_wordings',
+      'documents',
       'equipment',
       'maintenance_plans',
       'notifications',

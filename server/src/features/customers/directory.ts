@@ -71,7 +71,7 @@ export async function listLookalikes(
       select id, 'phone' as shares from customers where phone = ${readPhone(phone, tenant.company.country)}
       union all select id, 'email' from customers where email = ${email.toLowerCase()}
       union all select customer_id, 'name' from customer_search
-      where name_words = (select nullif(name_words(${name}), ''))
+      where name_words <> '' and name_words = (select name_words(${name}))
     ) as alike
     where id is distinct from ${exceptId ?? null}
     group by id order by count(*) desc, id limit ${sql.lit(MOST_LOOKALIKES)}`.execute(tenant.db);

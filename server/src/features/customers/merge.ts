@@ -7,12 +7,16 @@ import type { Tenant } from '../../db/tenant';
 import { signal } from '../live/signal';
 import { holdCustomer } from './queries';
 
-/** Asked of the schema, so that a new table cannot be forgotten. */
+/** Asked of the schema, so that a new table cannot be forgotten. Cascades follow by themselves. */
 async function tablesOfCustomers({ db }: Tenant): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
     select relname as name from pg_class join pg_attribute on attrelid = pg_class.oid
     where relnamespace = 'public'::regnamespace and relkind = 'r' and attname = 'customer_id'
       and relname not in ('customer_search', 'audit_values')
+      and not exists (
+        select from pg_constraint
+        where conrelid = attrelid and attnum = any(conkey) and confupdtype = 'c'
+      )
     order by relname`.execute(db);
   return rows.map(({ name }) => name);
 }
