@@ -12,12 +12,12 @@ import { readCatalogue } from '@aplomb/server/features/trades/catalogue';
 import { between } from './chance';
 import { drawScene, drawSignature } from './pictures';
 
-export function passingAnswer({ code, kind, limits, options }: ChecklistItem): GivenAnswer {
+export function passingAnswer({ code, kind, limits, options, unit }: ChecklistItem): GivenAnswer {
   if (kind === 'choice') return { code, value: options?.find((option) => !option.fails)?.code };
   if (kind === 'check' || kind === 'tick') return { code, result: 'ok' };
   if (limits?.min == null && limits?.max == null) return { code, result: 'na' };
   const low = limits.min ?? 0;
-  const high = limits.max ?? 2 * low;
+  const high = limits.max ?? (unit === '%' ? 100 : 2 * low);
   return { code, value: Number((low + (high - low) * between(0.3, 0.7)).toPrecision(3)) };
 }
 

@@ -92,7 +92,7 @@ export const memorableTales: Tale[] = [
   },
   {
     customer: 'Hôtel du Canal',
-    jobType: 'leak_search',
+    jobType: 'leak_repair',
     daysAgo: 4,
     title: 'Ceiling stain',
     reassigned: true,

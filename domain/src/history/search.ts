@@ -1,7 +1,7 @@
 import { phoneBeginning } from '../customers/phone';
 import { fold, foldedWords } from '../text/fold';
 
-const jobNumber = /^(?:int\W*(\d{4})\W*(\d*)|(\d{4})-(\d{4,}))$/i;
+const jobNumber = /^(?:(int)\W*\d{4}\W*\d*|\d{4}-\d{4,})$/i;
 const phoneLike = /^[+(]*(?:\d[\s().-]*){6,}$/;
 const wordOrNot = /[\p{L}\p{N}\p{M}]+|[^\p{L}\p{N}\p{M}]+/gu;
 const LEAD_LENGTH = 28;
@@ -12,9 +12,10 @@ export function readingsOf(typed: string, country: string): string[][] {
   const words = foldedWords(typed);
   if (words.length === 0) return [];
   const number = jobNumber.exec(typed.trim());
+  if (number?.[1]) return [[words.join('')]];
   const phone = phoneLike.test(typed.trim()) && phoneBeginning(typed, country);
   const codes = [
-    number && `int${number.slice(1).join('')}`,
+    number && `int${words.join('')}`,
     phone && phone.slice(1),
     words.length > 1 && /\d/.test(typed) && words.join(''),
   ];

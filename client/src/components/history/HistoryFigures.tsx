@@ -57,5 +57,5 @@ export function HistoryFigures({
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingHorizontal: 4 },
   spread: { flexGrow: 1 },
-  third: { width: '30%' },
+  third: { minWidth: '30%' },
 });

@@ -25,7 +25,7 @@ function latestReport(
 export async function readStory(acting: Acting, { id }: { id: string }): Promise<Story> {
   const job = await readJob(acting, id);
   const report = await latestReport(acting, id);
-  const linked = sql<boolean>`id = any(array(select id from interventions where follows_id = ${id}) || ${job.followsId}::uuid)`;
+  const linked = sql<boolean>`(follows_id = ${id} or id = ${job.followsId})`;
   return {
     job: { ...(await recordOf(acting, job)), invoiced: Boolean(job.invoiced) },
     timeline: await wholeTimeline(acting, id),
