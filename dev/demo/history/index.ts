@@ -12,7 +12,7 @@ import { actAs, replay, replayCancellation, type Scene } from './replay';
 import { memorableTales, rounds, type Tale } from './tales';
 
 const DAYS = 730;
-const EVERYDAY_JOBS = 170;
+const EVERYDAY_JOBS = 110;
 const LATEST_DAYS = [1, 1, 1, 2, 2, 2, 3, 3, 4, 5, 6];
 const FOLLOW_UP_DAYS = 7;
 

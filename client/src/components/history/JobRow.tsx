@@ -67,7 +67,10 @@ export function JobRow({ job, terms = [], wide, ...row }: JobRowProps): ReactNod
           color="danger"
         >{`${say(priorityNames.emergency)} · `}</Text>
       )}
-      <Highlighted text={job.excerpt ?? dotted((wide || terms.length > 0) && job.number, job.siteAddress)} terms={terms} />
+      <Highlighted
+        text={job.excerpt ?? dotted((wide || terms.length > 0) && job.number, job.siteAddress)}
+        terms={terms}
+      />
     </>
   );
   const disc = <TradeDisc type={job.type} size={36} />;

@@ -1,5 +1,6 @@
 import type { Story } from '@aplomb/domain/history/story';
 import { usePathname, useRouter } from 'expo-router';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +10,13 @@ import { JobEditor } from '@/components/interventions/editor/JobEditor';
 import { ActionMenu } from '@/components/shared/ActionMenu';
 import { Button } from '@/components/shared/Button';
 import { Row } from '@/components/shared/Stack';
+import { useWindowSize } from '@/context/useWindowSize';
 import { useRecordActions } from '@/controllers/history/useRecordActions';
 
 export function RecordActions({ story }: { story: Story }): ReactNode {
   const { t } = useTranslation('record');
   const router = useRouter();
+  const { phone } = useWindowSize();
   const { job } = story;
   const { main, followUp, others, dialog, closeDialog } = useRecordActions(story);
   const page = `/history/${job.id}` as const;
@@ -26,8 +29,14 @@ export function RecordActions({ story }: { story: Story }): ReactNode {
     <Row wrap>
       {main && <Button icon={main.icon} label={main.label} onPress={main.run} />}
       <InvoiceJobButton job={job} />
-      <Button look="outline" label={t('followUp')} onPress={followUp} />
-      <ActionMenu actions={[enlarge, ...others]} />
+      {!phone && <Button look="outline" label={t('followUp')} onPress={followUp} />}
+      <ActionMenu
+        actions={[
+          enlarge,
+          phone && { label: t('followUp'), icon: CornerDownRight, run: followUp },
+          ...others,
+        ]}
+      />
       {dialog === 'postpone' && <PostponeJobSheet job={job} onClose={closeDialog} />}
       {dialog === 'cancel' && <CancelJobSheet job={job} onClose={closeDialog} />}
       {typeof dialog === 'object' && <JobEditor seed={dialog} onClose={closeDialog} />}

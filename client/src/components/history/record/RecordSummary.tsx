@@ -14,6 +14,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Pill } from '@/components/shared/Pill';
 import { Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
+import { useWindowSize } from '@/context/useWindowSize';
 import { useElapsed } from '@/controllers/history/useElapsed';
 import { useFormats } from '@/i18n/useFormats';
 import { Gallery } from '../Gallery';
@@ -65,6 +66,7 @@ function Durations({
 export function RecordSummary({ story, terms }: { story: Story; terms: string[] }): ReactNode {
   const { t } = useTranslation('record');
   const { say, date } = useFormats();
+  const { phone } = useWindowSize();
   const { job } = story;
   const { status } = job;
   const reason = status === 'cancelled' ? job.cancelReason : job.postponeReason;
@@ -72,7 +74,7 @@ export function RecordSummary({ story, terms }: { story: Story; terms: string[] 
     <Card gap={14}>
       <JobBand
         job={job}
-        detail={`${job.customerName}\n${dotted(job.number, date(job.plannedStart ?? job.createdAt))}`}
+        detail={`${job.customerName}\n${dotted(!phone && job.number, date(job.plannedStart ?? job.createdAt))}`}
       >
         <StatusPill status={status} />
       </JobBand>
