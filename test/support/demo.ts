@@ -46,11 +46,11 @@ export async function startDemo() {
       '/map',
       '/history',
       `/history/${done.id}`,
-      `/history/sites/${site.id}`,
+      `/history/site/${site.id}`,
       `/history/equipment/${equipment.id}`,
       '/customers',
       `/customers/${customer.id}`,
-      `/customers/sites/${site.id}`,
+
       '/customers/import',
       '/customers/reviews',
       '/billing',
@@ -72,7 +72,8 @@ export async function startDemo() {
     technician: [
       '/today',
       `/jobs/${job.id}`,
-      `/sites/${job.siteId}`,
+      `/jobs/${job.id}/site`,
+      `/jobs/${job.id}/sign`,
       '/my-map',
       '/my-history',
       '/sync',

@@ -16,7 +16,10 @@ export const jobEditor = {
   site: ['Site', 'Site'],
   newSite: ['Another address…', 'Une autre adresse…'],
   address: ['Address', 'Adresse'],
-  unplaced: ['This address is not on the map, so distances are unknown.', 'Cette adresse n’est pas située : les distances sont inconnues.'],
+  unplaced: [
+    'This address is not on the map, so distances are unknown.',
+    'Cette adresse n’est pas située : les distances sont inconnues.',
+  ],
   work: ['Type of work', 'Type de travaux'],
   addWork: ['Add work from any trade…', 'Ajouter des travaux, tous métiers…'],
   otherWork: ['{{trade}}, other work', '{{trade}}, autres travaux'],
@@ -33,7 +36,10 @@ export const jobEditor = {
   minutes: ['min', 'min'],
   technician: ['Technician', 'Technicien'],
   unassigned: ['Nobody yet', 'Personne pour l’instant'],
-  needsTime: ['Give a date, a start and a duration to get suggestions.', 'Indiquez une date, un début et une durée pour obtenir des suggestions.'],
+  needsTime: [
+    'Give a date, a start and a duration to get suggestions.',
+    'Indiquez une date, un début et une durée pour obtenir des suggestions.',
+  ],
   saveDraft: ['Save in “To plan”', 'Mettre à planifier'],
   saveAndAssign: ['Save and assign', 'Enregistrer et affecter'],
   saved: ['{{number}} saved.', '{{number}} enregistrée.'],

@@ -45,13 +45,27 @@ export function shiftedBy(emergency: Need, technicianId: string, jobs: PlannedJo
 }
 
 /** Each job with the nearest free colleague who can do it. One that nobody can take is left out. */
-export function handedOver(displaced: PlannedJob[], details: PinnedJob[], situation: Situation, positions: Position[]): PlannedJob[] {
+export function handedOver(
+  displaced: PlannedJob[],
+  details: PinnedJob[],
+  situation: Situation,
+  positions: Position[],
+): PlannedJob[] {
   const handed: PlannedJob[] = [];
   for (const job of displaced) {
     const detail = details.find(({ id }) => id === job.id);
     if (!detail) continue;
-    const colleagues = { ...situation, crew: situation.crew.filter(({ id }) => id !== job.technicianId), jobs: [...situation.jobs, ...handed] };
-    const [best] = suggestTechnicians({ ...detail, ...job }, pointAt(detail.lat, detail.lng), colleagues, positions).offered;
+    const colleagues = {
+      ...situation,
+      crew: situation.crew.filter(({ id }) => id !== job.technicianId),
+      jobs: [...situation.jobs, ...handed],
+    };
+    const [best] = suggestTechnicians(
+      { ...detail, ...job },
+      pointAt(detail.lat, detail.lng),
+      colleagues,
+      positions,
+    ).offered;
     if (best) handed.push({ ...job, technicianId: best.person.id });
   }
   return handed;

@@ -24,16 +24,56 @@ export default function Messages(): ReactNode {
 
   const filters = (
     <>
-      <FilterChip label={t('channel')} options={channel.options.map((value) => ({ value, label: t(value) }))} value={log.filters.channel} onChange={(picked) => log.setFilters({ channel: picked })} />
-      <FilterChip label={t('status')} options={deliveryStatus.options.map((value) => ({ value, label: t(value) }))} value={log.filters.status} onChange={(status) => log.setFilters({ status })} />
+      <FilterChip
+        label={t('channel')}
+        options={channel.options.map((value) => ({ value, label: t(value) }))}
+        value={log.filters.channel}
+        onChange={(picked) => log.setFilters({ channel: picked })}
+      />
+      <FilterChip
+        label={t('status')}
+        options={deliveryStatus.options.map((value) => ({ value, label: t(value) }))}
+        value={log.filters.status}
+        onChange={(status) => log.setFilters({ status })}
+      />
     </>
   );
   return (
-    <Screen fixed title={t('title')} tools={filters} actions={!desk && <Button round look="white" icon={SlidersHorizontal} label={t('toCustomers')} onPress={() => setSwitching(true)} />}>
-      <ListAndDetail share="30%" detail={<Section title={t('toCustomers')}><CustomerMessageSwitches /></Section>}>
-        <LongList list={log.messages} renderItem={(message) => <MessageRow message={message} log={log} />} empty={<EmptyState icon={Mails} title={t('empty')} hint={t('emptyHint')} />} />
+    <Screen
+      fixed
+      title={t('title')}
+      tools={filters}
+      actions={
+        !desk && (
+          <Button
+            round
+            look="white"
+            icon={SlidersHorizontal}
+            label={t('toCustomers')}
+            onPress={() => setSwitching(true)}
+          />
+        )
+      }
+    >
+      <ListAndDetail
+        share="30%"
+        detail={
+          <Section title={t('toCustomers')}>
+            <CustomerMessageSwitches />
+          </Section>
+        }
+      >
+        <LongList
+          list={log.messages}
+          renderItem={(message) => <MessageRow message={message} log={log} />}
+          empty={<EmptyState icon={Mails} title={t('empty')} hint={t('emptyHint')} />}
+        />
       </ListAndDetail>
-      {switching && <Sheet title={t('toCustomers')} onClose={() => setSwitching(false)}><CustomerMessageSwitches /></Sheet>}
+      {switching && (
+        <Sheet title={t('toCustomers')} onClose={() => setSwitching(false)}>
+          <CustomerMessageSwitches />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -30,25 +30,64 @@ export default function PlanningScreen(): ReactNode {
 
   const calendar = (situation: Situation): ReactNode => {
     if (planning.wholeCrew.length === 0) {
-      return <EmptyState icon={CalendarDays} title={t('noCrew')} hint={t('noCrewHint')}><Button label={t('goToTeam')} onPress={() => router.push('/team')} /></EmptyState>;
+      return (
+        <EmptyState icon={CalendarDays} title={t('noCrew')} hint={t('noCrewHint')}>
+          <Button label={t('goToTeam')} onPress={() => router.push('/team')} />
+        </EmptyState>
+      );
     }
-    if (situation.crew.length === 0) return <EmptyState icon={Funnel} title={t('common:noMatch')} hint={t('common:noMatchHint')} />;
+    if (situation.crew.length === 0)
+      return (
+        <EmptyState icon={Funnel} title={t('common:noMatch')} hint={t('common:noMatchHint')} />
+      );
     return (
-      <Calendar situation={situation} days={planning.days} trade={address.trade} selectedId={address.job} actions={planning.blockActions}
-        proposal={planning.selected.moves[0] ?? null} onDrop={planning.drop}
-        onHold={(job) => show({ kind: 'menu', job })} onEmptySlot={(seed) => show({ kind: 'new', seed })} onPerson={(id) => show({ kind: 'person', id })} />
+      <Calendar
+        situation={situation}
+        days={planning.days}
+        trade={address.trade}
+        selectedId={address.job}
+        actions={planning.blockActions}
+        proposal={planning.selected.moves[0] ?? null}
+        onDrop={planning.drop}
+        onHold={(job) => show({ kind: 'menu', job })}
+        onEmptySlot={(seed) => show({ kind: 'new', seed })}
+        onPerson={(id) => show({ kind: 'person', id })}
+      />
     );
   };
 
   return (
-    <Screen fixed title={t('title')} tools={<PlanningTools planning={planning} />} actions={<Button round={width < 1240} icon={Plus} label={t('newJob')} onPress={planning.startNew} />}>
+    <Screen
+      fixed
+      title={t('title')}
+      tools={<PlanningTools planning={planning} />}
+      actions={
+        <Button round={width < 1240} icon={Plus} label={t('newJob')} onPress={planning.startNew} />
+      }
+    >
       <Row grow gap={14} align="stretch">
-        <Column grow><Loaded remote={planning.situation} rows={8}>{calendar}</Loaded></Column>
+        <Column grow>
+          <Loaded remote={planning.situation} rows={8}>
+            {calendar}
+          </Loaded>
+        </Column>
         {desk && (
-          <Scroller key={address.job} gap={14} style={styles.side} contentContainerStyle={styles.fill}>
-            {address.job && <Card style={styles.panel}><JobPanel planning={planning} /></Card>}
+          <Scroller
+            key={address.job}
+            gap={14}
+            style={styles.side}
+            contentContainerStyle={styles.fill}
+          >
+            {address.job && (
+              <Card style={styles.panel}>
+                <JobPanel planning={planning} />
+              </Card>
+            )}
             <Card tight style={styles.fill}>
-              <SectionHeading title={t('toPlan')} aside={toPlan.data && `${toPlan.data.length}${toPlan.hasMore ? '+' : ''}`} />
+              <SectionHeading
+                title={t('toPlan')}
+                aside={toPlan.data && `${toPlan.data.length}${toPlan.hasMore ? '+' : ''}`}
+              />
               <ToPlanList planning={planning} />
             </Card>
           </Scroller>

@@ -13,13 +13,18 @@ import { colors } from '@/constants/theme';
 import { useSettled } from '@/context/useSettled';
 
 /** An address with suggestions as it is typed. Whatever is typed can be saved as it is. */
-export function AddressField<Values extends FieldValues>({ onPick, ...field }: FieldProps<Values> & { onPick?(place: Place): void }): ReactNode {
+export function AddressField<Values extends FieldValues>({
+  onPick,
+  ...field
+}: FieldProps<Values> & { onPick?(place: Place): void }): ReactNode {
   const { t } = useTranslation('map');
   const { value, onChange } = useField<string, Values>(field);
   const [accepted, setAccepted] = useState(value);
   const q = useSettled(value?.trim() ?? '');
   const open = value !== accepted && q.length >= 3;
-  const places = useRemote(addressEndpoints.search, open ? { q, limit: 4 } : null, { keepPrevious: true }).data?.items;
+  const places = useRemote(addressEndpoints.search, open ? { q, limit: 4 } : null, {
+    keepPrevious: true,
+  }).data?.items;
 
   const pick = (place: Place): void => {
     // A town alone must not replace the street that was typed before it.
@@ -32,9 +37,16 @@ export function AddressField<Values extends FieldValues>({ onPick, ...field }: F
   return (
     <Column gap={2}>
       <TextField {...field} autoComplete="off" />
-      {open && places?.map((place) => (
-        <OptionRow key={`${place.label}${place.lat}`} label={place.label} detail={t(`precision_${place.precision}`)} leading={<MapPin size={18} color={colors.orangeText} />} onPress={() => pick(place)} />
-      ))}
+      {open &&
+        places?.map((place) => (
+          <OptionRow
+            key={`${place.label}${place.lat}`}
+            label={place.label}
+            detail={t(`precision_${place.precision}`)}
+            leading={<MapPin size={18} color={colors.orangeText} />}
+            onPress={() => pick(place)}
+          />
+        ))}
     </Column>
   );
 }

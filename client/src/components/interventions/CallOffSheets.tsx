@@ -17,7 +17,12 @@ export function PostponeJobSheet({ job, onClose }: CallOffProps): ReactNode {
   const { t } = useTranslation(['planning', 'jobEditor']);
   const form = useCallOff(job, 'postponed', onClose);
   return (
-    <FormSheet form={form} onClose={onClose} title={t('postponeTitle', { title: job.title })} submitLabel={t('postpone')}>
+    <FormSheet
+      form={form}
+      onClose={onClose}
+      title={t('postponeTitle', { title: job.title })}
+      submitLabel={t('postpone')}
+    >
       <TextField form={form} name="postponeReason" label={t('reason')} autoFocus />
       <Columns min={140}>
         <MomentField form={form} name="day" mode="date" label={t('newDate')} />
@@ -32,7 +37,13 @@ export function CancelJobSheet({ job, onClose }: CallOffProps): ReactNode {
   const { t } = useTranslation('planning');
   const form = useCallOff(job, 'cancelled', onClose);
   return (
-    <FormSheet form={form} onClose={onClose} title={t('cancelTitle', { title: job.title })} submitLabel={t('cancelJob')} submitLook="danger">
+    <FormSheet
+      form={form}
+      onClose={onClose}
+      title={t('cancelTitle', { title: job.title })}
+      submitLabel={t('cancelJob')}
+      submitLook="danger"
+    >
       <Text>{t('cancelHint')}</Text>
       <TextField form={form} name="cancelReason" label={t('reason')} autoFocus />
     </FormSheet>

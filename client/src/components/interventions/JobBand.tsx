@@ -5,7 +5,11 @@ import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 
 /** A job's trade, title and one line about it. Children sit at the far end. */
-export function JobBand({ job, detail, children }: PropsWithChildren<{ job: { type: string; title: string }; detail: string }>): ReactNode {
+export function JobBand({
+  job,
+  detail,
+  children,
+}: PropsWithChildren<{ job: { type: string; title: string }; detail: string }>): ReactNode {
   return (
     <Band>
       <TradeDisc type={job.type} />

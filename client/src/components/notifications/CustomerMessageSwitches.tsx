@@ -1,4 +1,7 @@
-import { customerMessageEndpoints, customerMessageKinds } from '@aplomb/domain/notifications/customerMessages';
+import {
+  customerMessageEndpoints,
+  customerMessageKinds,
+} from '@aplomb/domain/notifications/customerMessages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { change, useRemote } from '@/api/queries';
@@ -14,12 +17,28 @@ export function CustomerMessageSwitches(): ReactNode {
   const switches = useRemote(customerMessageEndpoints.read, {});
   const mayChange = useCan('manageCompany');
 
-  const row = (kind: (typeof customerMessageKinds)[number], on: boolean): ReactNode => mayChange
-    ? <Toggle key={kind} label={t(kind)} hint={t(`${kind}Hint`)} value={on} onChange={(value) => change(customerMessageEndpoints.update, { [kind]: value })} />
-    : <ListRow key={kind} title={t(kind)} detail={t(`${kind}Hint`)} trailing={<Pill tone={on ? 'green' : 'grey'} label={t(on ? 'on' : 'off')} />} />;
+  const row = (kind: (typeof customerMessageKinds)[number], on: boolean): ReactNode =>
+    mayChange ? (
+      <Toggle
+        key={kind}
+        label={t(kind)}
+        hint={t(`${kind}Hint`)}
+        value={on}
+        onChange={(value) => change(customerMessageEndpoints.update, { [kind]: value })}
+      />
+    ) : (
+      <ListRow
+        key={kind}
+        title={t(kind)}
+        detail={t(`${kind}Hint`)}
+        trailing={<Pill tone={on ? 'green' : 'grey'} label={t(on ? 'on' : 'off')} />}
+      />
+    );
   return (
     <>
-      <Loaded remote={switches} rows={4}>{(current) => customerMessageKinds.map((kind) => row(kind, current[kind]))}</Loaded>
+      <Loaded remote={switches} rows={4}>
+        {(current) => customerMessageKinds.map((kind) => row(kind, current[kind]))}
+      </Loaded>
       <Notice tone="grey" text={t('howTheyGo')} />
     </>
   );

@@ -16,22 +16,52 @@ import { colors } from '@/constants/theme';
 import type { MessageLog } from '@/controllers/notifications/useMessageLog';
 import { useFormats } from '@/i18n/useFormats';
 
-const discs = { email: { icon: Mail, fill: colors.navy }, sms: { icon: MessageSquare, fill: colors.orange }, push: { icon: Bell, fill: colors.indigo } };
+const discs = {
+  email: { icon: Mail, fill: colors.navy },
+  sms: { icon: MessageSquare, fill: colors.orange },
+  push: { icon: Bell, fill: colors.indigo },
+};
 const statusTones = { queued: 'amber', sent: 'green', failed: 'red' } as const;
 
-export function MessageRow({ message, log }: { message: Notification; log: MessageLog }): ReactNode {
+export function MessageRow({
+  message,
+  log,
+}: {
+  message: Notification;
+  log: MessageLog;
+}): ReactNode {
   const { t } = useTranslation('messages');
   const { dateTime } = useFormats();
   const router = useRouter();
   const { channel, status, error, interventionId } = message;
   const failed = status === 'failed';
   return (
-    <ListRow title={message.summary} leading={<IconDisc {...discs[channel]} size={36} />}
-      detail={[t(channel), log.recipientOf(message), dateTime(message.sentAt ?? message.createdAt)].filter(Boolean).join(' · ')}
+    <ListRow
+      title={message.summary}
+      leading={<IconDisc {...discs[channel]} size={36} />}
+      detail={[t(channel), log.recipientOf(message), dateTime(message.sentAt ?? message.createdAt)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Pill tone={statusTones[status]} label={t(status)} />}
-      onPress={interventionId && !failed ? () => router.push(`/history/${interventionId}`) : undefined}>
-      {error !== null && <Text variant="small" color="danger">{t('attempts', { count: message.attempts, reason: error })}</Text>}
-      {failed && <Row style={{ marginTop: 6 }}><Button look="outline" icon={RotateCw} label={t('retry')} onPress={() => log.retry(message)} /></Row>}
+      onPress={
+        interventionId && !failed ? () => router.push(`/history/${interventionId}`) : undefined
+      }
+    >
+      {error !== null && (
+        <Text variant="small" color="danger">
+          {t('attempts', { count: message.attempts, reason: error })}
+        </Text>
+      )}
+      {failed && (
+        <Row style={{ marginTop: 6 }}>
+          <Button
+            look="outline"
+            icon={RotateCw}
+            label={t('retry')}
+            onPress={() => log.retry(message)}
+          />
+        </Row>
+      )}
     </ListRow>
   );
 }

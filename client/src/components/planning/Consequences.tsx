@@ -18,7 +18,12 @@ interface ConsequencesProps {
 }
 
 /** What booking this person would mean, shown before it is saved. */
-export function Consequences({ advice, technicianId, remedy, choose }: ConsequencesProps): ReactNode {
+export function Consequences({
+  advice,
+  technicianId,
+  remedy,
+  choose,
+}: ConsequencesProps): ReactNode {
   const { t } = useTranslation('planning');
   const { say, time } = useFormats();
   const { refusal, warnings } = advice.judge(technicianId);
@@ -29,7 +34,10 @@ export function Consequences({ advice, technicianId, remedy, choose }: Consequen
   const affected = [...new Set([...displaced, ...moves.map(({ job }) => job as PlannedJob)])];
   const fate = (job: PlannedJob): string => {
     const slot = moves.find((move) => move.job.id === job.id)?.slot;
-    if (!slot) return remedy === 'handOver' ? t('nobodyToTake') : t('stays', { time: time(job.plannedStart) });
+    if (!slot)
+      return remedy === 'handOver'
+        ? t('nobodyToTake')
+        : t('stays', { time: time(job.plannedStart) });
     const taker = advice.crew.find(({ id }) => id === slot.technicianId);
     return `${time(job.plannedStart)} → ${remedy === 'shift' ? time(slot.plannedStart) : taker?.name}`;
   };
@@ -41,13 +49,29 @@ export function Consequences({ advice, technicianId, remedy, choose }: Consequen
 
   return (
     <>
-      {warnings.filter(({ code }) => code !== 'overlap' || displaced.length === 0).map(({ text }, index) => <Notice key={index} text={say(text)} />)}
+      {warnings
+        .filter(({ code }) => code !== 'overlap' || displaced.length === 0)
+        .map(({ text }, index) => (
+          <Notice key={index} text={say(text)} />
+        ))}
       {displaced.length > 0 && (
         <Band tint="cream">
           <Column grow gap={8}>
             <Text variant="label">{t('displaces')}</Text>
-            {affected.map((job) => <Text key={job.id} variant="secondary" color="body"><Text variant="inline" weight="bold">{job.title}</Text> · {fate(job)}</Text>)}
-            <Segmented label={t('displaces')} options={remedies} value={remedy} onChange={(picked) => choose({ remedy: picked })} />
+            {affected.map((job) => (
+              <Text key={job.id} variant="secondary" color="body">
+                <Text variant="inline" weight="bold">
+                  {job.title}
+                </Text>{' '}
+                · {fate(job)}
+              </Text>
+            ))}
+            <Segmented
+              label={t('displaces')}
+              options={remedies}
+              value={remedy}
+              onChange={(picked) => choose({ remedy: picked })}
+            />
           </Column>
         </Band>
       )}

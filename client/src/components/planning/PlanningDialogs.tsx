@@ -24,32 +24,56 @@ export function PlanningDialogs({ planning }: { planning: Planning }): ReactNode
   const { timeZone } = useSession().company;
   const { desk } = useWindowSize();
   const menuOf = useJobMenu(show);
-  const edited = useRemote(interventionEndpoints.read, dialog?.kind === 'edit' ? { id: dialog.job.id } : null);
+  const edited = useRemote(
+    interventionEndpoints.read,
+    dialog?.kind === 'edit' ? { id: dialog.job.id } : null,
+  );
 
   const close = (): void => show(null);
-  const follow = ({ plannedStart }: Intervention): unknown => plannedStart && setAddress({ day: dayOf(plannedStart, timeZone) });
+  const follow = ({ plannedStart }: Intervention): unknown =>
+    plannedStart && setAddress({ day: dayOf(plannedStart, timeZone) });
 
   switch (dialog?.kind) {
     case 'new':
       return <JobEditor seed={dialog.seed} onClose={close} onSaved={follow} />;
     case 'edit':
       // A cached copy may be older than the block that was pressed.
-      if (edited.data && edited.data.version >= dialog.job.version) return <JobEditor seed={edited.data} onClose={close} onSaved={follow} />;
-      return <Sheet title={dialog.job.title} width={920} onClose={close}><Loaded remote={{ ...edited, data: undefined }}>{() => null}</Loaded></Sheet>;
+      if (edited.data && edited.data.version >= dialog.job.version)
+        return <JobEditor seed={edited.data} onClose={close} onSaved={follow} />;
+      return (
+        <Sheet title={dialog.job.title} width={920} onClose={close}>
+          <Loaded remote={{ ...edited, data: undefined }}>{() => null}</Loaded>
+        </Sheet>
+      );
     case 'menu':
-      return <Sheet title={dialog.job.title} width={380} onClose={close}><ActionList actions={menuOf(dialog.job)} onDone={close} /></Sheet>;
+      return (
+        <Sheet title={dialog.job.title} width={380} onClose={close}>
+          <ActionList actions={menuOf(dialog.job)} onDone={close} />
+        </Sheet>
+      );
     case 'postpone':
       return <PostponeJobSheet job={dialog.job} onClose={close} />;
     case 'cancel':
       return <CancelJobSheet job={dialog.job} onClose={close} />;
     case 'tray':
-      return <Sheet title={t('toPlan')} onClose={close}><ToPlanList planning={planning} /></Sheet>;
+      return (
+        <Sheet title={t('toPlan')} onClose={close}>
+          <ToPlanList planning={planning} />
+        </Sheet>
+      );
     case 'person': {
       const person = planning.wholeCrew.find(({ id }) => id === dialog.id);
       return person && <AvailabilitySheet person={person} planning={planning} />;
     }
     default:
       if (desk || !address.job) return null;
-      return <Sheet title={planning.selected.record.data?.customerName ?? t('title')} onClose={() => setAddress({ job: undefined })}><JobPanel planning={planning} /></Sheet>;
+      return (
+        <Sheet
+          title={planning.selected.record.data?.customerName ?? t('title')}
+          onClose={() => setAddress({ job: undefined })}
+        >
+          <JobPanel planning={planning} />
+        </Sheet>
+      );
   }
 }

@@ -26,22 +26,68 @@ export function PlanningTools({ planning }: { planning: Planning }): ReactNode {
 
   const all = { value: '', label: t('common:all') };
   const people = wholeCrew.map(({ id, name }) => ({ value: id, label: name }));
-  const views = [{ value: 'day', label: t('day') }, { value: 'week', label: t('week') }];
+  const views = [
+    { value: 'day', label: t('day') },
+    { value: 'week', label: t('week') },
+  ];
   const filtered = address.trade || address.technician;
   return (
     <>
       <DayStepper planning={planning} />
-      <Segmented label={t('view')} options={views} value={address.view ?? 'day'} onChange={(view) => setAddress({ view })} />
-      <Popover title={t('filters')} minWidth={300} trigger={(open) => <Button round look={filtered ? 'navy' : 'white'} icon={Funnel} label={t('filters')} onPress={open} />}>
+      <Segmented
+        label={t('view')}
+        options={views}
+        value={address.view ?? 'day'}
+        onChange={(view) => setAddress({ view })}
+      />
+      <Popover
+        title={t('filters')}
+        minWidth={300}
+        trigger={(open) => (
+          <Button
+            round
+            look={filtered ? 'navy' : 'white'}
+            icon={Funnel}
+            label={t('filters')}
+            onPress={open}
+          />
+        )}
+      >
         {() => (
           <Column style={styles.filters}>
-            <Select label={t('trade')} options={[all, ...tradeOptions]} value={address.trade} onChange={(trade) => setAddress({ trade: trade || undefined })} />
-            <Select label={t('technician')} options={[all, ...people]} value={address.technician} onChange={(id) => setAddress({ technician: id || undefined })} />
+            <Select
+              label={t('trade')}
+              options={[all, ...tradeOptions]}
+              value={address.trade}
+              onChange={(trade) => setAddress({ trade: trade || undefined })}
+            />
+            <Select
+              label={t('technician')}
+              options={[all, ...people]}
+              value={address.technician}
+              onChange={(id) => setAddress({ technician: id || undefined })}
+            />
           </Column>
         )}
       </Popover>
-      {width >= ROOM_FOR_SEARCH && <SearchBox grow label={t('search')} value={q} onChange={setQ} onSubmit={() => router.push({ pathname: '/history', params: { q } })} />}
-      {!desk && <Button grow look="white" label={t('toPlanCount', { count: toPlan.data?.length ?? 0 })} onPress={() => planning.show({ kind: 'tray' })} style={styles.tray} />}
+      {width >= ROOM_FOR_SEARCH && (
+        <SearchBox
+          grow
+          label={t('search')}
+          value={q}
+          onChange={setQ}
+          onSubmit={() => router.push({ pathname: '/history', params: { q } })}
+        />
+      )}
+      {!desk && (
+        <Button
+          grow
+          look="white"
+          label={t('toPlanCount', { count: toPlan.data?.length ?? 0 })}
+          onPress={() => planning.show({ kind: 'tray' })}
+          style={styles.tray}
+        />
+      )}
     </>
   );
 }

@@ -21,7 +21,11 @@ interface SuggestionListProps {
 
 const MOST_OFFERED = 6;
 
-export function SuggestionList({ advice: { need, offered, leftOut, freeSlots }, chosenId, choose }: SuggestionListProps): ReactNode {
+export function SuggestionList({
+  advice: { need, offered, leftOut, freeSlots },
+  chosenId,
+  choose,
+}: SuggestionListProps): ReactNode {
   const { t } = useTranslation('planning');
   const { time, shortWeekday, number, zone } = useFormats();
   const { skillName } = useTrades();
@@ -36,28 +40,59 @@ export function SuggestionList({ advice: { need, offered, leftOut, freeSlots }, 
     return seenAt ? t('fromFix', { time: time(seenAt) }) : t('fromHome');
   };
   const reason = (why: Obstacle): string => {
-    if (why.kind === 'unskilled') return t('why_unskilled', { skills: why.skills.map(skillName).join(', ') });
-    return why.kind === 'booked' ? t('why_booked', { time: time(why.span.end) }) : t(`why_${why.kind}`);
+    if (why.kind === 'unskilled')
+      return t('why_unskilled', { skills: why.skills.map(skillName).join(', ') });
+    return why.kind === 'booked'
+      ? t('why_booked', { time: time(why.span.end) })
+      : t(`why_${why.kind}`);
   };
   const namesByReason = new Map<string, string[]>();
-  for (const { person, why } of leftOut) namesByReason.set(reason(why), [...(namesByReason.get(reason(why)) ?? []), person.name]);
-  const people = [...namesByReason].map(([why, names]) => `${names.join(', ')} (${why})`).join(' · ');
+  for (const { person, why } of leftOut)
+    namesByReason.set(reason(why), [...(namesByReason.get(reason(why)) ?? []), person.name]);
+  const people = [...namesByReason]
+    .map(([why, names]) => `${names.join(', ')} (${why})`)
+    .join(' · ');
 
   return (
     <Column gap={8} role="group" aria-label={t('suggested')}>
       <Text variant="label">{t('suggested')}</Text>
       {offered.length === 0 && <Notice text={t('nobodyFree')} />}
       {offered.slice(0, MOST_OFFERED).map((offer) => (
-        <ListRow key={offer.person.id} ground="page" selected={offer.person.id === chosenId} onPress={() => choose({ technicianId: offer.person.id })}
-          leading={<Avatar name={offer.person.name} size={36} />} title={offer.person.name}
-          trailing={offer.distanceKm !== null && <Text weight="bold" color="strong">{t('km', { km: number(offer.distanceKm, 1) })}</Text>}>
-          <Text variant="small">{availability(offer)} · {origin(offer)}</Text>
-          {offer.outsideHours && <Text variant="small" weight="semibold" color="orangeText">{t('outsideHours')}</Text>}
+        <ListRow
+          key={offer.person.id}
+          ground="page"
+          selected={offer.person.id === chosenId}
+          onPress={() => choose({ technicianId: offer.person.id })}
+          leading={<Avatar name={offer.person.name} size={36} />}
+          title={offer.person.name}
+          trailing={
+            offer.distanceKm !== null && (
+              <Text weight="bold" color="strong">
+                {t('km', { km: number(offer.distanceKm, 1) })}
+              </Text>
+            )
+          }
+        >
+          <Text variant="small">
+            {availability(offer)} · {origin(offer)}
+          </Text>
+          {offer.outsideHours && (
+            <Text variant="small" weight="semibold" color="orangeText">
+              {t('outsideHours')}
+            </Text>
+          )}
         </ListRow>
       ))}
       {freeSlots.length > 0 && <Text variant="label">{t('freeSlots')}</Text>}
       {freeSlots.map(({ person, plannedStart }) => (
-        <ListRow key={person.id} ground="page" leading={<Avatar name={person.name} size={36} />} title={`${shortWeekday(plannedStart)}, ${time(plannedStart)}`} detail={person.name} onPress={() => choose({ technicianId: person.id, plannedStart })} />
+        <ListRow
+          key={person.id}
+          ground="page"
+          leading={<Avatar name={person.name} size={36} />}
+          title={`${shortWeekday(plannedStart)}, ${time(plannedStart)}`}
+          detail={person.name}
+          onPress={() => choose({ technicianId: person.id, plannedStart })}
+        />
       ))}
       {leftOut.length > 0 && <Text variant="small">{t('notOffered', { people })}</Text>}
     </Column>

@@ -23,7 +23,13 @@ function WhyWaiting({ job, today }: { job: Intervention; today: string }): React
   const { shortDay } = useFormats();
   if (job.priority === 'emergency') return <EmergencyPill />;
   if (job.status === 'postponed') return <StatusPill status={job.status} />;
-  if (job.dueBy) return <Pill tone={job.dueBy < today ? 'red' : 'blue'} label={t('dueBy', { day: shortDay(job.dueBy) })} />;
+  if (job.dueBy)
+    return (
+      <Pill
+        tone={job.dueBy < today ? 'red' : 'blue'}
+        label={t('dueBy', { day: shortDay(job.dueBy) })}
+      />
+    );
   return job.followsId && <Pill tone="violet" label={t('followUp')} />;
 }
 
@@ -38,14 +44,27 @@ function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }
   };
   const note = job.status === 'postponed' ? job.postponeReason : duration(job.durationMin);
   const row = (
-    <ListRow ground="page" selected={held || planning.address.job === job.id} onPress={select} leading={<TradeDisc type={job.type} size={34} />}
-      title={job.title} detail={`${job.customerName} · ${note}`} trailing={desk && <GripVertical size={16} color={colors.muted} />}>
-      <Row><WhyWaiting job={job} today={planning.today} /></Row>
+    <ListRow
+      ground="page"
+      selected={held || planning.address.job === job.id}
+      onPress={select}
+      leading={<TradeDisc type={job.type} size={34} />}
+      title={job.title}
+      detail={`${job.customerName} · ${note}`}
+      trailing={desk && <GripVertical size={16} color={colors.muted} />}
+    >
+      <Row>
+        <WhyWaiting job={job} today={planning.today} />
+      </Row>
     </ListRow>
   );
   if (!desk) return row;
   return (
-    <DragSource gripAt={() => ({ job, offsetMs: 0, resizing: false })} onDrop={planning.drop} onHold={() => planning.show({ kind: 'menu', job })}>
+    <DragSource
+      gripAt={() => ({ job, offsetMs: 0, resizing: false })}
+      onDrop={planning.drop}
+      onHold={() => planning.show({ kind: 'menu', job })}
+    >
       <View collapsable={false}>{row}</View>
     </DragSource>
   );
@@ -58,9 +77,15 @@ export function ToPlanList({ planning }: { planning: Planning }): ReactNode {
     <Loaded remote={toPlan} rows={3}>
       {(jobs) => (
         <Column gap={8}>
-          {jobs.length === 0 && <EmptyState icon={CalendarCheck} title={t('allPlanned')} hint={t('allPlannedHint')} />}
-          {jobs.map((job) => <WaitingJob key={job.id} job={job} planning={planning} />)}
-          {toPlan.hasMore && <Button look="link" label={t('shell:more')} onPress={toPlan.loadMore} />}
+          {jobs.length === 0 && (
+            <EmptyState icon={CalendarCheck} title={t('allPlanned')} hint={t('allPlannedHint')} />
+          )}
+          {jobs.map((job) => (
+            <WaitingJob key={job.id} job={job} planning={planning} />
+          ))}
+          {toPlan.hasMore && (
+            <Button look="link" label={t('shell:more')} onPress={toPlan.loadMore} />
+          )}
         </Column>
       )}
     </Loaded>

@@ -15,9 +15,22 @@ export function useJobMenu(show: Planning['show']): (job: MovableJob) => (MenuAc
   const { user } = useSession();
   const router = useRouter();
   return (job) => [
-    !isClosed(job.status) && { label: t('common:edit'), icon: Pencil, run: () => show({ kind: 'edit', job }) },
-    mayMove(user, job.status, 'postponed') && { label: t('postpone'), icon: CalendarClock, run: () => show({ kind: 'postpone', job }) },
+    !isClosed(job.status) && {
+      label: t('common:edit'),
+      icon: Pencil,
+      run: () => show({ kind: 'edit', job }),
+    },
+    mayMove(user, job.status, 'postponed') && {
+      label: t('postpone'),
+      icon: CalendarClock,
+      run: () => show({ kind: 'postpone', job }),
+    },
     { label: t('openRecord'), icon: FileText, run: () => router.push(`/history/${job.id}`) },
-    mayMove(user, job.status, 'cancelled') && { label: t('cancelJob'), icon: Ban, danger: true, run: () => show({ kind: 'cancel', job }) },
+    mayMove(user, job.status, 'cancelled') && {
+      label: t('cancelJob'),
+      icon: Ban,
+      danger: true,
+      run: () => show({ kind: 'cancel', job }),
+    },
   ];
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/api/queries';
 import { Card } from './Card';
 import { ErrorState, Loaded, Skeleton } from './States';
@@ -24,7 +24,9 @@ export function LongList<Item extends { id: string }>({
   const more = list.error ? (
     <ErrorState error={list.error} retry={list.loadMore} />
   ) : (
-    <Skeleton rows={1} />
+    <View aria-hidden>
+      <Skeleton rows={1} />
+    </View>
   );
   return (
     <Card grow style={styles.card}>

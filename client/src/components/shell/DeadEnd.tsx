@@ -11,7 +11,9 @@ export function DeadEnd(state: ComponentProps<typeof EmptyState>): ReactNode {
   return (
     <Column grow role="main" gap={24} align="center" justify="center" style={styles.page}>
       <Glow />
-      <Mark height={64} />
+      <View>
+        <Mark height={64} />
+      </View>
       <View style={styles.card}>
         <EmptyState {...state} />
       </View>

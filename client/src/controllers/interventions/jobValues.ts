@@ -1,7 +1,11 @@
 import { id } from '@aplomb/domain/api/fields';
 import { newCustomer } from '@aplomb/domain/customers/customer';
 import { newSite } from '@aplomb/domain/customers/site';
-import { type Intervention, newIntervention, type Priority } from '@aplomb/domain/interventions/intervention';
+import {
+  type Intervention,
+  newIntervention,
+  type Priority,
+} from '@aplomb/domain/interventions/intervention';
 import { atTime, dayOf, inZone } from '@aplomb/domain/time/calendar';
 
 /** What a new job starts from: an empty slot, a customer's page, or a job to copy or follow. */
@@ -42,7 +46,11 @@ export function valuesOf(job: JobSeed, zone: string): JobValues {
   return {
     customerId: job.customerId ?? null,
     siteId: job.siteId ?? null,
-    name: '', phone: '', email: '', consentSms: false, address: '',
+    name: '',
+    phone: '',
+    email: '',
+    consentSms: false,
+    address: '',
     type: job.type ?? '',
     jobTypes: job.jobTypes ?? [],
     title: job.title ?? '',
@@ -57,7 +65,11 @@ export function valuesOf(job: JobSeed, zone: string): JobValues {
   };
 }
 
-export function startOf({ day, plannedStart }: Pick<JobValues, 'day' | 'plannedStart'>, seed: JobSeed, zone: string): string | null {
+export function startOf(
+  { day, plannedStart }: Pick<JobValues, 'day' | 'plannedStart'>,
+  seed: JobSeed,
+  zone: string,
+): string | null {
   const before = valuesOf(seed, zone);
   // An untouched start keeps its instant: on the night the clocks go back, a time names two.
   if (day === before.day && plannedStart === before.plannedStart) return seed.plannedStart ?? null;

@@ -14,14 +14,28 @@ interface CallOffValues {
   plannedStart: string | null;
 }
 
-export function useCallOff({ id, plannedStart }: Pick<Intervention, 'id' | 'plannedStart'>, status: 'postponed' | 'cancelled', onDone: () => void): EntryForm<CallOffValues> {
+export function useCallOff(
+  { id, plannedStart }: Pick<Intervention, 'id' | 'plannedStart'>,
+  status: 'postponed' | 'cancelled',
+  onDone: () => void,
+): EntryForm<CallOffValues> {
   const { t } = useTranslation('planning');
   const { zone, time } = useFormats();
-  const initial: CallOffValues = { postponeReason: '', cancelReason: '', day: null, plannedStart: plannedStart && time(plannedStart) };
+  const initial: CallOffValues = {
+    postponeReason: '',
+    cancelReason: '',
+    day: null,
+    plannedStart: plannedStart && time(plannedStart),
+  };
   return useEntryForm({
     schema: interventionEndpoints.move.input,
     initial,
-    toInput: ({ day, plannedStart: start, ...reasons }) => ({ id, status, ...reasons, plannedStart: day && (start ? atTime(day, start, zone) : '') }),
+    toInput: ({ day, plannedStart: start, ...reasons }) => ({
+      id,
+      status,
+      ...reasons,
+      plannedStart: day && (start ? atTime(day, start, zone) : ''),
+    }),
     save: async (move) => {
       const { warnings } = await change(interventionEndpoints.move, move);
       toast(t(status));

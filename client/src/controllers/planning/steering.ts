@@ -7,7 +7,12 @@ const down: Record<string, number> = { ArrowUp: -STEP_MIN, ArrowDown: STEP_MIN }
 const across: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 /** Where an arrow key takes a job. With Shift, up and down change its length. */
-export function slotAfterKey({ technicianId, plannedStart, durationMin }: Slot, crew: CrewMember[], key: string, shift: boolean): Slot | null {
+export function slotAfterKey(
+  { technicianId, plannedStart, durationMin }: Slot,
+  crew: CrewMember[],
+  key: string,
+  shift: boolean,
+): Slot | null {
   const slot = { technicianId, plannedStart, durationMin };
   const minutes = down[key];
   if (minutes && shift) return { ...slot, durationMin: Math.max(STEP_MIN, durationMin + minutes) };

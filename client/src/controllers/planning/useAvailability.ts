@@ -1,5 +1,10 @@
 import { availabilityEndpoints, planningEndpoints } from '@aplomb/domain/planning/endpoints';
-import { type Absence, type CrewMember, newAbsence, type PlannedJob } from '@aplomb/domain/planning/plan';
+import {
+  type Absence,
+  type CrewMember,
+  newAbsence,
+  type PlannedJob,
+} from '@aplomb/domain/planning/plan';
 import { addDays, atTime } from '@aplomb/domain/time/calendar';
 import { change } from '@/api/queries';
 import { toast } from '@/context/feedback';
@@ -12,10 +17,22 @@ interface AbsenceValues extends Record<'start' | 'end' | 'startTime' | 'endTime'
   wholeDays: boolean;
 }
 
-export function useAbsenceForm(userId: string, day: string, onDone: () => void): EntryForm<AbsenceValues> {
+export function useAbsenceForm(
+  userId: string,
+  day: string,
+  onDone: () => void,
+): EntryForm<AbsenceValues> {
   const zone = useSession().company.timeZone;
-  const instant = (on: string | null, time: string | null): string | null => on && time && atTime(on, time, zone);
-  const initial: AbsenceValues = { kind: 'leave', wholeDays: true, start: day, end: day, startTime: '08:00', endTime: '12:00' };
+  const instant = (on: string | null, time: string | null): string | null =>
+    on && time && atTime(on, time, zone);
+  const initial: AbsenceValues = {
+    kind: 'leave',
+    wholeDays: true,
+    start: day,
+    end: day,
+    startTime: '08:00',
+    endTime: '12:00',
+  };
   return useEntryForm({
     schema: newAbsence,
     initial,
@@ -29,16 +46,27 @@ export function useAbsenceForm(userId: string, day: string, onDone: () => void):
   });
 }
 
-export function useHoursForm({ id, workingHours }: CrewMember, onDone: () => void): EntryForm<Pick<CrewMember, 'id' | 'workingHours'>> {
+export function useHoursForm(
+  { id, workingHours }: CrewMember,
+  onDone: () => void,
+): EntryForm<Pick<CrewMember, 'id' | 'workingHours'>> {
   const { setWorkingHours } = availabilityEndpoints;
-  return useEntryForm({ schema: setWorkingHours.input, initial: { id, workingHours }, save: (hours) => change(setWorkingHours, hours).then(onDone) });
+  return useEntryForm({
+    schema: setWorkingHours.input,
+    initial: { id, workingHours },
+    save: (hours) => change(setWorkingHours, hours).then(onDone),
+  });
 }
 
 export async function removeAbsence({ id }: Absence): Promise<void> {
   const removed = await change(availabilityEndpoints.removeAbsence, { id });
-  toast(i18n.t('absenceRemoved', { ns: 'planning' }), { action: { label: i18n.t('undo'), run: () => change(availabilityEndpoints.addAbsence, removed) } });
+  toast(i18n.t('absenceRemoved', { ns: 'planning' }), {
+    action: { label: i18n.t('undo'), run: () => change(availabilityEndpoints.addAbsence, removed) },
+  });
 }
 
 export function unassign(jobs: PlannedJob[]): Promise<unknown> {
-  return change(planningEndpoints.rebook, { moves: jobs.map(({ id, version }) => ({ id, version, technicianId: null })) });
+  return change(planningEndpoints.rebook, {
+    moves: jobs.map(({ id, version }) => ({ id, version, technicianId: null })),
+  });
 }

@@ -26,9 +26,14 @@ function latestVersion(id: string, version: number | undefined): number | undefi
 
 function send(rebookings: Rebooking[]): Promise<SavedIntervention[]> {
   const sending = lastSend.then(async () => {
-    const moves = rebookings.map((move) => ({ ...move, version: latestVersion(move.id, move.version) }));
+    const moves = rebookings.map((move) => ({
+      ...move,
+      version: latestVersion(move.id, move.version),
+    }));
     const { items } = await call(planningEndpoints.rebook, { moves });
-    items.forEach(({ id, version }, index) => replacedByUs.set(`${id}:${moves[index]?.version}`, version));
+    items.forEach(({ id, version }, index) =>
+      replacedByUs.set(`${id}:${moves[index]?.version}`, version),
+    );
     return items;
   });
   lastSend = sending.catch(() => undefined);
@@ -40,7 +45,15 @@ export function rebook(moves: Move[]): Promise<SavedIntervention[]> {
 }
 
 function undo(moves: Move[]): Promise<unknown> {
-  return send(moves.map(({ job: { id, version, technicianId, plannedStart, durationMin } }) => ({ id, version, technicianId, plannedStart, durationMin })));
+  return send(
+    moves.map(({ job: { id, version, technicianId, plannedStart, durationMin } }) => ({
+      id,
+      version,
+      technicianId,
+      plannedStart,
+      durationMin,
+    })),
+  );
 }
 
 interface JobMoves {
@@ -58,8 +71,16 @@ export function useJobMoves(): JobMoves {
     const [first] = saved;
     if (!first?.plannedStart) return;
     const warnings = saved.flatMap((job) => job.warnings.map(({ detail }) => detail));
-    const news = t('moved', { title: first.title, name: first.technicianName, day: shortWeekday(first.plannedStart), time: time(first.plannedStart) });
-    toast([news, ...warnings].join(' '), { kind: warnings.length > 0 ? 'warning' : 'success', action: { label: t('common:undo'), run: () => undo(moves) } });
+    const news = t('moved', {
+      title: first.title,
+      name: first.technicianName,
+      day: shortWeekday(first.plannedStart),
+      time: time(first.plannedStart),
+    });
+    toast([news, ...warnings].join(' '), {
+      kind: warnings.length > 0 ? 'warning' : 'success',
+      action: { label: t('common:undo'), run: () => undo(moves) },
+    });
   };
 
   const move = async (moves: Move[]): Promise<void> => {
@@ -67,7 +88,10 @@ export function useJobMoves(): JobMoves {
       const waiting = job.status === 'draft' || job.status === 'postponed';
       return { ...job, ...slot, seen: false, status: waiting ? 'scheduled' : job.status };
     });
-    setHoped((others) => [...others.filter(({ id }) => !next.some((job) => job.id === id)), ...next]);
+    setHoped((others) => [
+      ...others.filter(({ id }) => !next.some((job) => job.id === id)),
+      ...next,
+    ]);
     await rebook(moves).then((saved) => report(moves, saved), toastFailure);
     setHoped((others) => others.filter((job) => !next.includes(job)));
   };

@@ -44,7 +44,11 @@ export interface Planning {
 
 function matches({ trade, technician }: Address, person: CrewMember, jobs: PlannedJob[]): boolean {
   if (technician && technician !== person.id) return false;
-  return !trade || person.skills.includes(trade) || jobs.some((job) => job.technicianId === person.id && job.type === trade);
+  return (
+    !trade ||
+    person.skills.includes(trade) ||
+    jobs.some((job) => job.technicianId === person.id && job.type === trade)
+  );
 }
 
 export function usePlanning(): Planning {
@@ -58,7 +62,11 @@ export function usePlanning(): Planning {
   const day = address.day && inZone(address.day, zone).isValid ? address.day : today;
   const [from, length] = address.view === 'week' ? [mondayOf(day), 7] : [day, 1];
   const days = Array.from({ length }, (_, ahead) => addDays(from, ahead));
-  const plan = useRemote(planningEndpoints.plan, { from, to: addDays(from, length - 1) }, { keepPrevious: true });
+  const plan = useRemote(
+    planningEndpoints.plan,
+    { from, to: addDays(from, length - 1) },
+    { keepPrevious: true },
+  );
   const toPlan = useRemoteList(planningEndpoints.toPlan, {});
   const selected = useSelectedJob(address.job, day);
 
@@ -76,14 +84,27 @@ export function usePlanning(): Planning {
   };
 
   return {
-    address, setAddress, today, day, days, wholeCrew, toPlan, selected, dialog, show,
+    address,
+    setAddress,
+    today,
+    day,
+    days,
+    wholeCrew,
+    toPlan,
+    selected,
+    dialog,
+    show,
     situation: { ...plan, data: plan.data && { ...plan.data, crew, jobs, now, zone } },
-    blockActions: { steer, select: ({ id }) => setAddress({ job: id }), openMenu: (job) => show({ kind: 'menu', job }) },
+    blockActions: {
+      steer,
+      select: ({ id }) => setAddress({ job: id }),
+      openMenu: (job) => show({ kind: 'menu', job }),
+    },
     drop: (job, slot) => void move([{ job, slot }]),
     startNew: () => {
- const plannedStart = day === today ? nextQuarterHour(now) : atTime(day, '09:00', zone);
- show({ kind: 'new', seed: { plannedStart } });
- },
+      const plannedStart = day === today ? nextQuarterHour(now) : atTime(day, '09:00', zone);
+      show({ kind: 'new', seed: { plannedStart } });
+    },
     assignSelected: () => {
       const plannedStart = selected.moves[0]?.slot.plannedStart ?? now;
       setAddress({ job: undefined, day: dayOf(plannedStart, zone) });

@@ -35,13 +35,27 @@ export function useSelectedJob(id: string | undefined, shownDay: string): Select
 
   const job = record.data;
   const waiting = job?.status === 'draft' || job?.status === 'postponed';
-  const wanted = job?.plannedStart ?? (job?.priority === 'emergency' ? now : atTime(shownDay, '08:00', zone));
+  const wanted =
+    job?.plannedStart ?? (job?.priority === 'emergency' ? now : atTime(shownDay, '08:00', zone));
   const plannedStart = choice.plannedStart ?? later(wanted, nextQuarterHour(now));
-  const advice = useAdvice(waiting ? { ...job, plannedStart } : null, pointAt(job?.site.lat, job?.site.lng));
+  const advice = useAdvice(
+    waiting ? { ...job, plannedStart } : null,
+    pointAt(job?.site.lat, job?.site.lng),
+  );
 
   const { technicianId = advice.data?.offered[0]?.person.id, remedy = 'shift' } = choice;
-  const moves = waiting && technicianId && advice.data
-    ? [{ job, slot: { technicianId, plannedStart, durationMin: job.durationMin } }, ...advice.data.movesFor(technicianId, remedy)]
-    : [];
-  return { record, advice: waiting ? advice : null, remedy, moves, choose: (next) => setChosen({ ...choice, ...next, id }) };
+  const moves =
+    waiting && technicianId && advice.data
+      ? [
+          { job, slot: { technicianId, plannedStart, durationMin: job.durationMin } },
+          ...advice.data.movesFor(technicianId, remedy),
+        ]
+      : [];
+  return {
+    record,
+    advice: waiting ? advice : null,
+    remedy,
+    moves,
+    choose: (next) => setChosen({ ...choice, ...next, id }),
+  };
 }

@@ -11,7 +11,16 @@ export async function readBundled<Content>(file: string): Promise<Content> {
   return JSON.parse(await readFile(resolve(file), 'utf8')) as Content;
 }
 
-const columns = { name: 1, otherNames: 3, lat: 4, lng: 5, country: 8, commune: 13, population: 14, zone: 17 };
+const columns = {
+  name: 1,
+  otherNames: 3,
+  lat: 4,
+  lng: 5,
+  country: 8,
+  commune: 13,
+  population: 14,
+  zone: 17,
+};
 export type GeoName = (column: keyof typeof columns) => string;
 
 /** Visits GeoNames' places of 500 people or more. The package's own reader throws on its data. */

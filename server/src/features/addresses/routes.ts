@@ -18,7 +18,11 @@ export const addresses: Feature = {
       const places = await acting.services.geocoder.search(q, await from(acting, near));
       return wholeList(places.slice(0, limit));
     }),
-    route(addressEndpoints.locate, async (acting, { q, near }) => ({ place: await acting.services.geocoder.locate(q, await from(acting, near)) })),
-    slowRoute(addressEndpoints.baseMap, ({ services }, { bounds }) => readBaseMap(services.database.shared, bounds)),
+    route(addressEndpoints.locate, async (acting, { q, near }) => ({
+      place: await acting.services.geocoder.locate(q, await from(acting, near)),
+    })),
+    slowRoute(addressEndpoints.baseMap, ({ services }, { bounds }) =>
+      readBaseMap(services.database.shared, bounds),
+    ),
   ],
 };

@@ -17,7 +17,12 @@ function joinUp(houses: Point[]): Point[][] {
 
 /** A street's outline for the map: its houses joined in number order, along each side. */
 export function streetLines(houses: Map<string, Point>): number[][] {
-  const inOrder = [...houses].map(([number, point]) => ({ ...point, number: parseInt(number) })).sort((a, b) => a.number - b.number);
-  return [0, 1].flatMap((side) => joinUp(inOrder.filter(({ number }) => number % 2 === side)))
-    .map((line) => line.flatMap(({ lng, lat }) => [lng, lat].map((degrees) => Number(degrees.toFixed(5)))));
+  const inOrder = [...houses]
+    .map(([number, point]) => ({ ...point, number: parseInt(number) }))
+    .sort((a, b) => a.number - b.number);
+  return [0, 1]
+    .flatMap((side) => joinUp(inOrder.filter(({ number }) => number % 2 === side)))
+    .map((line) =>
+      line.flatMap(({ lng, lat }) => [lng, lat].map((degrees) => Number(degrees.toFixed(5)))),
+    );
 }

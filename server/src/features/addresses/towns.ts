@@ -42,7 +42,8 @@ function districtKey(name: string): string | undefined {
 }
 
 function namesOf(place: GeoName): string[] {
-  const abroad = Number(place('population')) >= KNOWN_ABROAD_FROM ? place('otherNames').split(',') : [];
+  const abroad =
+    Number(place('population')) >= KNOWN_ABROAD_FROM ? place('otherNames').split(',') : [];
   return [place('name'), ...abroad.filter((other) => LATIN_NAME.test(other))];
 }
 
@@ -59,7 +60,13 @@ async function readGazetteer(): Promise<Gazetteer> {
     const district = districtKey(place('name'));
     // A copy of the name: a slice would keep the whole file's text in memory.
     const name = district ?? Buffer.from(place('name')).toString();
-    const town = { name, country: place('country'), lat: Number(place('lat')), lng: Number(place('lng')), population: Number(place('population')) };
+    const town = {
+      name,
+      country: place('country'),
+      lat: Number(place('lat')),
+      lng: Number(place('lng')),
+      population: Number(place('population')),
+    };
     gazetteer.towns.push(town);
     for (const known of namesOf(place)) addTo(gazetteer.byName, keyOf(known), town);
     if (town.country === 'FR') addTo(french, district ?? place('commune'), town);

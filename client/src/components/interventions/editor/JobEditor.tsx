@@ -28,7 +28,13 @@ export function JobEditor({ seed, onClose, onSaved }: JobEditorProps): ReactNode
   const { form, values } = editing;
   const assigned = values.technicianId && values.day;
   return (
-    <FormSheet form={form} width={920} onClose={onClose} title={seed.id ? t('editTitle', { number: seed.number }) : t('newTitle')} submitLabel={t(assigned ? 'saveAndAssign' : 'saveDraft')}>
+    <FormSheet
+      form={form}
+      width={920}
+      onClose={onClose}
+      title={seed.id ? t('editTitle', { number: seed.number }) : t('newTitle')}
+      submitLabel={t(assigned ? 'saveAndAssign' : 'saveDraft')}
+    >
       <Columns min={330} gap={24}>
         <Column gap={14}>
           <SectionHeading title={t('whoAndWhat')} />

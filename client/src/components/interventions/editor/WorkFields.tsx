@@ -29,12 +29,20 @@ export function WorkField({ form, values }: JobEditing): ReactNode {
 
   const defaultsOf = (type: string, codes: string[]) => {
     const trade = trades.trade(type);
-    return trade && combineJobTypes(trade, codes.flatMap((code) => trades.jobType(code) ?? []), language);
+    return (
+      trade &&
+      combineJobTypes(
+        trade,
+        codes.flatMap((code) => trades.jobType(code) ?? []),
+        language,
+      )
+    );
   };
   const setWork = (codes: string[], bareTrade = ''): void => {
     const type = trades.jobType(codes[0] ?? '')?.trade ?? bareTrade;
     const defaults = defaultsOf(type, codes);
-    const ownTitle = values.title && values.title !== defaultsOf(values.type, values.jobTypes)?.title;
+    const ownTitle =
+      values.title && values.title !== defaultsOf(values.type, values.jobTypes)?.title;
     setType(type);
     form.setValue('jobTypes', codes);
     form.setValue('requiredSkills', defaults?.requiredSkills ?? []);
@@ -49,17 +57,37 @@ export function WorkField({ form, values }: JobEditing): ReactNode {
   const options = trades.active.flatMap(({ code, names, jobTypes }) => {
     const leading = <TradeDisc type={code} size={28} />;
     return [
-      ...jobTypes.map((jobType) => ({ value: `${code}/${jobType.code}`, label: say(jobType.names), detail: say(names), leading })),
+      ...jobTypes.map((jobType) => ({
+        value: `${code}/${jobType.code}`,
+        label: say(jobType.names),
+        detail: say(names),
+        leading,
+      })),
       { value: `${code}/`, label: t('otherWork', { trade: say(names) }), leading },
     ];
   });
   return (
     <Column gap={8}>
-      <Select label={t('work')} error={error} options={options} value={null} placeholder={values.type ? t('addWork') : undefined} onChange={pick} />
+      <Select
+        label={t('work')}
+        error={error}
+        options={options}
+        value={null}
+        placeholder={values.type ? t('addWork') : undefined}
+        onChange={pick}
+      />
       {values.type !== '' && (
         <Row wrap>
-          {values.jobTypes.map((code) => <Removable key={code} name={trades.jobTypeName(code)} onRemove={() => setWork(values.jobTypes.filter((other) => other !== code))} />)}
-          {values.jobTypes.length === 0 && <Removable name={trades.tradeName(values.type)} onRemove={() => setWork([])} />}
+          {values.jobTypes.map((code) => (
+            <Removable
+              key={code}
+              name={trades.jobTypeName(code)}
+              onRemove={() => setWork(values.jobTypes.filter((other) => other !== code))}
+            />
+          ))}
+          {values.jobTypes.length === 0 && (
+            <Removable name={trades.tradeName(values.type)} onRemove={() => setWork([])} />
+          )}
         </Row>
       )}
     </Column>
@@ -71,13 +99,20 @@ export function SkillsField({ form, values: { requiredSkills } }: JobEditing): R
   const { skillName, skillOptions } = useTrades();
   const toggle = (skill: string): void => {
     const others = requiredSkills.filter((other) => other !== skill);
-    form.setValue('requiredSkills', requiredSkills.includes(skill) ? others : [...others, skill], { shouldDirty: true });
+    form.setValue('requiredSkills', requiredSkills.includes(skill) ? others : [...others, skill], {
+      shouldDirty: true,
+    });
   };
   return (
     <FieldFrame label={t('skills')}>
       <Row wrap>
-        {requiredSkills.map((skill) => <Removable key={skill} name={skillName(skill)} onRemove={() => toggle(skill)} />)}
-        <Popover title={t('skills')} trigger={(open) => <Chip text={t('addSkill')} icon={Plus} onPress={open} />}>
+        {requiredSkills.map((skill) => (
+          <Removable key={skill} name={skillName(skill)} onRemove={() => toggle(skill)} />
+        ))}
+        <Popover
+          title={t('skills')}
+          trigger={(open) => <Chip text={t('addSkill')} icon={Plus} onPress={open} />}
+        >
           {() => <Options options={skillOptions} chosen={requiredSkills} onPick={toggle} />}
         </Popover>
       </Row>

@@ -27,27 +27,58 @@ interface DayCellProps extends CellContext {
 }
 
 /** One person's day: their working hours in white, then time off, then their jobs. */
-export function DayCell({ column: { person, jobs }, band, left, width, situation, actions, selectedId, trade }: DayCellProps): ReactNode {
+export function DayCell({
+  column: { person, jobs },
+  band,
+  left,
+  width,
+  situation,
+  actions,
+  selectedId,
+  trade,
+}: DayCellProps): ReactNode {
   const { t } = useTranslation('planning');
   const formats = useFormats();
   const { absences, breaks, now, zone } = situation;
 
   const timeOff = [
-    ...absences.filter(({ userId }) => userId === person.id).map((absence) => ({ ...stretchOf(absence), id: absence.id, label: t(absence.kind) })),
-    ...breaks.filter(({ userId }) => userId === person.id).map((pause) => ({ ...stretchOf(spanBlocked(pause, now, zone)), id: pause.id, label: t(pause.end ? 'break' : 'onBreak') })),
+    ...absences
+      .filter(({ userId }) => userId === person.id)
+      .map((absence) => ({ ...stretchOf(absence), id: absence.id, label: t(absence.kind) })),
+    ...breaks
+      .filter(({ userId }) => userId === person.id)
+      .map((pause) => ({
+        ...stretchOf(spanBlocked(pause, now, zone)),
+        id: pause.id,
+        label: t(pause.end ? 'break' : 'onBreak'),
+      })),
   ].filter((stretch) => touches(stretch, band));
 
   return (
     <>
-      {shiftsOn(person.workingHours, band.day, zone).map((shift) => <View key={shift.start} style={[styles.shift, { left, width }, boxOf(band, stretchOf(shift))]} />)}
+      {shiftsOn(person.workingHours, band.day, zone).map((shift) => (
+        <View
+          key={shift.start}
+          style={[styles.shift, { left, width }, boxOf(band, stretchOf(shift))]}
+        />
+      ))}
       <View style={[styles.content, { left, width, height: band.top + band.height }]}>
         {timeOff.map((stretch) => (
           <View key={stretch.id} style={[styles.off, boxOf(band, stretch)]}>
-            <Text variant="small" weight="bold" color="body">{stretch.label}</Text>
+            <Text variant="small" weight="bold" color="body">
+              {stretch.label}
+            </Text>
           </View>
         ))}
         {blocksOf(jobs, band, width).map((box) => (
-          <Block key={box.job.id} box={box} actions={actions} formats={formats} selected={box.job.id === selectedId} faded={Boolean(trade) && box.job.type !== trade} />
+          <Block
+            key={box.job.id}
+            box={box}
+            actions={actions}
+            formats={formats}
+            selected={box.job.id === selectedId}
+            faded={Boolean(trade) && box.job.type !== trade}
+          />
         ))}
       </View>
     </>
@@ -57,5 +88,18 @@ export function DayCell({ column: { person, jobs }, band, left, width, situation
 const styles = StyleSheet.create({
   shift: { position: 'absolute', backgroundColor: colors.white, pointerEvents: 'none' },
   content: { position: 'absolute', zIndex: 2, pointerEvents: 'box-none' },
-  off: { position: 'absolute', left: 4, right: 4, overflow: 'hidden', paddingHorizontal: 8, paddingTop: 2, borderRadius: 12, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputOutline, backgroundColor: colors.divider, pointerEvents: 'none' },
+  off: {
+    position: 'absolute',
+    left: 4,
+    right: 4,
+    overflow: 'hidden',
+    paddingHorizontal: 8,
+    paddingTop: 2,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputOutline,
+    backgroundColor: colors.divider,
+    pointerEvents: 'none',
+  },
 });

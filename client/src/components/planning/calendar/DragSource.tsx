@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Gesture, GestureDetector, type PanGesture, PointerType } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+  PointerType,
+} from 'react-native-gesture-handler';
 import { holdScrolling, mayHaveMouse } from '@/device/pointer';
 import { type Grip, type MovableJob, type Slot, type Spot, useDrag } from './drag';
 
@@ -16,8 +21,13 @@ const STILL_PX = 8;
 // One pointer drags at a time. Movement before a pan activates is lost, so its origin is kept.
 let origin: Spot = { x: 0, y: 0 };
 
-function dragWith(pan: PanGesture, { gripAt, onDrop, onHold }: DragHandlers, byMouse: boolean): PanGesture {
-  return pan.runOnJS(true)
+function dragWith(
+  pan: PanGesture,
+  { gripAt, onDrop, onHold }: DragHandlers,
+  byMouse: boolean,
+): PanGesture {
+  return pan
+    .runOnJS(true)
     .onBegin(({ absoluteX: x, absoluteY: y }) => {
       origin = { x, y };
     })
@@ -41,10 +51,17 @@ function dragWith(pan: PanGesture, { gripAt, onDrop, onHold }: DragHandlers, byM
 }
 
 /** A mouse drags at once. A finger holds first, so that a swipe still scrolls. */
-export function DragSource({ children, ...handlers }: DragHandlers & { children: ReactElement }): ReactNode {
+export function DragSource({
+  children,
+  ...handlers
+}: DragHandlers & { children: ReactElement }): ReactNode {
   const gesture = Gesture.Race(
     dragWith(Gesture.Pan().activateAfterLongPress(HOLD_MS), handlers, false),
     dragWith(Gesture.Pan().enabled(mayHaveMouse).minDistance(STILL_PX), handlers, true),
   );
-  return <GestureDetector gesture={gesture} touchAction="manipulation">{children}</GestureDetector>;
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      {children}
+    </GestureDetector>
+  );
 }

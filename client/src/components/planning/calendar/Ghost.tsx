@@ -25,14 +25,40 @@ export function Ghost({ grid, proposal }: { grid: Grid; proposal: Proposal | nul
   const { fill, ink } = job.priority === 'emergency' ? tones.red : tones.orange;
   const across = { left: column * grid.columnWidth + 4, width: grid.columnWidth - 8 };
   const stretch = jobStretch(slot);
-  return grid.bands.filter((band) => touches(band, stretch)).map((band) => (
-    <View key={band.day} testID="ghost" style={[styles.ghost, across, boxOf(band, stretch), { backgroundColor: fill, borderColor: ink }]}>
-      <Text variant="small" weight="bold" style={{ color: ink }}>{time(slot.plannedStart)} – {time(spanOf(slot).end)}</Text>
-      <Text variant="small" weight="bold" color="strong" numberOfLines={2}>{job.title}</Text>
-    </View>
-  ));
+  return grid.bands
+    .filter((band) => touches(band, stretch))
+    .map((band) => (
+      <View
+        key={band.day}
+        testID="ghost"
+        style={[
+          styles.ghost,
+          across,
+          boxOf(band, stretch),
+          { backgroundColor: fill, borderColor: ink },
+        ]}
+      >
+        <Text variant="small" weight="bold" style={{ color: ink }}>
+          {time(slot.plannedStart)} – {time(spanOf(slot).end)}
+        </Text>
+        <Text variant="small" weight="bold" color="strong" numberOfLines={2}>
+          {job.title}
+        </Text>
+      </View>
+    ));
 }
 
 const styles = StyleSheet.create({
-  ghost: { position: 'absolute', zIndex: 3, minHeight: 20, overflow: 'hidden', paddingHorizontal: 6, paddingTop: 2, borderRadius: 14, borderWidth: 2, borderStyle: 'dashed', pointerEvents: 'none' },
+  ghost: {
+    position: 'absolute',
+    zIndex: 3,
+    minHeight: 20,
+    overflow: 'hidden',
+    paddingHorizontal: 6,
+    paddingTop: 2,
+    borderRadius: 14,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    pointerEvents: 'none',
+  },
 });

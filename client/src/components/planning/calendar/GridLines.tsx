@@ -8,9 +8,20 @@ import type { Grid } from './grid';
 export function GridLines({ grid: { bands, columns, columnWidth } }: { grid: Grid }): ReactNode {
   return (
     <>
-      {bands.map(({ day, top, height }) => <View key={day} style={[styles.across, styles.offHours, { top, height }]} />)}
-      {bands.flatMap((band) => hoursOf(band).map((hour) => <View key={hour} style={[styles.across, styles.line, { top: yOf(band, hour), height: 1 }]} />))}
-      {columns.map(({ person }, index) => <View key={person.id} style={[styles.down, styles.line, { left: index * columnWidth }]} />)}
+      {bands.map(({ day, top, height }) => (
+        <View key={day} style={[styles.across, styles.offHours, { top, height }]} />
+      ))}
+      {bands.flatMap((band) =>
+        hoursOf(band).map((hour) => (
+          <View
+            key={hour}
+            style={[styles.across, styles.line, { top: yOf(band, hour), height: 1 }]}
+          />
+        )),
+      )}
+      {columns.map(({ person }, index) => (
+        <View key={person.id} style={[styles.down, styles.line, { left: index * columnWidth }]} />
+      ))}
     </>
   );
 }

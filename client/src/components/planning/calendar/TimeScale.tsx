@@ -22,17 +22,33 @@ export function TimeScale({ bands, now, scrollY }: TimeScaleProps): ReactNode {
   return (
     <View style={styles.window}>
       <Animated.View style={following}>
-        {bands.flatMap((band) => hoursOf(band).map((hour) => (
-          <Text key={hour} variant="small" align="right" style={[styles.hour, { top: yOf(band, hour) - 8 }]}>{time(new Date(hour).toISOString())}</Text>
-        )))}
-        {bands.length > 1 && bands.map(({ day, top }) => (
-          <View key={day} style={[styles.day, { top: top - DAY_HEADING + 6 }]}>
-            <Text variant="secondary" weight="bold" color="navy">{weekday(day)}</Text>
-          </View>
-        ))}
+        {bands.flatMap((band) =>
+          hoursOf(band).map((hour) => (
+            <Text
+              key={hour}
+              variant="small"
+              align="right"
+              style={[styles.hour, { top: yOf(band, hour) - 8 }]}
+            >
+              {time(new Date(hour).toISOString())}
+            </Text>
+          )),
+        )}
+        {bands.length > 1 &&
+          bands.map(({ day, top }) => (
+            <View key={day} style={[styles.day, { top: top - DAY_HEADING + 6 }]}>
+              <Text variant="secondary" weight="bold" color="navy">
+                {weekday(day)}
+              </Text>
+            </View>
+          ))}
         {current && (
           <View style={[styles.now, { top: yOf(current, moment) - 10 }]}>
-            <View style={styles.clock}><Text variant="label" color="white">{time(now)}</Text></View>
+            <View style={styles.clock}>
+              <Text variant="label" color="white">
+                {time(now)}
+              </Text>
+            </View>
             <View style={styles.line} />
           </View>
         )}
@@ -42,10 +58,31 @@ export function TimeScale({ bands, now, scrollY }: TimeScaleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', top: CREW_HEIGHT, left: 0, right: 10, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
+  window: {
+    position: 'absolute',
+    top: CREW_HEIGHT,
+    left: 0,
+    right: 10,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   hour: { position: 'absolute', width: GUTTER - 8 },
-  day: { position: 'absolute', left: 10, right: 0, paddingHorizontal: 14, paddingVertical: 5, borderRadius: radii.capsule, backgroundColor: colors.sky },
+  day: {
+    position: 'absolute',
+    left: 10,
+    right: 0,
+    paddingHorizontal: 14,
+    paddingVertical: 5,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.sky,
+  },
   now: { position: 'absolute', left: 5, right: 0, flexDirection: 'row', alignItems: 'center' },
-  clock: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: radii.capsule, backgroundColor: colors.orange },
+  clock: {
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.orange,
+  },
   line: { flex: 1, height: 2, backgroundColor: colors.accent },
 });

@@ -79,5 +79,8 @@ export function snap(moment: number, round: (steps: number) => number = Math.rou
 }
 
 export function hoursOf({ from, to }: DayBand): number[] {
-  return Array.from({ length: Math.ceil((to - from) / HOUR_MS) }, (_, hour) => from + hour * HOUR_MS);
+  return Array.from(
+    { length: Math.ceil((to - from) / HOUR_MS) },
+    (_, hour) => from + hour * HOUR_MS,
+  );
 }

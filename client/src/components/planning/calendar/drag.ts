@@ -31,7 +31,13 @@ interface DragState {
 }
 
 /** Kept outside React's tree, so that a drag redraws only the ghost and the block it holds. */
-export const useDrag = create<DragState>(() => ({ grip: null, pointer: { x: 0, y: 0 }, slot: null, releasedAt: 0, steeredId: null }));
+export const useDrag = create<DragState>(() => ({
+  grip: null,
+  pointer: { x: 0, y: 0 },
+  slot: null,
+  releasedAt: 0,
+  steeredId: null,
+}));
 
 /** A browser follows every drag with a click, which must not count as a press. */
 export function followsDrag(): boolean {

@@ -39,22 +39,34 @@ export function useViewport(): [Viewport, Wiring] {
   const [top, setTop] = useState(0);
 
   const inSteps = (px: number): number => Math.floor(px / REDRAW_EVERY_PX) * REDRAW_EVERY_PX;
-  const findCorner = (): void => frameRef.current?.measureInWindow((x, y) => {
-    corner.current = { x, y: y + CREW_HEIGHT };
-  });
+  const findCorner = (): void =>
+    frameRef.current?.measureInWindow((x, y) => {
+      corner.current = { x, y: y + CREW_HEIGHT };
+    });
   const inView = ({ x, y }: Spot): Spot => ({ x: x - corner.current.x, y: y - corner.current.y });
 
   const viewport: Viewport = {
-    width, height, scrollY, inView,
-    drawn: { left: left - REDRAW_EVERY_PX, right: left + width + 2 * REDRAW_EVERY_PX, top: top - REDRAW_EVERY_PX, bottom: top + height + 2 * REDRAW_EVERY_PX },
-    inGrid: (pointer) => inView({ x: pointer.x + offset.current.x, y: pointer.y + offset.current.y }),
+    width,
+    height,
+    scrollY,
+    inView,
+    drawn: {
+      left: left - REDRAW_EVERY_PX,
+      right: left + width + 2 * REDRAW_EVERY_PX,
+      top: top - REDRAW_EVERY_PX,
+      bottom: top + height + 2 * REDRAW_EVERY_PX,
+    },
+    inGrid: (pointer) =>
+      inView({ x: pointer.x + offset.current.x, y: pointer.y + offset.current.y }),
     scrollBy: ({ x, y }) => {
       if (x) acrossRef.current?.scrollTo({ x: offset.current.x + x, animated: false });
       if (y) downRef.current?.scrollTo({ y: offset.current.y + y, animated: false });
     },
   };
   const wiring: Wiring = {
-    frameRef, acrossRef, downRef,
+    frameRef,
+    acrossRef,
+    downRef,
     onLayout: ({ nativeEvent: { layout } }) => {
       setSize({ width: layout.width, height: layout.height - CREW_HEIGHT });
       findCorner();
