@@ -18,3 +18,8 @@ export function initials(name: string): string {
   const ends = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
   return ends.join('').toUpperCase();
 }
+
+/** True if the text holds every word typed, in any order. */
+export function holdsWords(text: string, typed: string): boolean {
+  return foldedWords(typed).every((word) => fold(text).includes(word));
+}

@@ -1,6 +1,6 @@
 import { priceEndpoints } from '@aplomb/domain/materials/endpoints';
 import type { PriceItem } from '@aplomb/domain/materials/priceList';
-import { fold } from '@aplomb/domain/text/fold';
+import { holdsWords } from '@aplomb/domain/text/fold';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -76,9 +76,8 @@ export function PriceList(): ReactNode {
   const [editing, setEditing] = useState<PriceItem>();
 
   const matching =
-    prices.data?.items.filter(({ code, names }) =>
-      fold(`${say(names)} ${code}`).includes(fold(search.trim())),
-    ) ?? [];
+    prices.data?.items.filter(({ code, names }) => holdsWords(`${say(names)} ${code}`, search)) ??
+    [];
   const groups = (only ? [only] : [null, ...active.map(({ code }) => code)])
     .map((trade) => ({ trade, items: matching.filter((item) => item.trade === trade) }))
     .filter(({ items }) => items.length > 0);

@@ -1,4 +1,4 @@
-import { fold } from '@aplomb/domain/text/fold';
+import { holdsWords } from '@aplomb/domain/text/fold';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +54,7 @@ export function Options<Value extends string>({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matching = options.filter(({ label, detail = '' }) =>
-    fold(`${label} ${detail}`).includes(fold(search.trim())),
+    holdsWords(`${label} ${detail}`, search),
   );
   const pickFirst = (): void => matching[0] && onPick(matching[0].value);
   return (

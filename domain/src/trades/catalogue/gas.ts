@@ -227,7 +227,7 @@ export const gas = defineTrade('gas', {
       ],
     },
     gas_making_safe: {
-      names: both('Making gas safe', 'Mise en sécurité gaz'),
+      names: both('Gas leak, making safe', 'Fuite de gaz, mise en sécurité'),
       minutes: 45,
       checklist: 'GAS-SAFE',
       parts: ['gas_cap', 'meter_seal'],
