@@ -74,6 +74,6 @@ export const company = {
     'Confirmation, reminder, changes and arrival',
     'Confirmation, rappel, changements et arrivée',
   ],
-  data: ['Data and privacy', 'Données personnelles'],
+  data: ['Data and privacy', 'Vie privée'],
   dataHint: ['Exports and erasure requests', 'Exports et demandes d’effacement'],
 } as const satisfies Wording;

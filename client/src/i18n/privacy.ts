@@ -1,7 +1,7 @@
 import type { Wording } from './wording';
 
 export const privacy = {
-  title: ['Data and privacy', 'Données personnelles'],
+  title: ['Data and privacy', 'Vie privée'],
   request: ['A customer’s request', 'Demande d’un client'],
   requestHint: [
     'Find the customer to give them a copy of their data, or to erase it.',

@@ -1,5 +1,6 @@
 import { question } from '@aplomb/domain/checklists/template';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { minutesBetween } from '@aplomb/domain/time/calendar';
 import { anyOf } from '../../db/expressions';
 import type { Tenant } from '../../db/tenant';
 import type { EventListener } from '../interventions/events';
@@ -114,6 +115,29 @@ async function releaseOthers(
     .execute();
 }
 
+const OFFLINE_AFTER_MIN = 1;
+
+/** A phone that began offline may not know of a newer job type. It enforces the one that it holds. */
+async function mayHoldOlderJobType(
+  { db, now }: Tenant,
+  job: Intervention,
+  begunAt: string,
+): Promise<boolean> {
+  if (minutesBetween(begunAt, now) < OFFLINE_AFTER_MIN) return false;
+  const edit = await db
+    .selectFrom('auditEvents')
+    .select('id')
+    .where('entity', '=', 'job_type')
+    .where('at', '>', job.createdAt)
+    .where(
+      'entityId',
+      'in',
+      db.selectFrom('jobTypes').select('id').where('code', '=', anyOf(job.jobTypes)),
+    )
+    .executeTakeFirst();
+  return edit !== undefined;
+}
+
 /** From the moment a job begins, it keeps its own copies, which no edit of the catalogue reaches. */
 export const pinChecklists: EventListener = async (tenant, job, event) => {
   const begins =
@@ -123,6 +147,10 @@ export const pinChecklists: EventListener = async (tenant, job, event) => {
 
   const wanted = await sheetsFromCatalogue(tenant, job);
   if (retyped) await releaseOthers(tenant, job.id, wanted);
-  if (job.arrivedAt)
-    for (const sheet of wanted) await storeSheet(tenant, job.id, sheet, 'required');
+  if (!job.arrivedAt) return;
+  const leftToPhone = begins && (await mayHoldOlderJobType(tenant, job, event.at));
+  for (const sheet of wanted) {
+    const required = sheet.required && !leftToPhone;
+    await storeSheet(tenant, job.id, { ...sheet, required }, 'required');
+  }
 };

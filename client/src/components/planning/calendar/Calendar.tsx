@@ -72,6 +72,7 @@ export function Calendar({
                   key={place.column.person.id}
                   {...place}
                   bands={grid.bands}
+                  absences={cell.situation.absences}
                   onPress={onPerson}
                 />
               ))}

@@ -1,3 +1,4 @@
+import type { Absence } from '@aplomb/domain/planning/plan';
 import { formatDuration } from '@aplomb/domain/time/formats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,13 @@ import { Column } from '@/components/shared/Stack';
 import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { radii } from '@/constants/theme';
-import { type DayBand, jobStretch, MINUTE_MS } from './axis';
+import { type DayBand, jobStretch, MINUTE_MS, stretchOf } from './axis';
 import type { CrewColumn } from './grid';
 
 interface CrewHeadingProps {
   column: CrewColumn;
   bands: DayBand[];
+  absences: Absence[];
   left: number;
   width: number;
   onPress(personId: string): void;
@@ -27,9 +29,20 @@ function minutesBooked({ jobs }: CrewColumn, bands: DayBand[]): number {
   return parts.reduce((sum, part) => sum + Math.max(0, part), 0) / MINUTE_MS;
 }
 
-export function CrewHeading({ column, bands, left, width, onPress }: CrewHeadingProps): ReactNode {
+export function CrewHeading({
+  column,
+  bands,
+  absences,
+  left,
+  width,
+  onPress,
+}: CrewHeadingProps): ReactNode {
   const { t } = useTranslation('planning');
   const { id, name } = column.person;
+  const away = absences.find((absence) => {
+    const { from, to } = stretchOf(absence);
+    return absence.userId === id && bands.every((band) => from <= band.from && band.to <= to);
+  });
   return (
     <Tap onPress={() => onPress(id)} style={[styles.heading, { left, width }]}>
       <Avatar name={name} size={32} />
@@ -38,7 +51,9 @@ export function CrewHeading({ column, bands, left, width, onPress }: CrewHeading
           {name}
         </Text>
         <Text variant="small" numberOfLines={1} style={styles.booked}>
-          {t('booked', { duration: formatDuration(minutesBooked(column, bands)) })}
+          {away
+            ? t(away.kind)
+            : t('booked', { duration: formatDuration(minutesBooked(column, bands)) })}
         </Text>
       </Column>
     </Tap>
