@@ -5,6 +5,6 @@ import type { Json, Row } from '../../db/tables';
 declare module '../../db/tables' {
   interface Tables {
     trades: Row<Omit<TradeEntry, 'skills'> & { skills: Json<Skill[]> }>;
-    jobTypes: Row<Omit<JobTypeEntry, 'phrases'> & { phrases: Json<Localized[]> }>;
+    jobTypes: Row<{ id: string } & Omit<JobTypeEntry, 'phrases'> & { phrases: Json<Localized[]> }>;
   }
 }
