@@ -10,6 +10,11 @@ export const MAX_LINES = 250;
 
 export const documentKind = z.enum(['quote', 'invoice', 'credit_note']);
 export type DocumentKind = z.infer<typeof documentKind>;
+export const numberPrefixes: Record<DocumentKind, string> = {
+  quote: 'QUO',
+  invoice: 'INV',
+  credit_note: 'CRN',
+};
 export const documentStatus = z.enum(['draft', 'issued', 'sent', 'accepted', 'paid', 'void']);
 export type DocumentStatus = z.infer<typeof documentStatus>;
 export const paymentMethod = z.enum([

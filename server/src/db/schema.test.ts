@@ -46,6 +46,7 @@ test('every table is audited, but for logs, bookkeeping and positions', () => {
     'audit_values',
     'counters',
     'customer_search',
+    'document_search',
     'inbox_items',
     'intervention_event_values',
     'intervention_events',

@@ -48,6 +48,7 @@ create table documents (
   notification_id uuid,
   paid_on date,
   payment_method text,
+  -- Given at issue. The file of that key is stored a moment later.
   pdf_key uuid,
   version integer not null default 1,
   created_at timestamptz(3) not null default current_moment(),
@@ -58,8 +59,7 @@ create table documents (
   foreign key (company_id, customer_id) references customers,
   foreign key (company_id, intervention_id) references interventions,
   foreign key (company_id, source_id) references documents on delete set null (source_id),
-  foreign key (company_id, pdf_key) references files,
-  check (num_nulls(number, issued_at, imprint) = case status when 'draft' then 3 else 0 end),
+  check (num_nulls(number, issued_at, imprint, pdf_key) = case status when 'draft' then 4 else 0 end),
   check (total_inc_vat = total_ex_vat + total_vat),
   check (status <> 'paid' or paid_on is not null)
 );
@@ -108,7 +108,6 @@ begin
     or (old.status = 'void' and new.status <> 'void')
     or (old.intervention_id is not null and new.intervention_id is distinct from old.intervention_id)
     or (new.source_id is not null and new.source_id is distinct from old.source_id)
-    or new.pdf_key <> old.pdf_key
   then
     raise exception 'an issued document cannot be changed' using errcode = 'insufficient_privilege';
   end if;
@@ -155,8 +154,7 @@ for each row when (old.status <> 'draft') execute function require_erasure();
 create constraint trigger links_erased after update on documents initially deferred
 for each row when (
   old.status <> 'draft' and (
-    old.pdf_key is not null and new.pdf_key is null
-    or old.source_id is not null and new.source_id is null
+    new.pdf_key <> old.pdf_key or old.source_id is not null and new.source_id is null
   )
 ) execute function require_erasure();
 create constraint trigger wording_erased after delete on document_wordings initially deferred

@@ -1,5 +1,5 @@
 import type { Received } from '@aplomb/domain/api/endpoint';
-import { problems } from '@aplomb/domain/api/problem';
+import { found } from '@aplomb/domain/api/problem';
 import type { BillingDocument } from '@aplomb/domain/billing/document';
 import type { documentEndpoints } from '@aplomb/domain/billing/endpoints';
 import { type Mailing, usualMessage } from '@aplomb/domain/billing/letters';
@@ -11,13 +11,17 @@ import { dotted } from '@aplomb/domain/text/dotted';
 import { dayOf } from '@aplomb/domain/time/calendar';
 import { formatsFor } from '@aplomb/domain/time/formats';
 import type { Tenant } from '../../db/tenant';
+import type { Visit } from '../../http/route';
 import { holdCustomer } from '../customers/queries';
 import { readStationery } from '../letterhead/stationery';
 import { composeEmail, type Letter } from '../notifications/emailLayout';
 import { queueMessage } from '../notifications/queue';
-import { saveDocument } from './queries';
+import { ensurePdf } from './pdf';
+import { readDocument, saveDocument } from './queries';
 import { holdFor } from './steps';
 import { words } from './words';
+
+type Sending = Received<typeof documentEndpoints.send>;
 
 async function letterFor(
   tenant: Tenant,
@@ -26,7 +30,6 @@ async function letterFor(
   message?: string,
 ): Promise<Letter> {
   const { language, kind, number, pdfKey, dueOn } = document;
-  if (!pdfKey) throw problems.staleVersion();
   const zone = tenant.company.timeZone;
   const { money, longDate } = formatsFor(language, zone);
   const firm = await readStationery(tenant, language);
@@ -43,14 +46,14 @@ async function letterFor(
     paragraphs: (message || usualMessage(document, mailing, zone)).split(/\n\s*\n/),
     facts,
     footnote: firm.footer,
-    attachments: [{ fileName: `${number}.pdf`, fileKey: pdfKey }],
+    attachments: [{ fileName: `${number}.pdf`, fileKey: found(pdfKey) }],
   };
 }
 
-export async function emailDocument(
+async function queueEmail(
   tenant: Tenant,
   mailing: Mailing,
-  { id, to, message }: Received<typeof documentEndpoints.send>,
+  { id, to, message }: Sending,
 ): Promise<BillingDocument> {
   const { now, company } = tenant;
   const document = await holdFor(tenant, id, mailing);
@@ -74,4 +77,14 @@ export async function emailDocument(
     status: status === 'issued' ? 'sent' : status,
     ...(isReminder ? { remindedAt: now, sentAt: document.sentAt ?? now } : { sentAt: now }),
   });
+}
+
+export async function emailDocument(
+  visit: Visit,
+  mailing: Mailing,
+  input: Sending,
+): Promise<BillingDocument> {
+  const { pdfKey } = await visit.transact((tenant) => readDocument(tenant, input));
+  if (pdfKey) await ensurePdf(visit, pdfKey);
+  return visit.commit((tenant) => queueEmail(tenant, mailing, input));
 }

@@ -1,14 +1,17 @@
 import type { Page, Paging } from '@aplomb/domain/api/paging';
 import type { ListedDocument } from '@aplomb/domain/billing/document';
 import type { BillingFigures, DocumentFilters } from '@aplomb/domain/billing/endpoints';
+import { documentReadings } from '@aplomb/domain/billing/search';
 import { awaitedStatuses } from '@aplomb/domain/billing/standing';
 import { readDecimal } from '@aplomb/domain/text/decimal';
 import { dayOf, inZone, toDay } from '@aplomb/domain/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
+import { isFound, lookUpWords } from '../../db/wordSearch';
 import { selectDocuments, toDocument } from './queries';
 
+const documentWords = { table: 'document_search', key: 'document_id' };
 const awaited = sql<boolean>`status in (${sql.join(awaitedStatuses.map(sql.lit))})`;
 
 function standsAs(
@@ -22,15 +25,16 @@ function standsAs(
   return sql`status = ${status}`;
 }
 
-function matches(q: string): RawBuilder<boolean> {
-  const holds = (column: string): RawBuilder<boolean> =>
-    sql`strpos(lower(unaccent(${sql.ref(column)})), (select lower(unaccent(${q})))) > 0`;
-  return sql`(
-    strpos(number, ${q.toUpperCase()}) > 0
-    or total_inc_vat = ${readDecimal(q)?.toFixed() ?? null}
-    or customer_id in (select id from customers where ${holds('name')})
-    or id in (select id from document_wordings where ${holds('title')} or ${holds('buyerName')})
-  )`;
+async function matching({ db }: Tenant, typed: string): Promise<RawBuilder<boolean>> {
+  const amount = readDecimal(typed)?.abs().toFixed(2);
+  // The index holds a total as `=153.00`, which no typed word can begin.
+  const findings = await lookUpWords(
+    db,
+    documentWords,
+    documentReadings(typed),
+    amount && `=${amount}`,
+  );
+  return isFound('documents.id', documentWords, findings);
 }
 
 export async function listDocuments(
@@ -39,7 +43,7 @@ export async function listDocuments(
 ): Promise<Page<ListedDocument>> {
   let documents = selectDocuments(tenant).where((eb) => eb.and(exact));
   if (status) documents = documents.where(standsAs(status, tenant));
-  if (q) documents = documents.where(matches(q));
+  if (q) documents = documents.where(await matching(tenant, q));
   const page = await readPage(documents, { limit, cursor }, ['listedAt', 'id'], 'desc');
   return { ...page, items: page.items.map((row) => toDocument(row, tenant.language)) };
 }

@@ -1,6 +1,5 @@
 import type { Visit } from '../../http/route';
-import { editionToday } from './issue';
-import { issuedEdition } from './pdf';
+import { editionToday, issuedEdition } from './edition';
 import { printoutOf } from './printout';
 import { readDocument } from './queries';
 

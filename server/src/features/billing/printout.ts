@@ -1,4 +1,3 @@
-import type { BillingDocument } from '@aplomb/domain/billing/document';
 import { kindNames } from '@aplomb/domain/billing/names';
 import { netOf, totalsByRate } from '@aplomb/domain/billing/totals';
 import { unitNames } from '@aplomb/domain/materials/priceList';
@@ -7,16 +6,8 @@ import { type Formats, formatsFor } from '@aplomb/domain/time/formats';
 import type { Printout } from '../../pdf/renderer';
 import type { Shelf } from '../files/storage';
 import { loadPictures } from '../letterhead/stationery';
-import type { Imprint } from './tables';
+import type { Edition } from './edition';
 import { words } from './words';
-
-/** All that a document's PDF is made from. */
-export interface Edition {
-  document: BillingDocument;
-  imprint: Imprint;
-  buyerName: string;
-  buyerDetails: string[];
-}
 
 function factsOf(
   { document, imprint }: Edition,
@@ -30,7 +21,7 @@ function factsOf(
   );
   const references: [Localized, string | null][] = [
     [document.kind === 'credit_note' ? words.cancels : words.quote, imprint.sourceNumber],
-    [words.job, document.interventionNumber],
+    [words.job, imprint.jobNumber],
     [words.orderReference, document.orderReference],
   ];
   return [...dates, ...references].flatMap(([label, value]) =>

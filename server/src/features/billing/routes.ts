@@ -1,5 +1,4 @@
 import { billingEndpoints, documentEndpoints } from '@aplomb/domain/billing/endpoints';
-import { withoutValues } from '../../http/requestLog';
 import { route, slowRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { convertQuote, invoiceJob, planQuote } from './conversions';
@@ -8,7 +7,7 @@ import { emailDocument } from './email';
 import { issueDocument } from './issue';
 import { exportJournal } from './journal';
 import { listDocuments, readFigures } from './list';
-import { buildPdf, withPdf } from './pdf';
+import { buildPdf } from './pdf';
 import { previewDocument } from './preview';
 import { readDocument } from './queries';
 import { acceptQuote, payInvoice, unpayInvoice, voidDocument } from './steps';
@@ -23,20 +22,9 @@ export const billing: Feature = {
     route(documentEndpoints.remove, removeDraft),
     slowRoute(documentEndpoints.preview, previewDocument),
     route(documentEndpoints.invoiceJob, invoiceJob),
-    slowRoute(documentEndpoints.issue, async (visit, input) => {
-      const issued = await visit.commit((acting) => issueDocument(acting, input));
-      // It is issued whatever happens now: if the PDF fails, the queue tries again.
-      return withPdf(visit, issued.id).catch((error: Error) => {
-        visit.request.log.error({ fault: withoutValues(error) }, 'A document’s PDF was not built');
-        return issued;
-      });
-    }),
-    ...(['send', 'remind'] as const).map((mailing) =>
-      slowRoute(documentEndpoints[mailing], async (visit, input) => {
-        await withPdf(visit, input.id);
-        return visit.commit((acting) => emailDocument(acting, mailing, input));
-      }),
-    ),
+    route(documentEndpoints.issue, issueDocument),
+    slowRoute(documentEndpoints.send, (visit, input) => emailDocument(visit, 'send', input)),
+    slowRoute(documentEndpoints.remind, (visit, input) => emailDocument(visit, 'remind', input)),
     route(documentEndpoints.accept, acceptQuote),
     route(documentEndpoints.convert, convertQuote),
     route(documentEndpoints.plan, planQuote),

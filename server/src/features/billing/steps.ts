@@ -9,9 +9,9 @@ import type { Tables } from '../../db/tables';
 import type { Tenant } from '../../db/tenant';
 import { readCustomer } from '../customers/queries';
 import { insertDraft } from './drafts';
-import { editionToday, seal } from './issue';
+import { editionToday, issuedEdition } from './edition';
+import { seal } from './issue';
 import { tellJob } from './jobLink';
-import { issuedEdition } from './pdf';
 import { holdDocument, saveDocument } from './queries';
 
 export async function holdFor(

@@ -16,6 +16,7 @@ export interface Imprint {
   iban: string;
   bic: string;
   sourceNumber: string | null;
+  jobNumber: string | null;
 }
 
 export type Amounts = Omit<Line, 'desc'>;

@@ -8,11 +8,7 @@ import type { Tenant } from '../../db/tenant';
 import { lookUpWords } from '../../db/wordSearch';
 
 const MOST_LOOKALIKES = 3;
-const customerWords = {
-  table: 'customer_search',
-  key: 'customer_id',
-  gather: 'customers_matching',
-};
+const customerWords = { table: 'customer_search', key: 'customer_id' };
 
 /** These customers, in this order. `offset 0` keeps each a look-up by key, whatever the plan. */
 async function listed(

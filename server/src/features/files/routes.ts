@@ -1,10 +1,12 @@
 import { fileEndpoints } from '@aplomb/domain/files/endpoints';
 import { fileTypeFromBuffer } from 'file-type';
 import { slowRoute } from '../../http/route';
+import { ensurePdf } from '../billing/pdf';
 import type { Feature } from '../feature';
 import { readFileFor } from './access';
 import { removeFiles, sweepUnclaimed } from './discard';
 import { readBytes, removeBytes, storeBytes } from './storage';
+import type { StoredFile } from './tables';
 
 export const files: Feature = {
   routes: [
@@ -18,7 +20,9 @@ export const files: Feature = {
       return stored;
     }),
     slowRoute(fileEndpoints.read, async (visit, { key, size }) => {
-      const file = await visit.transact((acting) => readFileFor(acting, key));
+      const find = (): Promise<StoredFile> => visit.transact((acting) => readFileFor(acting, key));
+      // A document has its PDF's key from the moment it is issued, a little before the file.
+      const file = await find().catch(() => ensurePdf(visit, key).then(find));
       const isPicture = file.kind === 'image';
       const body = await readBytes(visit, file.id, isPicture ? size : undefined);
       const picture = isPicture ? await fileTypeFromBuffer(body) : undefined;

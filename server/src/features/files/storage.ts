@@ -36,13 +36,13 @@ function storedName(companyId: string, key: string, size?: Rendition): string {
 export async function storeBytes(
   { services, companyId }: Shelf,
   content: Buffer,
+  id: string = randomUUID(),
 ): Promise<FileFacts> {
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
   const accepted = detected && acceptedTypes[detected.ext];
   if (!accepted) throw fileProblems.unsupported();
 
   const [kind, contentType] = accepted;
-  const id = randomUUID();
   const picture = kind === 'image' ? await makeRenditions(content) : null;
   const writes = [services.files.put(storedName(companyId, id), content)];
   if (picture)

@@ -18,9 +18,9 @@ export type RowChoice = (table: Table) => RawBuilder<unknown> | null;
 const bookkeeping = [
   'announced_bookings',
   'customer_search',
+  'document_search',
   'job_search',
   'sites_to_place',
-  'customer_search',
   'public_keys',
   'sessions',
   'stored_replies',
