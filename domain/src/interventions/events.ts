@@ -17,7 +17,7 @@ export interface Booking {
 export interface EventFacts {
   created: { priority: Priority; booking: Booking };
   /** The office changed the job. `fields` names everything that changed. */
-  changed: { fields: string[]; before: Booking; after: Booking };
+  changed: { fields: string[]; before: Booking; after: Booking; formerSiteId?: string };
   status: { from: Status; to: Status; outcome?: Outcome | null; before: Booking; after: Booking };
   seen: object;
   photo_added: { kind: 'before' | 'after' };

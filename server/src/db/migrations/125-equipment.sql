@@ -51,7 +51,7 @@ create table defects (
   closing_job_id uuid,
   closing_note text not null default '',
   primary key (company_id, id),
-  unique (company_id, intervention_id, reference_code, item_code),
+  unique (company_id, intervention_id, site_id, reference_code, item_code),
   foreign key (company_id, site_id) references sites,
   foreign key (company_id, intervention_id) references interventions,
   foreign key (company_id, closing_job_id) references interventions

@@ -5,11 +5,13 @@ import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
 import { checkStillOpen } from '@aplomb/domain/trades/author';
 import type { Acting } from '../../db/tenant';
+import { holdCustomer, readSite } from '../customers/queries';
 import { noteConflict } from '../field/conflicts';
 import {
   changesAddressee,
   differencesIn,
   planChangesOf,
+  siteBefore,
   unseenChanges,
   withdraws,
 } from '../field/planChanges';
@@ -19,7 +21,12 @@ import { holdJob } from '../interventions/queries';
 interface Crossing {
   conflict: StoredConflict;
   unseen: PlanField[];
+  /** Where the author was sent, if the office has changed the site since. */
+  formerSiteId?: string;
 }
+
+/** Where a capture was made, which the job's own site may no longer be. */
+export type Visited = Pick<Intervention, 'siteId' | 'siteAddress' | 'customerName'>;
 
 /** Lets in the office and anyone who was ever sent to the job, and notes what they did not know. */
 export async function admitWork(
@@ -38,7 +45,15 @@ export async function admitWork(
   // Two people, or two customers, may bear one name.
   const crossed =
     unseen.length > 0 || missed.some((change) => withdrawn || changesAddressee(change));
-  return crossed ? { conflict: await noteConflict(acting, job, missed), unseen } : null;
+  if (!crossed) return null;
+  const conflict = await noteConflict(acting, job, missed);
+  return { conflict, unseen, formerSiteId: siteBefore(missed) };
+}
+
+async function holdFormerSite(acting: Acting, siteId: string): Promise<Visited> {
+  const site = await readSite(acting, siteId);
+  const customer = await holdCustomer(acting, site.customerId);
+  return { siteId, siteAddress: site.address, customerName: customer.name };
 }
 
 /** The one door for everything captured on site: photos, words, readings, materials, signature. */
@@ -46,12 +61,13 @@ export async function holdJobForCapture(
   acting: Acting,
   id: string,
   at?: string,
-): Promise<Intervention> {
+): Promise<{ job: Intervention; visited: Visited }> {
   const job = await holdJob(acting, id);
   const crossing = await admitWork(acting, job, at);
   const late = crossing !== null || (acting.heldVersion ?? job.version) < job.version;
   if (job.status === 'completed' && !late) throw jobProblems.closed(job.status);
-  return job;
+  const elsewhere = crossing?.formerSiteId;
+  return { job, visited: elsewhere ? await holdFormerSite(acting, elsewhere) : job };
 }
 
 /** Stricter than adding: nobody changes or removes what they themselves completed a job with. */

@@ -17,7 +17,7 @@ type ForJob<Capture> = Capture & { interventionId: string };
 
 export async function addPhoto(acting: Acting, input: ForJob<NewPhoto>): Promise<Photo> {
   const { interventionId, kind } = input;
-  const job = await holdJobForCapture(acting, interventionId, input.takenAt);
+  const { job } = await holdJobForCapture(acting, interventionId, input.takenAt);
   const taken = await acting.db
     .selectFrom('photos')
     .select('id')
@@ -41,7 +41,7 @@ export async function addReportEntry(
   input: ForJob<NewReportEntry>,
 ): Promise<ReportEntry> {
   const { interventionId, audioKey } = input;
-  const job = await holdJobForCapture(acting, interventionId, input.createdAt);
+  const { job } = await holdJobForCapture(acting, interventionId, input.createdAt);
   if (audioKey) await attachFile(acting, audioKey, ['audio'], { audience: 'job', interventionId });
   const at = deviceTime(acting, input.createdAt);
   const entry = await acting.db
@@ -62,7 +62,7 @@ export async function addSignature(
   input: ForJob<NewSignature>,
 ): Promise<Signature> {
   const { interventionId } = input;
-  const job = await holdJobForCapture(acting, interventionId, input.signedAt);
+  const { job } = await holdJobForCapture(acting, interventionId, input.signedAt);
   await attachFile(acting, input.imageKey, ['image'], { audience: 'job', interventionId });
   const at = deviceTime(acting, input.signedAt);
   const signature = await acting.db

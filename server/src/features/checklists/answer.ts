@@ -44,7 +44,7 @@ export async function answerChecklist(
   acting: Acting,
   input: Received<typeof checklistEndpoints.answer>,
 ): Promise<JobChecklist> {
-  const { job: held, by } = await beginFieldWrite(acting, input);
+  const { job: held, visited, by } = await beginFieldWrite(acting, input);
   const before = await checklistHeld(acting, held, input);
   const isTouched = (item: { code: string }): boolean =>
     input.items.some(({ code }) => code === item.code);
@@ -63,7 +63,8 @@ export async function answerChecklist(
 
   const touched = after.items.filter(isTouched);
   await storeSheet(acting, job.id, after, 'all');
-  await storeAnswers(acting, job, after.referenceCode, touched);
+  const visit = { interventionId: job.id, siteId: visited.siteId };
+  await storeAnswers(acting, visit, after.referenceCode, touched);
   if (job.nonCompliant !== held.nonCompliant)
     await acting.db
       .updateTable('interventions')
@@ -73,9 +74,12 @@ export async function answerChecklist(
 
   for (const item of touched) {
     const earlier = found(before.items.find(({ code }) => code === item.code));
-    if (item.result === 'nok' || earlier.result === 'nok')
-      await syncDefect(acting, job, after, item);
-    await alertOnDanger(acting, job, earlier, item);
+    // At a site that the job has left, only the author's own answer tells what is there.
+    const own = item.otherAnswers.find(({ authorId }) => authorId === by.user.id);
+    if (visited.siteId !== job.siteId) await syncDefect(acting, visit, after, { ...item, ...own });
+    else if (item.result === 'nok' || earlier.result === 'nok')
+      await syncDefect(acting, visit, after, item);
+    await alertOnDanger(acting, job, visited, earlier, item);
   }
 
   const { referenceCode, names, outcome } = after;

@@ -4,7 +4,6 @@ import {
   type JobChecklist,
 } from '@aplomb/domain/checklists/checklist';
 import { withOutcome } from '@aplomb/domain/checklists/outcome';
-import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { Tenant } from '../../db/tenant';
 import type { Sheet, StoredAnswer } from './tables';
 
@@ -36,7 +35,6 @@ function filledIn(
 
 export function assembleChecklists(
   tenant: Tenant,
-  job: Intervention,
   rows: ChecklistRows,
   coming: Sheet[],
 ): JobChecklist[] {

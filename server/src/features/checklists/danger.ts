@@ -3,6 +3,7 @@ import { describeValue } from '@aplomb/domain/checklists/names';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { both, inEachLanguage } from '@aplomb/domain/text/localized';
 import type { Acting } from '../../db/tenant';
+import type { Visited } from '../captures/admission';
 import { recordEvent } from '../interventions/events';
 import { notifyStaff, OFFICE } from '../notifications/staff';
 
@@ -14,6 +15,7 @@ function dangerIn(item: ChecklistItem): ItemAnswer | undefined {
 export async function alertOnDanger(
   acting: Acting,
   job: Intervention,
+  { customerName, siteAddress }: Visited,
   before: ChecklistItem,
   item: ChecklistItem,
 ): Promise<void> {
@@ -28,12 +30,12 @@ export async function alertOnDanger(
   });
   await notifyStaff(acting, OFFICE, {
     template: 'danger',
-    title: both(`Danger at ${job.customerName}`, `Danger chez ${job.customerName}`),
+    title: both(`Danger at ${customerName}`, `Danger chez ${customerName}`),
     body: inEachLanguage((language) =>
       [
         item.labels[language],
         describeValue({ ...item, ...danger }, language),
-        job.siteAddress,
+        siteAddress,
         acting.user.name,
       ]
         .filter(Boolean)

@@ -4,10 +4,9 @@ import {
   type InstrumentChoice,
   itemAnswer,
 } from '@aplomb/domain/checklists/checklist';
-import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/expressions';
-import type { Tenant } from '../../db/tenant';
+import type { Acting, Tenant } from '../../db/tenant';
 
 export function listInstruments({ db }: Tenant): Promise<InstrumentChoice[]> {
   return db
@@ -24,16 +23,15 @@ export async function readInstrument(tenant: Tenant, id: string): Promise<Instru
 
 /** Makes the stored answers to these items match the items: the one that counts, and colleagues'. */
 export async function storeAnswers(
-  { db }: Tenant,
-  job: Intervention,
+  { db, user }: Acting,
+  visit: { interventionId: string; siteId: string },
   referenceCode: string,
   items: ChecklistItem[],
 ): Promise<void> {
   const rows = items.flatMap((item) =>
     [item, ...item.otherAnswers].map((answer) => ({
       ...itemAnswer.parse(answer),
-      interventionId: job.id,
-      siteId: job.siteId,
+      ...visit,
       referenceCode,
       code: item.code,
       counts: answer === item,
@@ -50,15 +48,18 @@ export async function storeAnswers(
     .onConflict((conflict) =>
       conflict
         .columns(['companyId', 'interventionId', 'referenceCode', 'code', 'authorId'])
-        .doUpdateSet(
-          Object.fromEntries(replaced.map((column) => [column, sql.ref(`excluded.${column}`)])),
-        ),
+        .doUpdateSet({
+          ...Object.fromEntries(replaced.map((column) => [column, sql.ref(`excluded.${column}`)])),
+          // A colleague's answer stays at the site where they gave it.
+          siteId: sql`case excluded.author_id when ${user.id} then excluded.site_id
+            else checklist_answers.site_id end`,
+        }),
     )
     .returning('id')
     .execute();
   await db
     .deleteFrom('checklistAnswers')
-    .where('interventionId', '=', job.id)
+    .where('interventionId', '=', visit.interventionId)
     .where('referenceCode', '=', referenceCode)
     .where('code', '=', anyOf(items.map(({ code }) => code)))
     .where((eb) => eb.not(eb('id', '=', anyOf(kept.map(({ id }) => id)))))

@@ -51,7 +51,13 @@ export async function removeSite(
 ): Promise<Record<string, never>> {
   const { db } = tenant;
   await holdCustomer(tenant, (await readSite(tenant, id)).customerId);
-  for (const table of ['interventions', 'equipment', 'maintenancePlans'] as const) {
+  for (const table of [
+    'interventions',
+    'equipment',
+    'maintenancePlans',
+    'defects',
+    'checklistAnswers',
+  ] as const) {
     const used = await db
       .selectFrom(table)
       .select('id')

@@ -21,14 +21,14 @@ export function listDefects(
   return readPage(query, paging, ['openedAt', 'id'], 'desc');
 }
 
-/** A not-ok item opens a defect. Corrected during the same job, it leaves none behind. */
+/** A not-ok item opens a defect. Corrected during the same visit, it leaves none behind. */
 export async function syncDefect(
   { db, now }: Tenant,
-  job: Intervention,
+  visit: Pick<Defect, 'interventionId' | 'siteId'>,
   { referenceCode, trade }: JobChecklist,
   item: ChecklistItem,
 ): Promise<void> {
-  const key = { interventionId: job.id, referenceCode, itemCode: item.code };
+  const key = { ...visit, referenceCode, itemCode: item.code };
   if (item.result !== 'nok') {
     await db
       .deleteFrom('defects')
@@ -42,7 +42,6 @@ export async function syncDefect(
     .insertInto('defects')
     .values({
       ...key,
-      siteId: job.siteId,
       trade,
       labels,
       comment,
@@ -51,7 +50,7 @@ export async function syncDefect(
     })
     .onConflict((conflict) =>
       conflict
-        .columns(['companyId', 'interventionId', 'referenceCode', 'itemCode'])
+        .columns(['companyId', 'interventionId', 'siteId', 'referenceCode', 'itemCode'])
         .doUpdateSet({ labels, comment, severity }),
     )
     .execute();
@@ -94,8 +93,8 @@ export async function closeDefectOnJob(
   acting: Acting,
   closing: Received<typeof defectEndpoints.closeOnJob>,
 ): Promise<Defect> {
-  const job = await holdJobForCapture(acting, closing.interventionId, closing.at);
+  const { job, visited } = await holdJobForCapture(acting, closing.interventionId, closing.at);
   const { siteId } = await readDefect(acting, closing.id);
-  if (siteId !== job.siteId) throw problems.notFound();
+  if (siteId !== visited.siteId) throw problems.notFound();
   return close(acting, job, closing, job.id);
 }

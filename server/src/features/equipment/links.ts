@@ -1,5 +1,10 @@
+import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tenant } from '../../db/tenant';
 import type { EventListener } from '../interventions/events';
+
+const standsAt = (siteId: string): RawBuilder<boolean> =>
+  sql`equipment_id in (select id from equipment where site_id = ${siteId})`;
 
 export async function linkEquipment(
   { db }: Tenant,
@@ -15,18 +20,23 @@ export async function linkEquipment(
 
 export async function copyEquipmentLinks(
   tenant: Tenant,
-  fromJobId: string,
-  toJobId: string,
+  from: Intervention,
+  to: Intervention,
 ): Promise<void> {
   const links = await tenant.db
     .selectFrom('jobEquipment')
     .select('equipmentId')
-    .where('interventionId', '=', fromJobId)
+    .where('interventionId', '=', from.id)
+    .where(standsAt(to.siteId))
     .execute();
-  for (const { equipmentId } of links) await linkEquipment(tenant, toJobId, equipmentId);
+  for (const { equipmentId } of links) await linkEquipment(tenant, to.id, equipmentId);
 }
 
 export const unlinkOnSiteChange: EventListener = async ({ db }, job, event) => {
-  if (event.type === 'changed' && event.facts.fields.includes('siteId'))
-    await db.deleteFrom('jobEquipment').where('interventionId', '=', job.id).execute();
+  if (event.type !== 'changed' || !event.facts.formerSiteId) return;
+  await db
+    .deleteFrom('jobEquipment')
+    .where('interventionId', '=', job.id)
+    .where((eb) => eb.not(standsAt(job.siteId)))
+    .execute();
 };

@@ -18,18 +18,18 @@ export async function saveEquipmentOnJob(
   acting: Acting,
   { interventionId, at, ...details }: Received<typeof equipmentEndpoints.saveOnJob>,
 ): Promise<Equipment> {
-  const job = await holdJobForCapture(acting, interventionId, at);
+  const { job, visited } = await holdJobForCapture(acting, interventionId, at);
   const known = await acting.db
     .selectFrom('equipment')
     .select(['siteId', 'editedBy'])
     .where('id', '=', details.id)
     .executeTakeFirst();
-  if (known && known.siteId !== job.siteId) throw problems.notFound();
+  if (known && known.siteId !== visited.siteId) throw problems.notFound();
   checkMayReplace(job, acting, known?.editedBy);
 
   const piece = known
     ? await updateEquipment(acting, details)
-    : await createEquipment(acting, { ...details, siteId: job.siteId });
+    : await createEquipment(acting, { ...details, siteId: visited.siteId });
   await linkEquipment(acting, job.id, piece.id);
   await recordEvent(acting, job, {
     type: 'equipment_changed',
@@ -44,9 +44,9 @@ export async function setEquipmentLink(
   acting: Acting,
   { interventionId, id, linked, at }: Received<typeof equipmentEndpoints.link>,
 ): Promise<Record<string, never>> {
-  const job = await holdJobForCapture(acting, interventionId, at);
+  const { job, visited } = await holdJobForCapture(acting, interventionId, at);
   const piece = await readEquipment(acting, { id });
-  if (piece.siteId !== job.siteId) throw problems.notFound();
+  if (piece.siteId !== visited.siteId) throw problems.notFound();
 
   if (linked) await linkEquipment(acting, job.id, id);
   else

@@ -18,7 +18,7 @@ export async function haltJob(
   acting: Acting,
   { interventionId, reason, at }: { interventionId: string; reason: string; at: string },
 ): Promise<void> {
-  const job = await holdJobForCapture(acting, interventionId, at);
+  const { job } = await holdJobForCapture(acting, interventionId, at);
   const { name } = acting.user;
   await recordEvent(acting, job, { type: 'halted', facts: {}, note: reason, at });
   await notifyStaff(acting, OFFICE, {

@@ -38,6 +38,13 @@ export function changesAddressee(change: PlanChange): boolean {
   );
 }
 
+/** The job's site before these changes, if any of them moved it. */
+export function siteBefore(changes: PlanChange[]): string | undefined {
+  return changes
+    .flatMap((change) => (change.type === 'changed' ? change.facts.formerSiteId : []))
+    .find(Boolean);
+}
+
 export function withdraws({ facts }: PlanChange, userId: string): boolean {
   return facts.before.technicianId === userId && facts.after.technicianId !== userId;
 }

@@ -4,7 +4,6 @@ import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { anyOf } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
 import { capturesOf } from '../captures/queries';
-import { sheetsByJob } from '../checklists/sheets';
 import { tradeWorkOf } from '../trades/jobWork';
 import { readableBy } from './access';
 import { selectJobs } from './queries';
@@ -25,22 +24,14 @@ export async function recordsOf<Job extends Intervention>(
     .where('id', '=', anyOf(jobs.map((job) => job.siteId)))
     .execute();
   const captures = await capturesOf(tenant, jobs);
-  const sheets = await sheetsByJob(
-    tenant,
-    jobs.filter((job) => !job.arrivedAt),
-  );
-
-  const records = [];
-  for (const job of jobs) {
-    records.push({
-      ...job,
-      customer: found(customers.find(({ id }) => id === job.customerId)),
-      site: found(sites.find(({ id }) => id === job.siteId)),
-      ...captures(job),
-      ...(await tradeWorkOf(tenant, job, sheets.get(job.id) ?? [])),
-    });
-  }
-  return records;
+  const tradeWork = await tradeWorkOf(tenant, jobs);
+  return jobs.map((job) => ({
+    ...job,
+    customer: found(customers.find(({ id }) => id === job.customerId)),
+    site: found(sites.find(({ id }) => id === job.siteId)),
+    ...captures(job),
+    ...tradeWork(job),
+  }));
 }
 
 export async function recordOf(tenant: Tenant, job: Intervention): Promise<JobRecord> {

@@ -53,9 +53,10 @@ export async function updateJob(
   });
 
   const shown = fields.map((field) => shownAs[field] ?? field);
+  const formerSiteId = fields.includes('siteId') ? before.siteId : undefined;
   await recordEvent(tenant, job, {
     type: 'changed',
-    facts: { fields, before: bookingOf(before), after: bookingOf(job) },
+    facts: { fields, before: bookingOf(before), after: bookingOf(job), formerSiteId },
     changes: Object.fromEntries(
       shown.map((field) => [field, { from: before[field], to: job[field] }]),
     ),

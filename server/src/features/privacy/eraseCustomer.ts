@@ -31,6 +31,7 @@ const ofItsJobs = [
   'conflicts',
   'interventionEventValues',
 ] as const;
+const ofItsSites = ['defects', 'checklistAnswers'] as const;
 const ofTheCustomer = ['maintenancePlans', 'equipment'] as const;
 
 interface Reach {
@@ -107,6 +108,8 @@ async function deleteRows({ db }: Tenant, { id, jobIds }: Reach): Promise<void> 
     .execute();
   for (const table of ofItsJobs)
     await db.deleteFrom(table).where('interventionId', '=', anyOf(jobIds)).execute();
+  const sites = db.selectFrom('sites').select('id').where('customerId', '=', id);
+  for (const table of ofItsSites) await db.deleteFrom(table).where('siteId', 'in', sites).execute();
   for (const table of ofTheCustomer)
     await db.deleteFrom(table).where('customerId', '=', id).execute();
 }

@@ -1,8 +1,7 @@
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { Authorship } from '@aplomb/domain/trades/author';
 import type { Acting } from '../../db/tenant';
-import { holdJobForCapture } from '../captures/admission';
-import { sheetsFromCatalogue } from '../checklists/sheets';
+import { holdJobForCapture, type Visited } from '../captures/admission';
 import { deviceTime } from '../interventions/events';
 import { type TradeWork, tradeWorkOf } from './jobWork';
 
@@ -10,11 +9,12 @@ import { type TradeWork, tradeWorkOf } from './jobWork';
 export async function beginFieldWrite(
   acting: Acting,
   { interventionId, at }: { interventionId: string; at?: string },
-): Promise<{ job: Intervention & TradeWork; by: Authorship }> {
-  const job = await holdJobForCapture(acting, interventionId, at);
-  const coming = job.arrivedAt ? [] : await sheetsFromCatalogue(acting, job);
+): Promise<{ job: Intervention & TradeWork; visited: Visited; by: Authorship }> {
+  const { job, visited } = await holdJobForCapture(acting, interventionId, at);
+  const workOf = await tradeWorkOf(acting, [job]);
   return {
-    job: { ...job, ...(await tradeWorkOf(acting, job, coming)) },
+    job: { ...job, ...workOf(job) },
+    visited,
     by: { user: acting.user, at: deviceTime(acting, at) },
   };
 }

@@ -33,7 +33,7 @@ export const draftFollowUp: EventListener = async (tenant, job, event) => {
     description,
     followsId: job.id,
   });
-  await copyEquipmentLinks(tenant, job.id, draft.id);
+  await copyEquipmentLinks(tenant, job, draft);
   await recordEvent(tenant, job, {
     type: 'follow_up_drafted',
     facts: { interventionId: draft.id, number: draft.number },
