@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: night },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' } }],
+    'expo-router',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: night }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',

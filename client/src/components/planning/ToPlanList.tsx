@@ -16,7 +16,7 @@ import { useWindowSize } from '@/context/useWindowSize';
 import type { Planning } from '@/controllers/planning/usePlanning';
 import { useFormats } from '@/i18n/useFormats';
 import { followsDrag, useDrag } from './calendar/drag';
-import { DragSource } from './calendar/DragSource';
+import { useCalendarChunk } from './useCalendarChunk';
 
 function WhyWaiting({ job, today }: { job: Intervention; today: string }): ReactNode {
   const { t } = useTranslation('planning');
@@ -36,6 +36,7 @@ function WhyWaiting({ job, today }: { job: Intervention; today: string }): React
 function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }): ReactNode {
   const { duration } = useFormats();
   const { desk } = useWindowSize();
+  const DragSource = useCalendarChunk().data?.DragSource;
   const held = useDrag((drag) => drag.grip?.job.id === job.id);
   const select = (): void => {
     if (followsDrag()) return;
@@ -58,7 +59,7 @@ function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }
       </Row>
     </ListRow>
   );
-  if (!desk) return row;
+  if (!desk || !DragSource) return row;
   return (
     <DragSource
       gripAt={() => ({ job, offsetMs: 0, resizing: false })}

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { OfficeHistory } from '@/components/history/OfficeHistory';
+import { signedInScreen } from '@/device/screens';
 
-export default function History(): ReactNode {
-  const { t } = useTranslation('history');
-  return <OfficeHistory title={t('title')} />;
-}
+export default signedInScreen('History');

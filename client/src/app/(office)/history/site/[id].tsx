@@ -1,21 +1,3 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SiteDefects } from '@/components/equipment/SiteDefects';
-import { SiteEquipment } from '@/components/equipment/SiteEquipment';
-import { OfficeHistory } from '@/components/history/OfficeHistory';
-import { SiteCard } from '@/components/history/SiteCard';
+import { signedInScreen } from '@/device/screens';
 
-export default function SiteHistory(): ReactNode {
-  const { t } = useTranslation('history');
-  const router = useRouter();
-  const { id: siteId } = useLocalSearchParams<{ id: string }>();
-  const pinned = (
-    <>
-      <SiteCard siteId={siteId} />
-      <SiteDefects siteId={siteId} />
-      <SiteEquipment siteId={siteId} onOpen={({ id }) => router.push(`/history/equipment/${id}`)} />
-    </>
-  );
-  return <OfficeHistory title={t('siteTitle')} subject={{ siteId }} pinned={pinned} />;
-}
+export default signedInScreen('SiteHistory');

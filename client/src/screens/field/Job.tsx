@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DefectsNotice } from '@/components/equipment/DefectsNotice';
+import { ActionDock } from '@/components/job/ActionDock';
+import { JobEnding } from '@/components/job/JobEnding';
+import { JobSummary } from '@/components/job/JobSummary';
+import { PartPanel } from '@/components/job/PartPanel';
+import { type JobPart, jobParts, PartTabs } from '@/components/job/PartTabs';
+import { ReportActions } from '@/components/reports/ReportActions';
+import { Columns } from '@/components/shared/Columns';
+import { Notice } from '@/components/shared/Notice';
+import { Column } from '@/components/shared/Stack';
+import { Loaded } from '@/components/shared/States';
+import { Screen } from '@/components/shell/Screen';
+import { ConflictBanners } from '@/components/sync/ConflictBanners';
+import { ConflictReview } from '@/components/sync/ConflictReview';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { RunningBreak } from '@/components/today/DayHeadline';
+import { useFieldJob } from '@/controllers/field/useFieldJob';
+import { useAddressState } from '@/controllers/shared/useAddressState';
+
+export function Job(): ReactNode {
+  const { t } = useTranslation('field');
+  const { remote, workable, withdrawn } = useFieldJob();
+  const [{ tab }, setAddress] = useAddressState<'tab'>();
+  const part = jobParts.find((name) => name === tab) ?? 'photos';
+  const show = (next: JobPart): void => setAddress({ tab: next });
+  return (
+    <Screen
+      title={remote.data?.number ?? t('job')}
+      back="/today"
+      maxWidth={1080}
+      dock={workable && remote.data && <ActionDock job={remote.data} onShowPart={show} />}
+    >
+      <SyncBanner />
+      <RunningBreak />
+      <Loaded remote={remote}>
+        {(job) => (
+          <Columns key={job.id} min={380}>
+            <Column>
+              {withdrawn && <Notice text={t('withdrawn')} />}
+              <ConflictBanners jobId={job.id} />
+              <ConflictReview job={job} />
+              <JobSummary job={job} workable={workable} />
+              {workable && part !== 'checklist' && (
+                <DefectsNotice job={job} onPress={() => show('checklist')} />
+              )}
+              <JobEnding job={job} />
+              <ReportActions job={job} />
+            </Column>
+            <Column>
+              <PartTabs job={job} shown={part} onShow={show} />
+              <PartPanel part={part} job={job} editable={workable} />
+            </Column>
+          </Columns>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
