@@ -25,6 +25,7 @@ test('a site that could not be placed gets its pin by hand', async ({ firm, open
   await expect(page.getByText('Not on the map')).toBeVisible();
   await button(page, 'Place the pin').click();
   await page.getByLabel('Go to a town or a street').fill('Nantes');
+  await expect(page.getByText(/The map shows .*Nantes/)).toBeVisible();
   const map = page.getByRole('group', { name: 'Map' });
   await expect(map.getByText('Nantes').first()).toBeVisible();
   await map.click();

@@ -113,5 +113,11 @@ export const customers = {
     'Appuyez sur la carte à l’endroit de l’entrée.',
   ],
   findPlace: ['Go to a town or a street', 'Aller à une commune ou une rue'],
+  orMoveMap: ['Or drag and zoom the map.', 'Ou déplacez et zoomez la carte.'],
+  showingPlace: ['The map shows {{place}}.', 'La carte montre {{place}}.'],
+  noSuchPlace: [
+    'No place found. Try the town or the postcode.',
+    'Lieu introuvable. Essayez la commune ou le code postal.',
+  ],
   fromAddress: ['Use the address', 'Utiliser l’adresse'],
 } as const satisfies Wording;

@@ -13,13 +13,19 @@ declare module 'i18next' {
   }
 }
 
+/** French sets a space beside these marks, and a line must not break there. */
+const unbroken = (text: string): string => text.replace(/ (?=[:;?!»%])|(?<=«) /g, '\u00A0');
+
 function resourcesIn(language: Language): Record<string, Record<string, string>> {
   const column = languages.indexOf(language);
   return Object.fromEntries(
     Object.entries(namespaces).map(([name, wording]) => [
       name,
       Object.fromEntries(
-        Object.entries<readonly string[]>(wording).map(([key, pair]) => [key, pair[column] ?? key]),
+        Object.entries<readonly string[]>(wording).map(([key, pair]) => [
+          key,
+          unbroken(pair[column] ?? key),
+        ]),
       ),
     ]),
   );

@@ -8,6 +8,7 @@ import { Notice } from '@/components/shared/Notice';
 import { SearchBox } from '@/components/shared/SearchBox';
 import { Sheet } from '@/components/shared/Sheet';
 import { Row } from '@/components/shared/Stack';
+import { Text } from '@/components/shared/Text';
 import { useWindowSize } from '@/context/useWindowSize';
 import { usePinPlacing } from '@/controllers/customers/usePinPlacing';
 import { siteMarker } from './siteMarker';
@@ -15,7 +16,10 @@ import { siteMarker } from './siteMarker';
 export function PinSheet({ site, onClose }: { site: Site; onClose(): void }): ReactNode {
   const { t } = useTranslation(['customers', 'common']);
   const { height } = useWindowSize();
-  const { pin, place, frame, destination, typed, setTyped, save } = usePinPlacing(site, onClose);
+  const { pin, place, frame, destination, notFound, typed, setTyped, save } = usePinPlacing(
+    site,
+    onClose,
+  );
   const shown = pin ?? pointAt(site.lat, site.lng);
   const buttons = (
     <Row wrap justify="flex-end">
@@ -29,6 +33,11 @@ export function PinSheet({ site, onClose }: { site: Site; onClose(): void }): Re
     <Sheet title={t('placePin')} width={820} footer={buttons} onClose={onClose}>
       <Notice tone="blue" title={site.address} text={t('pinHint')} />
       <SearchBox label={t('findPlace')} value={typed} onChange={setTyped} />
+      <Text variant="small" numberOfLines={1} aria-live="polite">
+        {destination
+          ? t('showingPlace', { place: destination })
+          : t(notFound ? 'noSuchPlace' : 'orMoveMap')}
+      </Text>
       <MapView
         key={destination}
         frame={frame}

@@ -12,6 +12,7 @@ interface PinPlacing {
   frame: Point[] | undefined;
   /** Changes when a search leads somewhere else. */
   destination: string | undefined;
+  notFound: boolean;
   typed: string;
   setTyped(typed: string): void;
   place(point: Point): void;
@@ -24,9 +25,10 @@ export function usePinPlacing(site: Site, onSaved: () => void): PinPlacing {
   const [pin, place] = useState<Point | null>(null);
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim(), 300);
-  const sought = useRemote(addressEndpoints.search, q ? { q, limit: 1 } : null, {
+  const found = useRemote(addressEndpoints.search, q ? { q, limit: 1 } : null, {
     keepPrevious: true,
-  }).data?.items[0];
+  }).data?.items;
+  const sought = found?.[0];
   const others = useRemote(siteEndpoints.list, saved ? null : { limit: 30 }).data?.items;
   const centre = sought ?? saved;
   return {
@@ -35,6 +37,7 @@ export function usePinPlacing(site: Site, onSaved: () => void): PinPlacing {
     typed,
     setTyped,
     destination: sought?.label,
+    notFound: Boolean(q) && found?.length === 0,
     frame: centre ? [centre] : others?.flatMap(({ lat, lng }) => pointAt(lat, lng) ?? []),
     save: async (point) => {
       await change(siteEndpoints.update, {

@@ -1,4 +1,4 @@
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, startTransition, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps, View } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { Spot } from './drag';
@@ -73,12 +73,13 @@ export function useViewport(): [Viewport, Wiring] {
     },
     onScrollAcross: ({ nativeEvent: { contentOffset } }) => {
       offset.current.x = contentOffset.x;
-      setLeft(inSteps(contentOffset.x));
+      // As a transition, new cells are drawn between frames and never hold one up.
+      startTransition(() => setLeft(inSteps(contentOffset.x)));
     },
     onScrollDown: ({ nativeEvent: { contentOffset } }) => {
       offset.current.y = contentOffset.y;
       scrollY.set(contentOffset.y);
-      setTop(inSteps(contentOffset.y));
+      startTransition(() => setTop(inSteps(contentOffset.y)));
     },
   };
   return [viewport, wiring];
