@@ -1,4 +1,10 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  type KyselyPlugin,
+  PostgresDialect,
+  type PostgresPoolClient,
+} from 'kysely';
 import type pg from 'pg';
 import type { Tables } from './tables';
 
@@ -18,21 +24,52 @@ function statementName(text: string, values: unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
+const camelCase = new CamelCasePlugin();
+const snakeCaseQueries: KyselyPlugin = {
+  transformQuery: (query) => camelCase.transformQuery(query),
+  transformResult: async ({ result }) => result,
+};
+
+/** Names the columns once a result. Kysely's plugin would rebuild each row, key by key. */
+async function run(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<pg.QueryResult> {
+  const name = statementName(text, values);
+  const { command, rowCount, oid, fields, rows } = await client.query({
+    text,
+    values,
+    name,
+    rowMode: 'array',
+  });
+  const keys = fields.map((field) =>
+    field.name.replace(/_./g, (pair) => pair.slice(1).toUpperCase()),
+  );
+  const blank: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
+  const toRow = (cells: unknown[]): object => {
+    const row = { ...blank };
+    keys.forEach((key, index) => (row[key] = cells[index]));
+    return row;
+  };
+  // Taken out, since pg's result lingers until a full collection, and every row read would with it.
+  return { command, rowCount, oid, fields, rows: rows.splice(0).map(toRow) };
+}
+
 /** A query builder that stays on one connection, and so inside its transaction. */
 export function builderOn(client: pg.PoolClient): Db {
   const known = builders.get(client);
   if (known) return known;
 
   const held = {
-    query: (text: string, values: unknown[]) =>
-      client.query({ text, values, name: statementName(text, values) }),
+    query: (text: string, values: unknown[]) => run(client, text, values),
     release: () => undefined,
   } as unknown as PostgresPoolClient;
   const builder = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: { connect: async () => held, end: async () => undefined },
     }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [snakeCaseQueries],
   });
   builders.set(client, builder);
   return builder;

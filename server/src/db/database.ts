@@ -10,10 +10,18 @@ export interface Database {
   close(): Promise<void>;
 }
 
+const IDLE_MS = 10 * 60_000;
+
+/** From `2027-01-07 14:05:00.12+00`. Going through a Date takes a tenth of a list's time. */
+function isoInstant(utc: string): string {
+  const milliseconds = utc.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${utc.slice(0, 10)}T${utc.slice(11, 19)}.${milliseconds}Z`;
+}
+
 const { builtins } = pg.types;
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, (day) => day);
-types.setTypeParser(builtins.TIMESTAMPTZ, (instant) => new Date(instant).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, isoInstant);
 types.setTypeParser(builtins.INT8, Number);
 
 function openPool(url: string, log: Logger, role?: string): pg.Pool {
@@ -23,6 +31,8 @@ function openPool(url: string, log: Logger, role?: string): pg.Pool {
     types,
     options,
     connectionTimeoutMillis: 20_000,
+    // A connection's plans end with it, so it outlasts the pauses of a small office.
+    idleTimeoutMillis: IDLE_MS,
   });
   // An unheard error event would end the process; the query that was running fails by itself.
   const report = (error: Error): void =>

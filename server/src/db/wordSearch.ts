@@ -1,9 +1,6 @@
+import { found } from '@aplomb/domain/api/problem';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from './connection';
-
-const SAMPLE_SIZE = 200;
-const COMMON_FROM = 4;
-const MOST_GATHERED = 5000;
 
 /** A table of `words`, and its column of ids. */
 interface WordIndex {
@@ -28,23 +25,11 @@ export async function lookUpWords(
   readings: string[][],
   exact?: string,
 ): Promise<Findings> {
-  const nothing = { wanted: '', ids: '{}' };
-  if (readings.length === 0) return nothing;
-  const queries = readings.map((words) => sql`search_query(${words.join(' ')})`);
-  if (exact) queries.push(sql`quote_literal(${exact}::text)::tsquery`);
-
-  // Ids are random, so the first few make a fair sample.
+  const phrases = readings.map((words) => words.join(' '));
   const { rows } = await sql<Findings>`
-    with typed as materialized (select ${sql.join(queries, sql` || `)} as wanted)
-    select wanted::text, case when (
-      select count(*) < ${sql.lit(COMMON_FROM)}
-      from (
-        select words from ${sql.table(table)} order by ${sql.ref(key)} limit ${sql.lit(SAMPLE_SIZE)}
-      ) as sample
-      where words @@ wanted
-    ) then ids_matching(${table}, ${key}, wanted, ${sql.lit(MOST_GATHERED)})::text end as ids
-    from typed`.execute(db);
-  return rows[0] ?? nothing;
+    select wanted::text, ids::text
+    from look_up_words(${table}, ${key}, ${phrases}, ${exact ?? null})`.execute(db);
+  return found(rows[0]);
 }
 
 /** The condition that `column`, of the table that the index describes, is among the findings. */

@@ -19,7 +19,8 @@ interface Sheet<Item> {
 // Without this mark, Excel reads UTF-8 as the computer's own code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 const NEWLINE = '\r\n';
-const ROWS_AT_ONCE = 500;
+// Few enough that a page is let go while the collector still counts it as young.
+const ROWS_AT_ONCE = 200;
 // A plain number below zero is no formula, and keeps its sign.
 const formulaStart = /^(?!-\d+([.,]\d+)?$)(\s*[=+\-@]|[\t\r])/;
 

@@ -11,8 +11,9 @@ return coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now()
 create procedure isolate(company_table regclass) language plpgsql as $$
 begin
   execute format('alter table %s enable row level security', company_table);
+  -- As a subquery, the company is read once a statement rather than once a row.
   execute format(
-    'create policy own_company on %s using (company_id = current_company())', company_table
+    'create policy own_company on %s using (company_id = (select current_company()))', company_table
   );
 end $$;
 

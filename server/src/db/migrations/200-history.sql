@@ -3,6 +3,9 @@ create index on interventions (company_id, technician_id, listed_at, id);
 create index on interventions (company_id, customer_id, listed_at, id);
 create index on interventions (company_id, site_id, listed_at, id);
 create index on interventions (company_id, listed_at, id) where non_compliant;
+-- Tells a return visit without reading the site's other jobs.
+create index on interventions (company_id, site_id, type, completed_at, id)
+where completed_at is not null;
 
 create table job_notes (
   company_id uuid not null default current_company(),

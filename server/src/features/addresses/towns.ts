@@ -30,7 +30,7 @@ const EUROPE = /^Europe\/|Nicosia|Famagusta|Canary|Madeira|Azores|Reykjavik/;
 
 function addTo<Value>(index: Map<string, Value[]>, key: string, value: Value): void {
   const values = index.get(key) ?? [];
-  if (!values.includes(value)) index.set(key, [...values, value]);
+  if (!values.includes(value)) index.set(key, values.concat([value]));
 }
 
 const keyOf = (name: string): string => spell(name).join('');

@@ -123,23 +123,35 @@ test('filters combine, and days are those of the company’s zone', async () => 
   expect(await idsOf({ type: 'gas', status: 'cancelled' })).toEqual([]);
 });
 
-test('a common word pages through every job once, even when they share a start', async () => {
-  const booked = [];
-  for (let count = 0; count < 7; count++)
-    booked.push(
-      await firm.book(null, {
-        siteId: other.site.id,
-        title: 'Ramonage',
-        plannedStart: '2023-05-02T08:00:00Z',
-      }),
+// A word counts as common when it is in the sample, which is made of the lowest ids.
+test.each([
+  ['rare', 'Ramonage', 'ffff'],
+  ['common', 'Vidange', '0000'],
+])(
+  'a %s word pages through every job once, even when they share a start',
+  async (_, title, idStart) => {
+    const booked = [];
+    for (let count = 0; count < 7; count++)
+      booked.push(
+        await firm.book(null, {
+          siteId: other.site.id,
+          id: idStart + randomUUID().slice(4),
+          title,
+          plannedStart: '2023-05-02T08:00:00Z',
+        }),
+      );
+    const first = await list({ q: title, limit: 4 });
+    const second = await list({ q: title, limit: 4, cursor: first.nextCursor });
+    expect(second.nextCursor).toBeNull();
+    expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(
+      booked.map(({ id }) => id).sort(),
     );
-  const first = await list({ q: 'ramon', limit: 4 });
-  const second = await list({ q: 'ramon', limit: 4, cursor: first.nextCursor });
-  expect(second.nextCursor).toBeNull();
-  expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(
-    booked.map(({ id }) => id).sort(),
-  );
-});
+
+    const { id } = await firm.book(null, { title, description: `Zinc${idStart}` });
+    await firm.book(null, { description: `Zinc${idStart}` });
+    expect(await idsOf({ q: `${title} zinc${idStart}` })).toEqual([id]);
+  },
+);
 
 test('search follows an edit, a rename, a new address and an erasure', async () => {
   const customer = await firm.addCustomer({ name: 'Garage Dumas', phone: null });
