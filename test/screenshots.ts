@@ -1,33 +1,48 @@
+import { mkdir } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { launchOptions, signedInState } from './support/chromium';
+import { impose } from './support/conditions';
 import { openScreen, startDemo } from './support/demo';
+import { createFirm } from './support/firm';
 
-// Draws the README's pictures. With `--all FOLDER`, every screen at `--widths` in `--locale` instead.
+// Draws the README's pictures. With `--all FOLDER`, it draws every role's screens instead, at
+// `--widths`, in `--languages` and `--states` (full, empty, long, loading, failed, offline).
 const { values } = parseArgs({
   options: {
     all: { type: 'string' },
     widths: { type: 'string', default: '360,390,820,1440' },
-    locale: { type: 'string', default: 'en-GB' },
+    languages: { type: 'string', default: 'en' },
+    states: { type: 'string', default: 'full' },
+    only: { type: 'string', default: '' },
   },
 });
 const { server, people, screens } = await startDemo();
 const browser = await chromium.launch(launchOptions);
 
-async function shoot(who: string, paths: string[], width: number): Promise<Buffer[]> {
-  const storageState = people[who] ? await signedInState(server.url, people[who]) : undefined;
+const firm = await createFirm(server);
+const newcomers = {
+  admin: firm.admin,
+  planner: await firm.hire({ name: 'Hugo Marin', role: 'planner' }),
+  technician: await firm.hire(),
+};
+
+async function shoot(who: string, paths: string[], { width, language = 'en', state = 'full' }) {
+  const person = (state === 'empty' ? newcomers : people)[who];
+  await person?.patch('/me', { language });
   const page = await browser.newPage({
     baseURL: server.url,
-    storageState,
-    locale: values.locale,
+    storageState: person ? await signedInState(server.url, person) : undefined,
+    locale: language,
     viewport: { width, height: 900 },
     serviceWorkers: 'block',
   });
   await page.clock.setFixedTime(server.clock.now());
+  await impose(page, state);
   const pictures = [];
   for (const path of paths) {
-    await openScreen(page, path);
+    await openScreen(page, path, { loaded: state !== 'loading' });
     await page.waitForTimeout(path.includes('map') ? 4000 : 300);
     pictures.push(await page.screenshot());
   }
@@ -36,18 +51,23 @@ async function shoot(who: string, paths: string[], width: number): Promise<Buffe
 }
 
 if (values.all) {
-  for (const width of values.widths.split(',').map(Number)) {
-    for (const [who, paths] of Object.entries(screens)) {
-      for (const [index, picture] of (await shoot(who, paths, width)).entries()) {
-        await sharp(picture).toFile(
-          `${values.all}/${width}-${who}-${String(index).padStart(2, '0')}.png`,
-        );
+  await mkdir(values.all, { recursive: true });
+  const settings = values.states
+    .split(',')
+    .flatMap((state) => values.languages.split(',').map((language) => ({ state, language })))
+    .flatMap((rest) => values.widths.split(',').map((px) => ({ ...rest, width: Number(px) })));
+  for (const setting of settings) {
+    for (const [who, all] of Object.entries(screens)) {
+      const paths = all.filter((path) => new RegExp(values.only).test(who + path));
+      for (const [index, picture] of (await shoot(who, paths, setting)).entries()) {
+        const name = [...Object.values(setting), who, String(index).padStart(2, '0')].join('-');
+        await sharp(picture).toFile(`${values.all}/${name}.png`);
       }
     }
   }
 } else {
-  const desks = await shoot('admin', ['/planning', '/history?q=leak'], 1440);
-  const phones = await shoot('technician', screens.technician.slice(0, 2), 390);
+  const desks = await shoot('admin', ['/planning', '/history?q=leak'], { width: 1440 });
+  const phones = await shoot('technician', screens.technician.slice(0, 2), { width: 390 });
   for (const [index, name] of ['planning', 'history'].entries()) {
     await sharp(desks[index])
       .extend({ right: 410, background: '#11101C' })

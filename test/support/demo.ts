@@ -5,7 +5,7 @@ import { seedDemo } from '../../dev/demo/seed';
 import { callerFor } from './caller';
 import { startServer } from './server';
 
-/** A server that holds the demo at mid-morning, with its admin and a technician signed in, and all their screens. */
+/** A server that holds the demo at mid-morning, with each role signed in, and their screens. */
 export async function startDemo() {
   const server = await startServer({ realGeocoder: true });
   server.clock.set(atTime(dayOf(server.clock.now(), 'Europe/Paris'), '11:10', 'Europe/Paris'));
@@ -25,7 +25,7 @@ export async function startDemo() {
       token ?? (await nobody.post('/auth/totp', { challenge, code })).token,
     );
   }
-  const [admin, technician] = [await signIn('claire'), await signIn('ines')];
+  const [admin, planner, technician] = await Promise.all(['claire', 'hugo', 'ines'].map(signIn));
 
   const first = async (path) => (await admin.get(path)).items[0];
   const customer = await first('/customers?q=fournil');
@@ -50,7 +50,6 @@ export async function startDemo() {
       `/history/equipment/${equipment.id}`,
       '/customers',
       `/customers/${customer.id}`,
-
       '/customers/import',
       '/customers/reviews',
       '/billing',
@@ -69,6 +68,8 @@ export async function startDemo() {
       '/more',
       '/inbox',
     ],
+    // Only those that differ from the admin's.
+    planner: [`/history/${done.id}`, '/team', `/team/${user.id}`, '/more'],
     technician: [
       '/today',
       `/jobs/${job.id}`,
@@ -80,12 +81,13 @@ export async function startDemo() {
       '/profile',
     ],
   };
-  return { server, people: { nobody: null, admin, technician }, screens };
+  return { server, people: { nobody: null, admin, planner, technician }, screens };
 }
 
-export async function openScreen(page, path: string) {
+export async function openScreen(page, path: string, { loaded = true } = {}) {
   await page.goto(path);
   await page.getByRole('main').waitFor();
+  if (!loaded) return;
   // Twice, since a list that has loaded may open its first record.
   for (let round = 0; round < 2; round++) {
     await page.waitForTimeout(150);
