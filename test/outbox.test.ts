@@ -77,6 +77,51 @@ test('a full disk is an error, and leaves the earlier text as it was', async () 
   expect(phone.files.size).toBe(0);
 });
 
+test('behind a slow disk, the next write holds the newest words', async () => {
+  const job = await startedJob();
+  const phone = handsetOf(technician);
+  const put = vi.spyOn(phone.outbox().shelf, 'put');
+  const id = randomUUID();
+  const type = (text) => phone.record(job, { type: 'writeReport', id, text });
+  const meanwhile = [];
+  put.mockImplementationOnce(async () => void meanwhile.push(...['Jo', 'Joi', 'Joint'].map(type)));
+  await type('J');
+  await Promise.all(meanwhile);
+
+  expect(put.mock.calls.map(([{ action }]) => action.text)).toEqual(['J', 'Joint']);
+  await phone.restart();
+  expect(phone.waiting().map(({ action }) => action.text)).toEqual(['Joint']);
+});
+
+test('a dictation is sent once it stops growing, and a longer copy still replaces it', async () => {
+  const job = await startedJob();
+  const phone = handsetOf(technician);
+  const id = randomUUID();
+  const frames = (count) => Buffer.from('fff15040011ffc00'.repeat(count), 'hex');
+  const keep = (durationSec, text, more = {}) =>
+    phone.record(
+      job,
+      { type: 'addRecording', id, text, durationSec },
+      { file: frames(durationSec), ...more },
+    );
+  const entries = () => phone.sync().then(async () => (await read(job)).reportEntries);
+
+  await phone.record(job, { type: 'writeReport', id, text: 'Joint' }, { unfinished: true });
+  await keep(4, 'Joint', { unfinished: true });
+  expect([await entries(), phone.waiting().length]).toEqual([[], 1]);
+
+  const aMinuteAgo = new Date(Date.now() - 60_000).toISOString();
+  await keep(6, 'Joint replaced', { unfinished: true, at: aMinuteAgo });
+  const [cutShort] = await entries();
+  expect(cutShort).toMatchObject({ text: 'Joint replaced', durationSec: 6 });
+
+  await keep(9, 'Joint replaced. No leak.');
+  const whole = await entries();
+  expect(whole).toMatchObject([{ text: 'Joint replaced. No leak.', durationSec: 9 }]);
+  expect(await firm.admin.get(`/files/${whole[0].audioKey}`)).toEqual(frames(9));
+  expect((await firm.admin.send('GET', `/files/${cutShort.audioKey}`)).status).toBe(404);
+});
+
 test('correcting new equipment does not drop the entry that its link builds on', async () => {
   const job = await startedJob();
   const phone = handsetOf(technician);

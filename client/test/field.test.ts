@@ -3,10 +3,13 @@ import { File, Paths } from 'expo-file-system';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { credentialHeaders, keepToken } from '@/device/credentials';
 import { largeStorage, shelfOf } from '@/device/shelf';
+import { KEPT_EVERY_MS } from '@/offline/entry';
 import { openField, patiently, press, shown } from './fieldApp';
 import * as phone from './phone';
 
 const onSite = { job: { status: 'in_progress' } };
+const android = Platform.OS === 'android';
+const recorded = { type: android ? 'audio/aac' : 'audio/mp4' };
 const refused = { granted: false, canAskAgain: false };
 const { start: startSpeech } = phone.speech.ExpoSpeechRecognitionModule;
 const eventually = (check) => waitFor(check, patiently);
@@ -91,7 +94,6 @@ test('the background task raises an emergency once, on its own channel, and keep
     jest.advanceTimersByTime(15 * 60_000);
     expect(await phone.tasks[task]()).toBe(phone.backgroundTask.BackgroundTaskResult.Success);
   }
-  const android = Platform.OS === 'android';
   expect(phone.notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ content: { title: 'Gas smell' }, trigger: android ? { channelId: 'emergencies' } : null }],
   ]);
@@ -105,6 +107,24 @@ test('the notification that launched the app opens its screen', async () => {
   });
   openField('/');
   expect(await shown(/goes by itself when the signal returns/)).toBeOnTheScreen();
+});
+
+test('every tab of a job opens, and its labour leaves out the break', async () => {
+  const minutesAgo = (count) => new Date(Date.now() - count * 60_000).toISOString();
+  openField('/jobs/:id', {
+    job: { status: 'in_progress', arrivedAt: minutesAgo(70), customerName: 'Fournil des Lilas' },
+    breaks: [{ start: minutesAgo(40), end: minutesAgo(15) }],
+  });
+  await shown('Take an after photo');
+  for (const [name, words] of [
+    ['Report', 'Dictate'],
+    ['Checklist', 'Equipment'],
+    ['Signature', 'Collect the signature'],
+    ['Materials', /^4[456]\smin$/],
+  ]) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    expect(await shown(words)).toBeOnTheScreen();
+  }
 });
 
 test('shots are shrunk and kept in files, with the torch at hand', async () => {
@@ -147,10 +167,13 @@ test('a refused camera or microphone says why, links to settings, and leaves typ
   );
 });
 
-test('speech is transcribed only after consent, and never beside the recorder', async () => {
+test('speech is kept as it comes, transcribed only after consent, and never beside the recorder', async () => {
   const { userId } = openField('/jobs/:id?tab=report', onSite);
   await press('Dictate');
   await press('Record only');
+  await shown('Stop and save');
+  await act(() => jest.advanceTimersByTimeAsync(KEPT_EVERY_MS));
+  expect(await onDisk(userId)).toMatchObject(android ? [{ unfinished: true, file: recorded }] : []);
   await press('Stop and save');
   await shown(/^Dictated at/);
   expect(startSpeech).not.toHaveBeenCalled();
@@ -162,15 +185,20 @@ test('speech is transcribed only after consent, and never beside the recorder', 
   act(() => phone.hear('result', { isFinal: false, results: [{ transcript: ' No leak' }] }));
   await shown('Joint replaced. No leak');
   expect(phone.recorder.record).toHaveBeenCalledTimes(1);
+  await act(() => jest.advanceTimersByTimeAsync(KEPT_EVERY_MS));
+  expect((await onDisk(userId))[1]).toMatchObject({
+    unfinished: true,
+    action: { text: 'Joint replaced. No leak' },
+  });
 
   // The recogniser gives up, and the recorder takes over.
   await act(async () => phone.speech.ExpoSpeechRecognitionModule.stop());
   await press('Stop and save');
   await eventually(async () =>
     expect(await onDisk(userId)).toMatchObject([
-      { file: { type: 'audio/mp4' } },
+      { file: recorded },
       { file: { type: 'audio/wav' }, action: { text: 'Joint replaced. No leak' } },
-      { file: { type: 'audio/mp4' } },
+      { file: recorded },
     ]),
   );
 });
@@ -186,13 +214,13 @@ test('an empty pad is refused, Back asks first, and strokes are kept as a file',
   await shown('Sign in the box before confirming.');
 
   const fromCanvas = (data) =>
-    fireEvent(screen.UNSAFE_getByType('WebView'), 'message', { nativeEvent: { data } });
-  fromCanvas('BEGIN');
-  if (Platform.OS === 'android') act(() => void onBack.mock.lastCall[1]());
+    act(async () => phone.webView.WebView.mock.lastCall[0].onMessage({ nativeEvent: { data } }));
+  await fromCanvas('BEGIN');
+  if (android) act(() => void onBack.mock.lastCall[1]());
   else await press('Close');
   await press('Keep editing');
   await press('Confirm the signature');
-  fromCanvas(`data:image/png;base64,${btoa('strokes')}`);
+  await fromCanvas(`data:image/png;base64,${btoa('strokes')}`);
   await eventually(async () =>
     expect(await onDisk(userId)).toMatchObject([{ action: { signerName: 'Anne Morel' } }]),
   );

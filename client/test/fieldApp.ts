@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openApp, sessionOf } from './app';
 
 const blank = (value, names: string) =>
@@ -37,12 +37,20 @@ function jobOf(technicianId: string, details) {
 }
 
 /** Opens the app for a new technician with one job. `:id` in the path stands for that job. */
-export function openField(path: string, { job: details = {}, answers: more = {} } = {}) {
+export function openField(
+  path: string,
+  { job: details = {}, breaks = [], answers: more = {} } = {},
+) {
   const session = sessionOf('technician');
   session.user.id = randomUUID();
   const job = jobOf(session.user.id, details);
   const answers = {
-    'GET /field/days': { lastDay: '2199-01-01', jobs: [job], breaks: [], conflicts: [] },
+    'GET /field/days': {
+      lastDay: '2199-01-01',
+      jobs: [job],
+      breaks: breaks.map((span) => ({ ...span, id: randomUUID(), userId: session.user.id })),
+      conflicts: [],
+    },
     ...more,
   };
   const { calls } = openApp(path.replace(':id', job.id), { session, answers });
@@ -55,6 +63,20 @@ export function openField(path: string, { job: details = {}, answers: more = {} 
 }
 
 export const patiently = { timeout: 10_000 };
-export const shown = (text) => screen.findByText(text, {}, patiently);
-export const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }, patiently));
+
+/** A string outside <Text> is an error on a phone, and passes unseen in a browser. */
+function looseStrings(node): string[] {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseStrings);
+}
+
+export async function shown(text) {
+  const element = await screen.findByText(text, {}, patiently);
+  expect([screen.toJSON()].flat().flatMap(looseStrings)).toEqual([]);
+  return element;
+}
+
+export async function press(name) {
+  const button = await screen.findByRole('button', { name, disabled: false }, patiently);
+  await act(async () => void fireEvent.press(button));
+}

@@ -57,6 +57,13 @@ export const camera = {
   }),
 };
 
+export const webView = {
+  WebView: jest.fn(({ ref }) => {
+    ref.current = { injectJavaScript: jest.fn() };
+    return null;
+  }),
+};
+
 export const resize = jest.fn();
 const picture = {
   width: 4000,
@@ -73,9 +80,9 @@ export const imageManipulator = {
 
 export const recorder = {
   uri: null,
-  prepareToRecordAsync: done(),
+  prepareToRecordAsync: async () => void (recorder.uri = temporaryFile('voice')),
   record: jest.fn(),
-  stop: async () => void (recorder.uri = temporaryFile('voice.m4a')),
+  stop: done(),
 };
 export const audio = {
   RecordingPresets: { HIGH_QUALITY: {} },

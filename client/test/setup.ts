@@ -17,5 +17,5 @@ jest.mock('expo-notifications', () => jest.requireActual('./phone').notification
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-speech-recognition', () => jest.requireActual('./phone').speech);
 jest.mock('expo-task-manager', () => jest.requireActual('./phone').taskManager);
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-webview', () => jest.requireActual('./phone').webView);
 jest.mock('react-native-modal-datetime-picker', () => 'DateTimePicker');

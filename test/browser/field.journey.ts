@@ -15,11 +15,19 @@ import {
 } from './onSite';
 
 const shown = (page, text) => expect(page.getByText(text).first()).toBeVisible();
-const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+const box = (page, name) => page.getByRole('textbox', { name, exact: true });
 // An emergency stays on Today even if midnight passes during the test.
 const today = { priority: 'emergency' };
 
-test('Acceptance check 7: a job done in airplane mode survives a reload, then syncs whole', async ({
+/** Cuts the signal once the device holds the app, and a copy of the days with these words in it. */
+async function loseSignal(page, ...held: string[]) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+  const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  for (const words of held) await expect.poll(stored).toContain(words);
+  await page.context().setOffline(true);
+}
+
+test('Acceptance check 7: a job done in airplane mode survives reloads, then syncs whole', async ({
   firm,
   open,
 }) => {
@@ -28,8 +36,7 @@ test('Acceptance check 7: a job done in airplane mode survives a reload, then sy
   const read = () => firm.admin.get(`/interventions/${job.id}`);
   const page = await open(technician, '/today', phone);
   await shown(page, 'Burst pipe');
-  await installed(page);
-  await page.context().setOffline(true);
+  await loseSignal(page, 'Burst pipe');
   await page.reload();
 
   await driveAndArrive(page);
@@ -43,17 +50,20 @@ test('Acceptance check 7: a job done in airplane mode survives a reload, then sy
   await expect(button(page, /^After photo/)).toBeVisible();
 
   await typeReport(page, 'Replaced the split joint.');
+  await page.reload();
+  await expect(box(page, 'What was done')).toHaveValue('Replaced the split joint.');
   await button(page, 'Dictate').click();
   await button(page, 'Record only').click();
+  await shown(page, '7 changes are saved on this phone');
+  await page.reload();
+  await button(page, 'Dictate').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
   await button(page, 'Stop and save').click();
-  await expect(button(page, 'Play the recording')).toBeVisible();
-  await page.reload();
-  await expect(page.getByRole('textbox', { name: 'What was done' })).toHaveValue(
-    'Replaced the split joint.',
-  );
+  await expect(button(page, 'Play the recording')).toHaveCount(2);
 
   await openPad(page);
+  await page.reload();
+  await expect(box(page, 'Signer’s name')).toHaveValue('Anne Morel');
   await button(page, 'Confirm the signature').click();
   await shown(page, 'Sign in the box before confirming.');
   await drawOnPad(page);
@@ -72,7 +82,11 @@ test('Acceptance check 7: a job done in airplane mode survives a reload, then sy
   const { status, photos, reportEntries, signature } = await read();
   expect(status).toBe('completed');
   expect(photos.map(({ kind }) => kind)).toEqual(['before', 'before', 'after']);
-  expect(reportEntries).toMatchObject([{ text: 'Replaced the split joint.' }, { text: null }]);
+  expect(reportEntries).toMatchObject([
+    { text: 'Replaced the split joint.' },
+    { text: null },
+    { text: null },
+  ]);
 
   const stored = async (key) => sharp(await firm.admin.get(`/files/${key}`));
   expect((await (await stored(photos[0].fileKey)).stats()).channels[1].mean).toBeGreaterThan(50);
@@ -81,7 +95,13 @@ test('Acceptance check 7: a job done in airplane mode survives a reload, then sy
     width: 2048,
   });
   expect((await (await stored(signature.imageKey)).stats()).channels[3].max).toBe(255);
-  expect((await firm.admin.get(`/files/${reportEntries[1].audioKey}`)).length).toBeGreaterThan(500);
+  for (const { audioKey } of reportEntries.slice(1)) {
+    const seconds = await page.evaluate(async (key) => {
+      const sound = await (await fetch(`/api/files/${key}`)).arrayBuffer();
+      return (await new OfflineAudioContext(1, 1, 16_000).decodeAudioData(sound)).duration;
+    }, audioKey);
+    expect(seconds).toBeGreaterThan(0);
+  }
 });
 
 test('Acceptance check 6: Complete names what is missing', async ({ firm, open }) => {
@@ -105,8 +125,7 @@ test('the week opens offline seven days later', async ({ firm, open }) => {
   });
   const page = await open(technician, '/today', phone);
   await shown(page, 'Nothing planned yet');
-  await installed(page);
-  await page.context().setOffline(true);
+  await loseSignal(page, 'Meter check', '/trades');
   await page.clock.install({ time: atTime(day, '08:00', 'Europe/Paris') });
   await page.goto('/');
   await shown(page, /^Gas · INT/);
@@ -184,8 +203,7 @@ test('a job cancelled under offline work shows both versions to both sides', asy
   const job = await firm.book(technician, today);
   const page = await open(technician, '/today', phone);
   await shown(page, 'Burst pipe');
-  await installed(page);
-  await page.context().setOffline(true);
+  await loseSignal(page, 'Burst pipe');
   await driveAndArrive(page);
   await moveTo(firm.admin, job, 'cancelled');
   await page.context().setOffline(false);

@@ -22,14 +22,7 @@ export async function pickPhoto(page: Page, kind: 'before' | 'after', buffer?: B
 
 export async function typeReport(page: Page, text: string) {
   await openTab(page, 'Report');
-  await page.getByRole('textbox', { name: 'What was done' }).pressSequentially(text, { delay: 50 });
-  // Each keystroke is written in turn, and a script can reload sooner than any person could.
-  const writesLeft = () =>
-    page.evaluate(async () => {
-      const { held, pending } = await navigator.locks.query();
-      return [...held, ...pending].filter(({ name }) => name.includes('write')).length;
-    });
-  await expect.poll(writesLeft).toBe(0);
+  await page.getByRole('textbox', { name: 'What was done' }).pressSequentially(text);
 }
 
 export async function openPad(page: Page) {

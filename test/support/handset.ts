@@ -68,7 +68,11 @@ export function handsetOf(person: Person) {
     waiting,
     outbox: () => app.outbox,
     /** Logs an action on a job as the phone holds it, and returns the action's id. */
-    async record(job, action, { file = undefined, at = new Date().toISOString() } = {}) {
+    async record(
+      job,
+      action,
+      { file = undefined, unfinished = undefined, at = new Date().toISOString() } = {},
+    ) {
       const id = randomUUID();
       const full = { id: randomUUID(), ...(job && { interventionId: job.id }), ...action };
       const logged = loggedAction.parse({
@@ -79,7 +83,8 @@ export function handsetOf(person: Person) {
         action: full,
       });
       camera.set(id, file);
-      await app.outbox.add({ ...logged, file: file && { name: `${id}.file`, type: '' } }, id);
+      const kept = file && { name: `${id}.file`, type: '' };
+      await app.outbox.add({ ...logged, unfinished, file: kept }, id);
       return full.id;
     },
     async sync() {

@@ -1,6 +1,5 @@
 import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { dropDrafts, useDrafts } from '@/controllers/checklists/drafts';
 import { useTracking } from '@/controllers/field/useTracking';
 import { prepareForFieldWork } from '@/device/background';
 import { fetchKeptQueries, openCache } from '@/offline/cache';
@@ -13,7 +12,7 @@ const RETRY_MS = 10_000;
 export function FieldWork({ userId }: { userId: string }): null {
   const { send, daysQuery } = fieldKitOf(userId);
   const expired = useSessionState((state) => state.expired);
-  const { data: days, dataUpdatedAt } = useQuery(daysQuery);
+  const { dataUpdatedAt } = useQuery(daysQuery);
   useTracking(userId);
 
   useEffect(() => {
@@ -25,15 +24,6 @@ export function FieldWork({ userId }: { userId: string }): null {
   useEffect(() => {
     if (dataUpdatedAt) void fetchKeptQueries(userId);
   }, [userId, dataUpdatedAt]);
-
-  // An erased customer's job leaves the days, and its half-typed answers must go with it.
-  useEffect(() => {
-    if (!days || !useDrafts.persist.hasHydrated()) return;
-    dropDrafts(
-      ({ userId: author, jobId }) =>
-        author === userId && jobId !== null && !days.jobs.some(({ id }) => id === jobId),
-    );
-  }, [userId, days]);
 
   useEffect(() => {
     void send();

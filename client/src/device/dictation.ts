@@ -1,89 +1,92 @@
 import type { Language } from '@aplomb/domain/text/localized';
-import {
-  type AudioRecorder,
-  type RecordingOptions,
-  RecordingPresets,
-  setAudioModeAsync,
-} from 'expo-audio';
-import { Platform } from 'react-native';
 import type { Media } from '@/offline/record';
-import { recogniserRecords, transcribe } from './speech';
-
-export const voiceQuality: RecordingOptions = {
-  ...RecordingPresets.HIGH_QUALITY,
-  numberOfChannels: 1,
-  bitRate: 64_000,
-};
+import { newId } from './ids';
+import type { Recording } from './recorder';
+import { recogniserRecords, transcribe, type Transcription } from './speech';
 
 /** The recogniser's uncompressed sound reaches 19 MB by then, and a file may hold 25. */
 export const LONGEST_DICTATION_SEC = 600;
 const LAST_WORDS_MS = 3000;
 
+/** What becomes one entry of the report. */
 export interface Take {
+  id: string;
   media: Media | null;
   text: string;
   durationSec: number;
 }
 
-const secondsSince = (start: number): number => Math.round((Date.now() - start) / 1000);
+export interface Listening {
+  /** What would be left if the app died now. */
+  soFar(): Take[];
+  stop(): Promise<Take[]>;
+}
 
-async function record(recorder: AudioRecorder): Promise<() => Promise<Omit<Take, 'text'>>> {
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-  await recorder.prepareToRecordAsync();
-  recorder.record();
-  const start = Date.now();
-  return async () => {
-    await recorder.stop();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-    const type = Platform.OS === 'web' ? 'audio/webm' : 'audio/mp4';
-    return {
-      media: recorder.uri ? { uri: recorder.uri, type } : null,
-      durationSec: secondsSince(start),
-    };
+type StartRecording = () => Promise<Recording>;
+
+function beginTake(speech: Transcription | null): (media: Media | null) => Take {
+  const [id, start] = [newId(), Date.now()];
+  return (media) => ({
+    id,
+    media,
+    text: speech?.words() ?? '',
+    durationSec: Math.round((Date.now() - start) / 1000),
+  });
+}
+
+async function withRecorder(
+  startRecording: StartRecording,
+  speech: Transcription | null,
+): Promise<Listening> {
+  const recording = await startRecording().catch((error: unknown) => {
+    speech?.stop();
+    throw error;
+  });
+  const takeOf = beginTake(speech);
+  return {
+    soFar: () => [takeOf(recording.soFar())],
+    stop: async () => {
+      speech?.stop();
+      const take = takeOf(await recording.stop());
+      if (!speech) return [take];
+      await Promise.race([speech.ended, new Promise((go) => setTimeout(go, LAST_WORDS_MS))]);
+      return [{ ...take, text: speech.words() }];
+    },
   };
 }
 
-/**
- * Starts listening, and gives the function that stops. With no `language`, nothing is transcribed.
- * If a phone's recogniser gives up halfway, the recorder takes over and there are two takes.
- */
+/** If a phone's recogniser gives up halfway, the recorder takes over and there are two takes. */
+function withRecogniser(startRecording: StartRecording, speech: Transcription): Listening {
+  const takeOf = beginTake(speech);
+  let stopping = false;
+  let heard: Take[] | undefined;
+  let relief: Listening | undefined;
+
+  const ended = speech.ended.then(async ({ uri }) => {
+    const take = takeOf(uri ? { uri, type: 'audio/wav' } : null);
+    if (!stopping) relief = await withRecorder(startRecording, null).catch(() => undefined);
+    heard = relief && !take.text && take.durationSec <= 1 ? [] : [take];
+    return heard;
+  });
+  return {
+    soFar: () => [...(heard ?? [takeOf(null)]), ...(relief?.soFar() ?? [])],
+    stop: async () => {
+      stopping = true;
+      speech.stop();
+      const rest = relief ? relief.stop() : ended.then(() => relief?.stop() ?? []);
+      return [...(await ended), ...(await rest)];
+    },
+  };
+}
+
+/** With no `language`, nothing is transcribed. */
 export async function startDictation(
-  recorder: AudioRecorder,
+  startRecording: StartRecording,
   language: Language | null,
   onWords: (words: string) => void,
-): Promise<() => Promise<Take[]>> {
-  let text = '';
-  const speech = language && (await transcribe(language, (words) => onWords((text = words))));
-
-  if (!speech || !recogniserRecords) {
-    const stopRecording = await record(recorder);
-    return async () => {
-      speech?.stop();
-      const sound = await stopRecording();
-      await Promise.race([
-        speech?.ended,
-        new Promise((resolve) => setTimeout(resolve, LAST_WORDS_MS)),
-      ]);
-      return [{ ...sound, text }];
-    };
-  }
-
-  const start = Date.now();
-  let stopping = false;
-  const recognised = speech.ended.then(async ({ uri }) => {
-    const take: Take = {
-      text,
-      media: uri ? { uri, type: 'audio/wav' } : null,
-      durationSec: secondsSince(start),
-    };
-    return { take, stopRecording: stopping ? null : await record(recorder).catch(() => null) };
-  });
-  return async () => {
-    stopping = true;
-    speech.stop();
-    const { take, stopRecording } = await recognised;
-    if (!stopRecording) return [take];
-    const rest = { ...(await stopRecording()), text: '' };
-    return take.text || take.durationSec > 1 ? [take, rest] : [rest];
-  };
+): Promise<Listening> {
+  const speech = language && (await transcribe(language, onWords));
+  return speech && recogniserRecords
+    ? withRecogniser(startRecording, speech)
+    : withRecorder(startRecording, speech);
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
-import type { Entry } from '@/offline/entry';
+import type { Entry, NewEntry } from '@/offline/entry';
 import type { Shelf } from '@/offline/outbox';
 import { localTurns } from '@/offline/turns';
 import { keepFile, removeFile } from './keptFiles';
@@ -22,6 +22,11 @@ export function shelfOf(userId: string): Shelf {
     removeFile,
     inTurn: localTurns(),
   };
+}
+
+/** A phone's writes go on after the app has left the screen, so none is left over. */
+export function carryOver(_userId: string, _unwritten: () => NewEntry[]): NewEntry[] {
+  return [];
 }
 
 export interface LargeStorage {

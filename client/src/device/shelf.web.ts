@@ -1,4 +1,5 @@
 import { createStore, del, get, set, values } from 'idb-keyval';
+import type { NewEntry } from '@/offline/entry';
 import type { Shelf } from '@/offline/outbox';
 import { localTurns } from '@/offline/turns';
 import { keepFile, removeFile } from './keptFiles';
@@ -21,6 +22,23 @@ export function shelfOf(userId: string): Shelf {
     // Without HTTPS there are no locks across tabs, and the server drops what two of them repeat.
     inTurn: isSecureContext ? acrossTabs : localTurns(),
   };
+}
+
+/**
+ * A page that closes cannot wait for its database. It leaves its last keystrokes in the one storage
+ * that writes at once, and this returns those that the page before left.
+ */
+export function carryOver(userId: string, unwritten: () => NewEntry[]): NewEntry[] {
+  const key = `unwritten/${userId}`;
+  const left = localStorage.getItem(key) ?? '[]';
+  localStorage.removeItem(key);
+  addEventListener('pagehide', () => {
+    const entries = unwritten().filter(({ file }) => !file);
+    if (entries.length > 0) localStorage.setItem(key, JSON.stringify(entries));
+  });
+  // Brought back by the Back button, the page finishes its own writes.
+  addEventListener('pageshow', ({ persisted }) => persisted && localStorage.removeItem(key));
+  return JSON.parse(left);
 }
 
 const cache = createStore('aplomb-cache', 'values');

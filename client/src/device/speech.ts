@@ -12,7 +12,8 @@ export function canTranscribe(): boolean {
   return Speech.isRecognitionAvailable() && (!recogniserRecords || Speech.supportsRecording());
 }
 
-interface Transcription {
+export interface Transcription {
+  words(): string;
   stop(): void;
   /** It may also end by itself: on a phone call, a long silence or a lost signal. */
   ended: Promise<{ uri: string | null }>;
@@ -28,11 +29,12 @@ export async function transcribe(
   if (recogniserRecords && !(await Speech.requestPermissionsAsync()).granted) return null;
 
   let settled = '';
+  let words = '';
   let uri: string | null = null;
   const ended = new Promise<{ uri: string | null }>((resolve) => {
     const subscriptions = [
       Speech.addListener('result', ({ results, isFinal }) => {
-        const words = `${settled} ${results[0]?.transcript.trim() ?? ''}`.trim();
+        words = `${settled} ${results[0]?.transcript.trim() ?? ''}`.trim();
         if (isFinal) settled = words;
         onWords(words);
       }),
@@ -51,5 +53,5 @@ export async function transcribe(
     requiresOnDeviceRecognition: offline,
     recordingOptions: { persist: true, outputSampleRate: 16_000, outputEncoding: 'pcmFormatInt16' },
   });
-  return { stop: () => Speech.stop(), ended };
+  return { words: () => words, stop: () => Speech.stop(), ended };
 }

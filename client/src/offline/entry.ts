@@ -10,6 +10,8 @@ export interface Entry extends LoggedAction {
   jobNumber?: string;
   /** Set when a photo, recording or signature is kept with it. */
   file?: { name: string; type: string };
+  /** A dictation as far as it had got. If the app dies, this is what is sent. */
+  unfinished?: boolean;
   /** Why the server refused it. It then waits for Retry or Discard. */
   refusal?: string;
   /** How many times the server failed on it. */
@@ -17,12 +19,21 @@ export interface Entry extends LoggedAction {
   delivered?: boolean;
 }
 
+export type NewEntry = Omit<Entry, 'order'>;
+
 /** The server's copy, with the entries that had been delivered when it was asked for. */
 export interface HeldDays extends FieldDays {
   includes: string[];
 }
 
 export const isWaiting = (entry: Entry): boolean => !entry.delivered;
+
+export const KEPT_EVERY_MS = 2000;
+
+/** Whether a longer copy of this dictation is still to be expected. */
+export function isGrowing({ unfinished, at }: Entry): boolean {
+  return Boolean(unfinished) && Math.abs(Date.now() - Date.parse(at)) < 3 * KEPT_EVERY_MS;
+}
 
 /** A refused capture stays in view; a refused status must not pass for true. */
 export const isShown = ({ refusal, action }: Entry): boolean => !refusal || action.type !== 'move';

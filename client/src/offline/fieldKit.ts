@@ -2,9 +2,10 @@ import { fieldEndpoints } from '@aplomb/domain/field/endpoints';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call } from '@/api/http';
 import { keyOf, queryClient } from '@/api/queries';
-import { dropDrafts } from '@/controllers/checklists/drafts';
-import { onShelfChange, shelfOf } from '@/device/shelf';
+import { toastFailure } from '@/context/feedback';
+import { carryOver, onShelfChange, shelfOf } from '@/device/shelf';
 import { courierFor } from './courier';
+import { dropDrafts } from './drafts';
 import { type HeldDays, spentEntries } from './entry';
 import { Outbox } from './outbox';
 import { createSender } from './sender';
@@ -21,6 +22,8 @@ export interface FieldKit {
 function createKit(userId: string): FieldKit {
   const outbox = new Outbox(shelfOf(userId));
   onShelfChange(() => void outbox.reload());
+  for (const entry of carryOver(userId, () => outbox.unwritten))
+    outbox.add(entry).catch(toastFailure);
   const sendAll = createSender(outbox, courierFor(userId));
   const queryKey = [...keyOf(fieldEndpoints.days), userId];
   const heldDays = (): HeldDays | undefined => queryClient.getQueryData(queryKey);
@@ -32,9 +35,10 @@ function createKit(userId: string): FieldKit {
     const days = fieldEndpoints.days.output.parse(await call(fieldEndpoints.days, {}, { signal }));
     const spent = spentEntries(delivered, heldDays(), days).map(({ id }) => id);
     await outbox.remove(({ id }) => spent.includes(id));
-    const gone =
-      heldDays()?.jobs.filter((held) => !days.jobs.some(({ id }) => id === held.id)) ?? [];
-    for (const { id } of gone) dropDrafts(({ jobId }) => jobId === id);
+    // An erased customer's job leaves the days, and what was half typed must go with it.
+    const isGone = (jobId: string | null): boolean =>
+      jobId !== null && !days.jobs.some(({ id }) => id === jobId);
+    dropDrafts((draft) => draft.userId === userId && isGone(draft.jobId));
     return { ...days, includes: delivered.map(({ id }) => id) };
   };
 

@@ -1,6 +1,7 @@
+import { supersedes } from '@aplomb/domain/field/ordering';
 import { fieldProblems } from '@aplomb/domain/field/problems';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type Entry, outdatedBy } from './entry';
+import { type Entry, type NewEntry, outdatedBy } from './entry';
 
 /** One person's corner of the device's storage, which a browser's tabs share. */
 export interface Shelf {
@@ -15,6 +16,8 @@ export interface Shelf {
 }
 
 interface OutboxState {
+  /** The disk has been read. */
+  loaded: boolean;
   entries: Entry[];
   /** The entry on its way, and the share of its file that has gone. */
   sending: { id: string; share: number } | null;
@@ -22,14 +25,23 @@ interface OutboxState {
   stalled: boolean;
 }
 
+/** An entry on its way to the disk. */
+interface Arrival {
+  entry: NewEntry;
+  uri?: string;
+  begun?: boolean;
+  stored: Promise<void>;
+}
+
 /** The stored queue. Its state changes only after the disk has. */
 export class Outbox {
   readonly state: StoreApi<OutboxState> = createStore<OutboxState>(() => ({
+    loaded: false,
     entries: [],
     sending: null,
     stalled: false,
   }));
-  private loaded = false;
+  private readonly arrivals = new Set<Arrival>();
 
   constructor(readonly shelf: Shelf) {}
 
@@ -37,29 +49,28 @@ export class Outbox {
     return this.state.getState().entries;
   }
 
+  get unwritten(): NewEntry[] {
+    return [...this.arrivals].map(({ entry }) => entry);
+  }
+
   reload(): Promise<void> {
     return this.shelf.inTurn('write', () => this.read());
   }
 
   /** `uri` is where the entry's file lies now. */
-  add(given: Omit<Entry, 'order'>, uri?: string): Promise<void> {
-    return this.write(async () => {
-      // The clock keeps two tabs in order; the count keeps order when the clock is set back.
-      const entry = {
-        ...given,
-        order: Math.max(Date.now(), (this.entries.at(-1)?.order ?? 0) + 1),
-      };
-      try {
-        if (entry.file && uri) await this.shelf.keepFile(entry.file.name, uri);
-        await this.shelf.put(entry);
-      } catch {
-        if (entry.file) await this.shelf.removeFile(entry.file.name);
-        throw fieldProblems.deviceFull();
-      }
-      const outdated = outdatedBy(entry, this.entries);
-      this.state.setState({ entries: [...this.entries, entry] });
-      await this.erase(outdated);
-    });
+  add(entry: NewEntry, uri?: string): Promise<void> {
+    // Typing outruns the disk. Only the newest words wait, so the disk is one write behind at most.
+    const last = [...this.arrivals].at(-1);
+    if (last && !last.begun && supersedes(entry.action, last.entry.action))
+      return Object.assign(last, { entry, uri }).stored;
+
+    const stored = this.write(() => {
+      arrival.begun = true;
+      return this.store(arrival.entry, arrival.uri);
+    }).finally(() => this.arrivals.delete(arrival));
+    const arrival: Arrival = { entry, uri, stored };
+    this.arrivals.add(arrival);
+    return stored;
   }
 
   /** Returns nothing if the entry was superseded or discarded meanwhile. */
@@ -86,16 +97,32 @@ export class Outbox {
 
   private write<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.shelf.inTurn('write', async () => {
-      if (!this.loaded) await this.read();
+      if (!this.state.getState().loaded) await this.read();
       return work();
     });
   }
 
+  private async store(given: NewEntry, uri?: string): Promise<void> {
+    if (this.entries.some(({ id }) => id === given.id)) return;
+    // The clock keeps two tabs in order; the count keeps order when the clock is set back.
+    const entry = { ...given, order: Math.max(Date.now(), (this.entries.at(-1)?.order ?? 0) + 1) };
+    try {
+      if (entry.file && uri) await this.shelf.keepFile(entry.file.name, uri);
+      await this.shelf.put(entry);
+    } catch {
+      if (entry.file) await this.shelf.removeFile(entry.file.name);
+      throw fieldProblems.deviceFull();
+    }
+    const outdated = outdatedBy(entry, this.entries);
+    this.state.setState({ entries: [...this.entries, entry] });
+    await this.erase(outdated);
+  }
+
   private async read(): Promise<void> {
     const entries = await this.shelf.list();
-    this.loaded = true;
-    if (entries.length + this.entries.length === 0) return;
-    this.state.setState({ entries: entries.sort((a, b) => a.order - b.order) });
+    if (entries.length + this.entries.length > 0)
+      this.state.setState({ entries: entries.sort((a, b) => a.order - b.order) });
+    this.state.setState({ loaded: true });
   }
 
   private async erase(gone: Entry[]): Promise<void> {

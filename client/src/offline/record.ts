@@ -8,6 +8,7 @@ import { fieldKitOf } from './fieldKit';
 const extensions = {
   'image/jpeg': 'jpg',
   'image/png': 'png',
+  'audio/aac': 'aac',
   'audio/mp4': 'm4a',
   'audio/wav': 'wav',
   'audio/webm': 'webm',
@@ -24,6 +25,8 @@ export interface Particulars {
   media?: Media;
   /** Saved at once, but sent only when the typing pauses. */
   typing?: boolean;
+  /** A dictation that goes on, in a file that the recorder is still writing. */
+  unfinished?: boolean;
 }
 
 const TYPING_PAUSE_MS = 2500;
@@ -33,7 +36,7 @@ let typingPause: ReturnType<typeof setTimeout> | undefined;
 export async function recordAction(
   authorId: string,
   action: FieldAction,
-  { job, media, typing }: Particulars = {},
+  { job, media, typing, unfinished }: Particulars = {},
 ): Promise<void> {
   const { outbox, send } = fieldKitOf(authorId);
   const id = newId();
@@ -45,8 +48,8 @@ export async function recordAction(
     heldVersion: job?.version,
   });
   const file = media && { name: `${id}.${extensions[media.type]}`, type: media.type };
-  await outbox.add({ ...logged, file, jobNumber: job?.number }, media?.uri);
-  if (media) releaseTemporary(media.uri);
+  await outbox.add({ ...logged, file, unfinished, jobNumber: job?.number }, media?.uri);
+  if (media && !unfinished) releaseTemporary(media.uri);
 
   clearTimeout(typingPause);
   if (typing) typingPause = setTimeout(send, TYPING_PAUSE_MS);

@@ -1,7 +1,7 @@
 import type { ProblemBody } from '@aplomb/domain/api/problem';
 import { jobIdOf } from '@aplomb/domain/field/actions';
 import { waitsFor } from '@aplomb/domain/field/ordering';
-import { type Entry, isWaiting } from './entry';
+import { type Entry, isGrowing, isWaiting } from './entry';
 import type { Outbox } from './outbox';
 
 /** The way to the server. Repeating either call for the same entry changes nothing there. */
@@ -16,6 +16,8 @@ export const FAULTS_BEFORE_YIELDING = 3;
 const PASSING_STATUSES = [401, 408, 429];
 
 type Turn = 'settled' | 'set_aside' | 'stop';
+
+const mayGo = (entry: Entry): boolean => !entry.refusal && !isGrowing(entry);
 
 function isRefusal({ status, code }: ProblemBody): boolean {
   // A 4xx that is not our server's own comes from a captive portal or a proxy.
@@ -67,7 +69,7 @@ async function sendOne(
   try {
     const ready = await withFileUp(outbox, courier, entry);
     // The next file goes up while this answer is awaited. If it fails, its own turn finds out why.
-    if (following?.file && !following.refusal)
+    if (following?.file && mayGo(following))
       headStart = withFileUp(outbox, courier, following).catch(() => undefined);
     if (ready) await courier.deliver(ready);
     await outbox.amend(entry.id, { delivered: true });
@@ -88,9 +90,9 @@ async function sendInOrder(outbox: Outbox, courier: Courier): Promise<void> {
     outbox.entries.find((entry) => isWaiting(entry) && !tried.has(entry.id));
 
   for (let entry = next(); entry; entry = next()) {
-    const { id, action, refusal } = entry;
+    const { id, action } = entry;
     tried.add(id);
-    const held = refusal || setAside.some((earlier) => waitsFor(action, earlier.action));
+    const held = !mayGo(entry) || setAside.some((earlier) => waitsFor(action, earlier.action));
     const turn = held ? 'set_aside' : await sendOne(outbox, courier, entry, next());
     outbox.state.setState({ stalled: turn === 'stop' });
     if (turn === 'stop') return;

@@ -21,8 +21,10 @@ const changing = <Item extends Identified>(
 ): Item[] => items.map((item) => (item.id === id ? { ...item, ...changes } : item));
 
 function withWords(entries: ReportEntry[], written: ReportEntry): ReportEntry[] {
-  const updated = changing(including(entries, written), written.id, { text: written.text });
-  return updated.filter(({ text, audioKey }) => text ?? audioKey);
+  const { id, text, audioKey, durationSec } = written;
+  const changes = audioKey ? { text, audioKey, durationSec } : { text };
+  const updated = changing(including(entries, written), id, changes);
+  return updated.filter((entry) => entry.text ?? entry.audioKey);
 }
 
 function effectOnJob(job: FieldJob, logged: LoggedAction): Partial<FieldJob> {

@@ -34,5 +34,7 @@ export function supersedes(later: FieldAction, earlier: FieldAction): boolean {
   if (jobIdOf(later) !== jobIdOf(earlier)) return false;
   if (later.type === 'move' && earlier.type === 'move') return later.status === earlier.status;
   const covered = subjectsOf(earlier).every((subject) => subjectsOf(later).includes(subject));
-  return covered && (kindOf(later) === kindOf(earlier) || kindOf(later).startsWith('remove'));
+  // A recording brings its words with it.
+  const saysAll = later.type === 'addRecording' || kindOf(later).startsWith('remove');
+  return covered && (saysAll || kindOf(later) === kindOf(earlier));
 }

@@ -13,14 +13,19 @@ import { Toggle } from '@/components/shared/Toggle';
 import { useBusy } from '@/components/shared/useBusy';
 import { colors } from '@/constants/theme';
 import { useSession } from '@/context/session';
-import { useDictation } from '@/controllers/captures/useDictation';
+import type { Dictation } from '@/controllers/captures/useDictation';
 import { choose, useChoices } from '@/offline/choices';
-import type { PanelProps } from './panel';
 import { PermissionNotice } from './PermissionNotice';
 
-export function DictateButton({ job, editable }: PanelProps): ReactNode {
+export function DictateButton({
+  dictation,
+  editable,
+}: {
+  dictation: Dictation;
+  editable: boolean;
+}): ReactNode {
   const { t } = useTranslation('captures');
-  const { live, words, refused, start, finish } = useDictation(job);
+  const { live, words, refused, start, finish } = dictation;
   const [saving, stop] = useBusy(finish);
   return (
     <>

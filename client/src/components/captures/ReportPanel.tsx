@@ -19,7 +19,7 @@ const box = { bare: true, multiline: true, maxLength: MAX_REPORT_LENGTH };
 
 export function ReportPanel({ job, editable }: PanelProps): ReactNode {
   const { t } = useTranslation('captures');
-  const { typed, others, isOwn, write, remove } = useReport(job);
+  const { typed, type, dictation, others, isOwn, write, remove } = useReport(job);
   const empty = job.reportEntries.length === 0;
 
   const entryView = (entry: ReportEntry): ReactNode => {
@@ -58,7 +58,7 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
       title={t('workDone')}
       aside={editable && empty && <Pill tone="red" label={t('needed')} />}
     >
-      <DictateButton job={job} editable={editable} />
+      <DictateButton dictation={dictation} editable={editable} />
       {(editable ? others : job.reportEntries).map(entryView)}
       {editable && (
         <SavedText
@@ -66,8 +66,8 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
           label={t('workDone')}
           placeholder={t('reportExample')}
           hint={t('savedAsTyped')}
-          saved={typed.text}
-          save={(text) => write(typed.id, text)}
+          saved={typed}
+          save={type}
           shortcuts={(append) => <StockPhrases job={job} onPick={append} />}
           style={styles.typed}
         />

@@ -41,7 +41,7 @@ export function SignaturePanel({ job, editable }: PanelProps): ReactNode {
   );
   return (
     <>
-      {!signature && summary}{' '}
+      {!signature && summary}
       <Section title={t('customerSignature')} aside={editable && !signature && need}>
         {signature ? (
           <Column gap={2} align="center" style={styles.signed}>

@@ -13,20 +13,24 @@ import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { toast } from '@/context/feedback';
+import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 import { useFormats } from '@/i18n/useFormats';
 
 type Resolve = (closing: DefectClosing) => Promise<unknown>;
 
+interface DefectProps {
+  defect: Defect;
+  /** In the field, the job that it is closed on. */
+  jobId?: string;
+}
+
 function ClosingSheet({
   defect,
+  jobId,
   onResolve,
   onClose,
-}: {
-  defect: Defect;
-  onResolve: Resolve;
-  onClose(): void;
-}): ReactNode {
+}: DefectProps & { onResolve: Resolve; onClose(): void }): ReactNode {
   const { t } = useTranslation('equipment');
   const { say } = useFormats();
   const form = useEntryForm({
@@ -38,6 +42,7 @@ function ClosingSheet({
       onClose();
     },
   });
+  useFormDraft(form, jobId ?? null, `defect/${defect.id}`);
   return (
     <FormSheet
       form={form}
@@ -55,9 +60,10 @@ function ClosingSheet({
 /** A defect, with a way to close it if `onResolve` is given. Its children are further buttons. */
 export function DefectRow({
   defect,
+  jobId,
   onResolve,
   children,
-}: PropsWithChildren<{ defect: Defect; onResolve?: Resolve }>): ReactNode {
+}: PropsWithChildren<DefectProps & { onResolve?: Resolve }>): ReactNode {
   const { t } = useTranslation('equipment');
   const { say, date } = useFormats();
   const { tradeName } = useTrades();
@@ -92,7 +98,12 @@ export function DefectRow({
         )}
       </Column>
       {closing && onResolve && (
-        <ClosingSheet defect={defect} onResolve={onResolve} onClose={() => setClosing(false)} />
+        <ClosingSheet
+          defect={defect}
+          jobId={jobId}
+          onResolve={onResolve}
+          onClose={() => setClosing(false)}
+        />
       )}
     </Band>
   );

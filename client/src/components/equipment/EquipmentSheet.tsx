@@ -15,6 +15,7 @@ import { MomentField } from '@/components/shared/form/MomentField';
 import { Select } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
 import { useField } from '@/components/shared/form/useField';
+import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 import { newId } from '@/device/ids';
 import { useFormats } from '@/i18n/useFormats';
@@ -23,18 +24,20 @@ const OTHER = 'other';
 
 interface EquipmentSheetProps {
   piece: Equipment | 'new';
+  /** In the field, the job that it is entered on. */
+  jobId?: string;
   onSave(details: EquipmentDetails): Promise<unknown>;
   onClose(): void;
 }
 
-export function EquipmentSheet({ piece, onSave, onClose }: EquipmentSheetProps): ReactNode {
+export function EquipmentSheet({ piece, jobId, onSave, onClose }: EquipmentSheetProps): ReactNode {
   const { t } = useTranslation('equipment');
   const { say } = useFormats();
   const isNew = piece === 'new';
   const [initial] = useState<EquipmentDetails>(() =>
     isNew ? { ...unknownDetails, id: newId(), kind: '' } : piece,
   );
-  const [ownKind, setOwnKind] = useState(!isNew && !equipmentKinds.has(piece.kind));
+  const [other, setOther] = useState(!isNew && !equipmentKinds.has(piece.kind));
   const form = useEntryForm({
     schema: equipmentDetails,
     initial,
@@ -44,7 +47,9 @@ export function EquipmentSheet({ piece, onSave, onClose }: EquipmentSheetProps):
       onClose();
     },
   });
+  useFormDraft(form, jobId ?? null, `equipment/${isNew ? piece : piece.id}`);
   const kind = useField<string, EquipmentDetails>({ form, name: 'kind' });
+  const ownKind = other || Boolean(kind.value && !equipmentKinds.has(kind.value));
   const kinds = [...equipmentKinds].map(([value, names]) => ({ value, label: say(names) }));
   return (
     <FormSheet form={form} title={t(isNew ? 'add' : 'edit')} onClose={onClose}>
@@ -54,7 +59,7 @@ export function EquipmentSheet({ piece, onSave, onClose }: EquipmentSheetProps):
         value={ownKind ? OTHER : kind.value}
         error={ownKind ? undefined : kind.error}
         onChange={(picked) => {
-          setOwnKind(picked === OTHER);
+          setOther(picked === OTHER);
           kind.onChange(picked === OTHER ? '' : picked);
         }}
       />

@@ -26,7 +26,12 @@ function EarlierDefects({ job, onWrite, readOnly }: FieldPanelProps): ReactNode 
     <Card tight>
       <SectionHeading title={t('defects')} aside={open.length} />
       {shown.map((defect) => (
-        <DefectRow key={defect.id} defect={defect} onResolve={readOnly ? undefined : resolve} />
+        <DefectRow
+          key={defect.id}
+          defect={defect}
+          jobId={job.id}
+          onResolve={readOnly ? undefined : resolve}
+        />
       ))}
     </Card>
   );
@@ -78,6 +83,7 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
       {editing && (
         <EquipmentSheet
           piece={editing}
+          jobId={job.id}
           onClose={() => setEditing(null)}
           onSave={(details) =>
             onWrite({ kind: 'saveEquipment', input: { ...details, interventionId } })

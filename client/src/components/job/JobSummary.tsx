@@ -1,6 +1,5 @@
 import type { FieldJob } from '@aplomb/domain/field/days';
 import { dotted } from '@aplomb/domain/text/dotted';
-import { minutesBetween } from '@aplomb/domain/time/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -19,8 +18,8 @@ import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { colors } from '@/constants/theme';
-import { useNow } from '@/context/useNow';
 import { useWindowSize } from '@/context/useWindowSize';
+import { useTimeOnSite } from '@/controllers/field/useTimeOnSite';
 import { useFormats } from '@/i18n/useFormats';
 
 function Details({ job }: { job: FieldJob }): ReactNode {
@@ -70,14 +69,11 @@ export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean
   const { t } = useTranslation('field');
   const { duration } = useFormats();
   const { desk } = useWindowSize();
-  const now = useNow();
+  const onSiteMin = useTimeOnSite(job);
   const [unfolded, setUnfolded] = useState<boolean | null>(null);
   const open = unfolded ?? (desk || !job.arrivedAt);
   const Chevron = open ? ChevronUp : ChevronDown;
-  const elapsed =
-    job.status === 'in_progress' && job.arrivedAt
-      ? duration(Math.max(0, minutesBetween(job.arrivedAt, now)))
-      : '';
+  const elapsed = job.status === 'in_progress' ? duration(onSiteMin) : '';
   return (
     <Card tight gap={0}>
       <Tap

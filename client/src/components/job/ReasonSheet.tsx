@@ -9,6 +9,7 @@ import { TextField } from '@/components/shared/form/TextField';
 import { Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { toast } from '@/context/feedback';
+import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useJobMoves } from '@/controllers/field/useJobMoves';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 
@@ -38,6 +39,7 @@ export function ReasonSheet({ job, purpose, onClose, onDone }: ReasonSheetProps)
       onDone();
     },
   });
+  useFormDraft(form, job.id, purpose);
   const typed = useWatch({ control: form.control, name: 'reason' });
   return (
     <FormSheet form={form} title={t(`${purpose}Title`)} submitLabel={t(purpose)} onClose={onClose}>

@@ -11,6 +11,7 @@ import { TextField } from '@/components/shared/form/TextField';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import type { FieldPanelProps } from '@/components/trades/fieldPanel';
+import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 import { useFormats } from '@/i18n/useFormats';
 
@@ -26,6 +27,7 @@ function LabourSheet({ job, onWrite, onClose }: FieldPanelProps & { onClose(): v
     initial: { hours: String(Math.floor(total / 60)), minutes: String(total % 60) },
     save,
   });
+  useFormDraft(form, job.id, 'labour');
   return (
     <FormSheet form={form} title={t('labour')} onClose={onClose}>
       <Columns min={120}>

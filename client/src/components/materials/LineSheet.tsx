@@ -9,6 +9,7 @@ import { Columns } from '@/components/shared/Columns';
 import { FormSheet } from '@/components/shared/form/FormSheet';
 import { SelectField } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
+import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 import { useFormats } from '@/i18n/useFormats';
 
@@ -17,12 +18,13 @@ const schema = materialLine
   .extend({ description: requiredText(160) });
 
 interface LineSheetProps {
+  jobId: string;
   line: MaterialLine;
   onSave(line: MaterialLine): Promise<unknown>;
   onClose(): void;
 }
 
-export function LineSheet({ line, onSave, onClose }: LineSheetProps): ReactNode {
+export function LineSheet({ jobId, line, onSave, onClose }: LineSheetProps): ReactNode {
   const { t } = useTranslation('materials');
   const { say, language } = useFormats();
   const free = !line.code;
@@ -42,6 +44,7 @@ export function LineSheet({ line, onSave, onClose }: LineSheetProps): ReactNode 
       onClose();
     },
   });
+  useFormDraft(form, jobId, `material/${line.code ?? line.names.en}`);
   return (
     <FormSheet form={form} title={free ? t('freeLine') : say(line.names)} onClose={onClose}>
       {free && <TextField form={form} name="description" label={t('description')} autoFocus />}

@@ -1,4 +1,3 @@
-import { minutesBetween } from '@aplomb/domain/time/calendar';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -14,7 +13,7 @@ import { Popover } from '@/components/shared/Popover';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import type { FieldPanelProps } from '@/components/trades/fieldPanel';
-import { useNow } from '@/context/useNow';
+import { useTimeOnSite } from '@/controllers/field/useTimeOnSite';
 import { useMaterials } from '@/controllers/materials/useMaterials';
 import { useFormats } from '@/i18n/useFormats';
 import { LabourCard } from './LabourCard';
@@ -22,24 +21,18 @@ import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { MaterialsList } from './MaterialsList';
 
-/** The Materials tab of a job. `onSiteMin` is the time so far, less breaks. */
-export function MaterialsPanel({
-  job,
-  onWrite,
-  readOnly,
-  onSiteMin,
-}: FieldPanelProps & { onSiteMin?: number }): ReactNode {
+/** The Materials tab of a job. */
+export function MaterialsPanel({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
   const { t } = useTranslation('materials');
   const { say } = useFormats();
   const { tradeName } = useTrades();
-  const now = useNow();
+  const onSiteMin = useTimeOnSite(job);
   const { parts, suggested, editing, edit, pick, startFreeLine, save, step } = useMaterials({
     job,
     onWrite,
   });
   if (readOnly) return <MaterialsList job={job} />;
 
-  const sinceArrival = Math.max(0, Math.round(minutesBetween(job.arrivedAt ?? now, now)));
   const options = parts.map(({ code, names, trade, unit }) => ({
     value: code,
     label: say(names),
@@ -95,11 +88,10 @@ export function MaterialsPanel({
           <Button look="outline" icon={PenLine} label={t('freeLine')} onPress={startFreeLine} />
         </Columns>
       </Section>
-      <LabourCard
-        job={{ ...job, onSiteMin: onSiteMin ?? job.onSiteMin ?? sinceArrival }}
-        onWrite={onWrite}
-      />
-      {editing && <LineSheet line={editing} onSave={save} onClose={() => edit(null)} />}
+      <LabourCard job={{ ...job, onSiteMin }} onWrite={onWrite} />
+      {editing && (
+        <LineSheet jobId={job.id} line={editing} onSave={save} onClose={() => edit(null)} />
+      )}
     </>
   );
 }

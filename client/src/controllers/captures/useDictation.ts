@@ -1,15 +1,21 @@
 import type { FieldJob } from '@aplomb/domain/field/days';
-import { requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { confirm, toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
-import { LONGEST_DICTATION_SEC, startDictation, type Take, voiceQuality } from '@/device/dictation';
-import { newId } from '@/device/ids';
+import {
+  type Listening,
+  LONGEST_DICTATION_SEC,
+  startDictation,
+  type Take,
+} from '@/device/dictation';
+import { useRecorder } from '@/device/recorder';
 import { canTranscribe } from '@/device/speech';
 import { currentLanguage } from '@/i18n';
 import { choicesOf, choose } from '@/offline/choices';
+import { KEPT_EVERY_MS } from '@/offline/entry';
 import { useRecord } from '../field/useFieldDays';
 
 export interface Dictation {
@@ -25,8 +31,9 @@ export function useDictation(job: FieldJob): Dictation {
   const { t } = useTranslation('captures');
   const { user } = useSession();
   const record = useRecord();
-  const recorder = useAudioRecorder(voiceQuality);
-  const stop = useRef<() => Promise<Take[]>>(null);
+  const startRecording = useRecorder();
+  const listening = useRef<Listening>(null);
+  const lastKept = useRef<Take[]>([]);
   const unsaved = useRef<Take[]>([]);
   const [live, setLive] = useState<Dictation['live']>(null);
   const [words, setWords] = useState('');
@@ -51,20 +58,23 @@ export function useDictation(job: FieldJob): Dictation {
     if (!granted) return;
     const transcribed = await mayTranscribe();
     setWords('');
-    stop.current = await startDictation(recorder, transcribed ? currentLanguage() : null, setWords);
+    const language = transcribed ? currentLanguage() : null;
+    listening.current = await startDictation(startRecording, language, setWords);
     setLive({ since: new Date().toISOString(), transcribed });
   };
 
-  const save = async ({ media, text, durationSec }: Take): Promise<void> => {
-    const entry = { id: newId(), interventionId: job.id, text };
-    if (media) await record({ type: 'addRecording', ...entry, durationSec }, { job, media });
-    else if (text) await record({ type: 'writeReport', ...entry }, { job });
+  const save = async (take: Take, unfinished?: boolean): Promise<void> => {
+    const { id, media, text, durationSec } = take;
+    const entry = { id, interventionId: job.id, text };
+    if (media)
+      await record({ type: 'addRecording', ...entry, durationSec }, { job, media, unfinished });
+    else if (text) await record({ type: 'writeReport', ...entry }, { job, unfinished });
   };
 
   const finish = async (): Promise<void> => {
-    const stopListening = stop.current;
-    stop.current = null;
-    if (stopListening) unsaved.current = await stopListening();
+    const stopping = listening.current?.stop();
+    listening.current = null;
+    if (stopping) unsaved.current = await stopping;
     for (const take of unsaved.current) {
       await save(take);
       unsaved.current = unsaved.current.slice(1);
@@ -72,15 +82,23 @@ export function useDictation(job: FieldJob): Dictation {
     setLive(null);
   };
 
-  const interrupt = useEffectEvent(() => void (stop.current && finish().catch(toastFailure)));
+  const keepSoFar = useEffectEvent(() => {
+    const takes = listening.current?.soFar() ?? [];
+    for (const take of takes)
+      if (!lastKept.current.includes(take)) save(take, true).catch(toastFailure);
+    lastKept.current = takes;
+  });
+  const interrupt = useEffectEvent(() => void (listening.current && finish().catch(toastFailure)));
   useEffect(() => {
     if (!live) return;
+    const keeping = setInterval(() => keepSoFar(), KEPT_EVERY_MS);
     const limit = setTimeout(() => interrupt(), LONGEST_DICTATION_SEC * 1000);
     const watch = AppState.addEventListener(
       'change',
       (state) => state === 'background' && interrupt(),
     );
     return () => {
+      clearInterval(keeping);
       clearTimeout(limit);
       watch.remove();
     };

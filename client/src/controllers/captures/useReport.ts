@@ -6,10 +6,13 @@ import { confirm } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { newId } from '@/device/ids';
 import { useRecord } from '../field/useFieldDays';
+import { type Dictation, useDictation } from './useDictation';
 
 interface Report {
   /** The person's typed entry, which their first keystroke creates. */
-  typed: { id: string; text: string };
+  typed: string;
+  type(text: string): Promise<void>;
+  dictation: Dictation;
   others: ReportEntry[];
   isOwn(entry: ReportEntry): boolean;
   write(id: string, text: string): Promise<void>;
@@ -22,24 +25,38 @@ export function useReport(job: FieldJob): Report {
   const record = useRecord();
   const interventionId = job.id;
   const isOwn = (entry: ReportEntry): boolean => entry.authorId === user.id;
-  const [typedId] = useState(
-    () => job.reportEntries.find((entry) => isOwn(entry) && !entry.audioKey)?.id ?? newId(),
+  const dictation = useDictation(job);
+  // The take under way is stored as it grows, but there is nothing to play until it ends.
+  const entries = job.reportEntries.filter(
+    (entry) => !(dictation.live && isOwn(entry) && entry.createdAt > dictation.live.since),
   );
-  const typed = job.reportEntries.find(({ id }) => id === typedId);
+  const [typedId, setTypedId] = useState<string>();
+  const typed = entries.find((entry) =>
+    typedId ? entry.id === typedId : isOwn(entry) && !entry.audioKey,
+  );
+  const [unusedId] = useState(newId);
+  const id = typedId ?? typed?.id ?? unusedId;
+
+  const write = (entryId: string, text: string): Promise<void> =>
+    record({ type: 'writeReport', id: entryId, interventionId, text }, { job, typing: true });
   return {
-    typed: { id: typedId, text: typed?.text ?? '' },
-    others: job.reportEntries.filter((entry) => entry !== typed),
+    dictation,
+    typed: typed?.text ?? '',
+    type: (text) => {
+      setTypedId(id);
+      return write(id, text);
+    },
+    others: entries.filter((entry) => entry !== typed),
     isOwn,
-    write: (id, text) =>
-      record({ type: 'writeReport', id, interventionId, text }, { job, typing: true }),
-    remove: async (id) => {
+    write,
+    remove: async (entryId) => {
       const question = {
         title: t('removeRecordingTitle'),
         body: t('removeBody'),
         confirmLabel: t('common:remove'),
       };
       if (await confirm({ ...question, destructive: true }))
-        await record({ type: 'removeReport', id, interventionId }, { job });
+        await record({ type: 'removeReport', id: entryId, interventionId }, { job });
     },
   };
 }

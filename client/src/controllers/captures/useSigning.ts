@@ -4,6 +4,7 @@ import { type RefObject, useState } from 'react';
 import { newId } from '@/device/ids';
 import type { Pad } from '@/device/SignaturePad';
 import { useRecord } from '../field/useFieldDays';
+import { useFormDraft } from '../field/useFormDraft';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
 
 type Ink = 'none' | 'missed' | 'drawn';
@@ -36,6 +37,7 @@ export function useSigning(
       onSigned();
     },
   });
+  useFormDraft(form, job.id, 'signer');
   return {
     form,
     ink,

@@ -10,7 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { toast, toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { useFormats } from '@/i18n/useFormats';
-import { dropOnceSaved, isOwnedBy, keepDraft, useDrafts } from './drafts';
+import { draftAt, keepDraft, useDrafts } from '@/offline/drafts';
+import { answerPlaces, dropOnceSaved } from './drafts';
 import { fromBoxes, toBoxes } from './given';
 
 export type SaveAnswers = (answers: ChecklistAnswers) => Promise<unknown>;
@@ -44,19 +45,16 @@ export function useChecklistAnswers(
   const { t } = useTranslation('checklists');
   const { language } = useFormats();
   const { referenceCode, version } = checklist;
-  const owner = { userId: useSession().user.id, jobId, referenceCode };
+  const placeOf = answerPlaces(useSession().user.id, jobId, referenceCode);
   const { drafts } = useDrafts();
   const [typing, setTyping] = useState<{ code: string; field: string } | null>(null);
   const [pressedSave, setPressedSave] = useState(false);
-
-  const draftOf = (item: ChecklistItem, among: typeof drafts): GivenAnswer | undefined =>
-    among.find((draft) => isOwnedBy(draft, owner) && draft.answer.code === item.code)?.answer;
 
   const send = async (items: ChecklistItem[]): Promise<void> => {
     const sent: GivenAnswer[] = [];
     const answers: GivenAnswer[] = [];
     for (const item of items) {
-      const draft = draftOf(item, useDrafts.getState().drafts);
+      const draft = draftAt<GivenAnswer>(placeOf(item));
       if (!draft) continue;
       const given = fromBoxes(item, draft, language);
       if (!judge(item, given).fault) {
@@ -79,7 +77,7 @@ export function useChecklistAnswers(
   }, []);
 
   const controls = checklist.items.map((item): ItemControl => {
-    const boxes = draftOf(item, drafts) ?? toBoxes(item, language);
+    const boxes = draftAt<GivenAnswer>(placeOf(item), drafts) ?? toBoxes(item, language);
     const { answer, fault } = judge(item, fromBoxes(item, boxes, language));
     const typedField = typing?.code === item.code ? typing.field : null;
     return {
@@ -90,11 +88,15 @@ export function useChecklistAnswers(
       typingValue: typedField === 'value',
       type: (field, text) => {
         setTyping({ code: item.code, field });
-        keepDraft(owner, { ...boxes, [field]: text, ...(field === 'value' && { result: null }) });
+        keepDraft(placeOf(item), {
+          ...boxes,
+          [field]: text,
+          ...(field === 'value' && { result: null }),
+        });
       },
       settle: (changes) => {
         setTyping(null);
-        if (changes) keepDraft(owner, { ...boxes, ...changes });
+        if (changes) keepDraft(placeOf(item), { ...boxes, ...changes });
         send([item]).catch(toastFailure);
       },
     };

@@ -20,7 +20,9 @@ export function useDaysOf(userId: string): Remote<FieldDays> {
   const { outbox, daysQuery } = fieldKitOf(userId);
   const { data, error, refetch } = useQuery(daysQuery);
   const entries = useStore(outbox.state, (state) => state.entries);
-  return { data: data && daysWith(data, entries), error, refetch };
+  // Without the outbox, a job completed offline would offer Start route again.
+  const loaded = useStore(outbox.state, (state) => state.loaded);
+  return { data: data && loaded ? daysWith(data, entries) : undefined, error, refetch };
 }
 
 /** The signed-in person's days: the server's last copy, with their waiting actions applied. */

@@ -1,5 +1,6 @@
 import type { Acting } from '../../db/tenant';
 import { enqueue, type Task } from '../../queue/task';
+import { attachFile } from '../files/access';
 import { removeBytes } from '../files/storage';
 import { recordEvent } from '../interventions/events';
 import { holdJobForCorrection } from './admission';
@@ -89,24 +90,29 @@ export async function removeReportEntry(
   await recordEvent(acting, job, { type: 'report_removed', facts: {}, at });
 }
 
-/** Sets an entry's words as they now stand. The first words create it, and none at all remove it. */
+/**
+ * Sets an entry's words, and its recording if one is given, as they now stand. The first of either
+ * creates the entry, and having neither removes it.
+ */
 export async function writeReportEntry(
   acting: Acting,
   { id, interventionId, at, text }: Correction & { text: string },
+  sound?: { audioKey: string; durationSec: number },
 ): Promise<unknown> {
   const { db, user } = acting;
-  const entry = await db
+  const before = await db
     .selectFrom('reportEntries')
     .select('audioKey')
     .where((eb) => eb.and({ id, interventionId, authorId: user.id }))
     .executeTakeFirst();
-  if (!text && !entry?.audioKey) return removeReportEntry(acting, { id, interventionId, at });
-  if (!entry) return addReportEntry(acting, { id, interventionId, text, createdAt: at });
+  if (!text && !sound && !before?.audioKey)
+    return removeReportEntry(acting, { id, interventionId, at });
+  const content = { text: text || null, ...sound };
+  if (!before) return addReportEntry(acting, { id, interventionId, ...content, createdAt: at });
 
   await holdJobForCorrection(acting, interventionId);
-  return db
-    .updateTable('reportEntries')
-    .set({ text: text || null })
-    .where('id', '=', id)
-    .execute();
+  if (sound)
+    await attachFile(acting, sound.audioKey, ['audio'], { audience: 'job', interventionId });
+  await db.updateTable('reportEntries').set(content).where('id', '=', id).execute();
+  if (sound && before.audioKey) await releaseFile(acting, interventionId, before.audioKey);
 }

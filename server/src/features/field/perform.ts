@@ -1,7 +1,7 @@
 import { problems } from '@aplomb/domain/api/problem';
 import type { LoggedAction } from '@aplomb/domain/field/actions';
 import type { Acting } from '../../db/tenant';
-import { addPhoto, addReportEntry, addSignature } from '../captures/capture';
+import { addPhoto, addSignature } from '../captures/capture';
 import {
   captionPhoto,
   removePhoto,
@@ -47,13 +47,10 @@ function dispatch(acting: Acting, logged: LoggedAction): Promise<unknown> {
       return captionPhoto(acting, { ...action, at });
     case 'removePhoto':
       return removePhoto(acting, { ...action, at });
-    case 'addRecording':
-      return addReportEntry(acting, {
-        ...inputOf(action),
-        text: action.text || null,
-        audioKey: fileOf(logged),
-        createdAt: at,
-      });
+    case 'addRecording': {
+      const sound = { audioKey: fileOf(logged), durationSec: action.durationSec };
+      return writeReportEntry(acting, { ...action, at }, sound);
+    }
     case 'writeReport':
       return writeReportEntry(acting, { ...action, at });
     case 'removeReport':

@@ -19,6 +19,7 @@ const acceptedTypes: Record<string, [FileKind, string]> = {
   png: ['image', 'image/png'],
   webp: ['image', 'image/webp'],
   pdf: ['pdf', 'application/pdf'],
+  aac: ['audio', 'audio/aac'],
   m4a: ['audio', 'audio/mp4'],
   mp4: ['audio', 'audio/mp4'],
   mp3: ['audio', 'audio/mpeg'],

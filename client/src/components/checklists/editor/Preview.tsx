@@ -9,10 +9,10 @@ import { Text } from '@/components/shared/Text';
 import { colors, radii } from '@/constants/theme';
 import { useSession } from '@/context/session';
 import { useNow } from '@/context/useNow';
-import { dropDrafts } from '@/controllers/checklists/drafts';
 import type { EntryForm } from '@/controllers/shared/useEntryForm';
 import { type ChecklistBoxes, templateSoFar } from '@/controllers/trades/checklistBoxes';
 import { useFormats } from '@/i18n/useFormats';
+import { dropDrafts } from '@/offline/drafts';
 import { ChecklistCard } from '../ChecklistCard';
 
 /** The technician's own card, which the admin can try. Its answers go nowhere. */
