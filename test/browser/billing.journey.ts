@@ -1,19 +1,23 @@
 import AxeBuilder from '@axe-core/playwright';
+import { issued } from '../support/billing';
 import { phone } from '../support/chromium';
 import { workJob } from '../support/fieldWork';
 import { readPdf } from '../support/pdf';
 import { button, expect, test } from './fixtures';
+import { tabTo } from './keyboard';
+import { firmAtMidday } from './midday';
 
 const box = (within, name) => within.getByRole('textbox', { name, exact: true });
 const lineOf = (page, rank) => page.getByRole('group', { name: `Line ${rank}` });
+const inDialog = (page, name) => button(page.getByRole('dialog'), name);
 
 async function issue(page) {
   await button(page, 'Issue').click();
-  await expect(page.getByText('It takes the next number')).toBeVisible();
-  await button(page, 'Issue').last().click();
+  await inDialog(page, 'Issue').click();
 }
 
-test('a completed job becomes an emailed, paid invoice', async ({ server, firm, open }) => {
+test('a completed job becomes an emailed, paid invoice', async ({ server, open }) => {
+  const firm = await firmAtMidday(server);
   const technician = await firm.hire();
   const customer = await firm.addCustomer({ email: null });
   const job = await firm.book(technician, { siteId: customer.site.id });
@@ -72,7 +76,53 @@ test('a completed job becomes an emailed, paid invoice', async ({ server, firm, 
   await expect(page.getByText('Nothing to invoice')).toBeVisible();
 });
 
-test('a quote written on a phone is previewed, issued once online, and converted', async ({
+test('an invoice is written and issued by keyboard alone, then voided and corrected', async ({
+  firm,
+  open,
+}) => {
+  await firm.addCustomer();
+  const page = await open(firm.admin, '/billing');
+  await tabTo(button(page, 'New invoice'));
+  await expect(page.getByLabel('Name, phone or address')).toBeFocused();
+  await page.keyboard.type('fournil\n');
+  await expect(box(page, 'Place of work')).toHaveValue(/Oberkampf/);
+  await tabTo(box(page, 'Description'), 'Labour\n');
+  await tabTo(box(page, 'Unit price'), '50');
+  await tabTo(button(page, 'Issue'));
+  await tabTo(button(page.getByRole('dialog', { name: 'Issue for €60.00?' }), 'Issue'));
+
+  await tabTo(button(page, 'More actions'));
+  await tabTo(inDialog(page, 'Void the invoice'));
+  await expect(box(page, 'Reason')).toBeFocused();
+  await page.keyboard.type('Wrong price\n');
+  await expect(button(page, /^Credit note · CRN-\d{4}-0001/)).toBeVisible();
+  await tabTo(button(page, 'Draft a corrected copy'));
+  await expect(box(page, 'Unit price')).toHaveValue('50.00');
+});
+
+test('an invoice marked paid by mistake is overdue again, and is chased', async ({
+  server,
+  firm,
+  open,
+}) => {
+  server.clock.advance(-40 * 24 * 60);
+  const { id, number, customerEmail } = await issued(firm).finally(server.clock.reset);
+  await firm.admin.post(`/documents/${id}/pay`);
+
+  const page = await open(firm.admin, '/billing');
+  await button(page, 'More actions').click();
+  await button(page, 'Mark unpaid').click();
+  await button(page.getByRole('dialog', { name: 'Mark unpaid' }), 'Mark unpaid').click();
+  await expect(button(page, /^Overdue €153\.00/i)).toBeVisible();
+  await button(page, 'Send a reminder').click();
+  await button(page, 'Send').click();
+  await expect(page.getByText(`Emailed to ${customerEmail}`)).toBeVisible();
+  expect(server.sent.emails.filter(({ recipient }) => recipient === customerEmail)).toMatchObject([
+    { subject: `Reminder · Invoice ${number}`, attachments: [{ filename: `${number}.pdf` }] },
+  ]);
+});
+
+test('a quote written on a phone is previewed, issued once online, made a job and converted', async ({
   firm,
   open,
 }) => {
@@ -95,11 +145,15 @@ test('a quote written on a phone is previewed, issued once online, and converted
   await issue(page);
   await button(page, 'Mark accepted').click();
   await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await button(page, 'Make it a job').click();
+  await button(page, /^Trade/).click();
+  await button(page, 'Plumbing').click();
+  await inDialog(page, 'Make it a job').click();
+  await expect(button(page, /^INT-\d{4}-0001/)).toBeVisible();
   await button(page, 'Convert to invoice').click();
   await expect(box(page, 'Description')).toHaveValue(/^Labour/);
   await box(page, 'Title').fill('Second thoughts');
   await button(page, 'Delete the draft').click();
-  await expect(page.getByText('Delete this draft?')).toBeVisible();
-  await button(page, 'Delete the draft').last().click();
+  await inDialog(page, 'Delete the draft').click();
   await expect(page.getByText('No invoices yet')).toBeVisible();
 });

@@ -1,23 +1,26 @@
 import { addMinutes } from '@aplomb/domain/time/calendar';
 import { phone } from '../support/chromium';
 import { oberkampf } from '../support/fakeGeocoder';
-import { arrive, moveTo } from '../support/fieldWork';
+import { arrive, moveTo, workJob } from '../support/fieldWork';
 import { at, block, day } from './calendar';
 import { button, expect, test } from './fixtures';
+import { tabTo } from './keyboard';
+import { firmAtMidday } from './midday';
 
 const pin = { lat: oberkampf.lat, lng: oberkampf.lng };
 const homeAt = (km) => ({ homeLat: pin.lat + km / 111.195, homeLng: pin.lng });
 const suggestions = (page) => page.getByRole('group', { name: 'Suggested technicians' });
 
+/** By keyboard alone, and with no pause for the search's answer. */
 async function startBooking(page) {
-  await button(page, 'New intervention').click();
-  await page.getByLabel('Name, phone or address').fill('fournil');
-  await button(page.getByRole('dialog'), /^Fournil des Lilas/)
-    .first()
-    .click();
-  await button(page, /^Type of work/).click();
-  await page.getByRole('searchbox', { name: 'Search' }).fill('leak repair');
-  await page.keyboard.press('Enter');
+  await tabTo(button(page, 'New intervention'));
+  await expect(page.getByLabel('Name, phone or address')).toBeFocused();
+  await page.keyboard.type('fournil\n');
+  await expect(button(page, /^Site: 14/)).toBeVisible();
+  await tabTo(button(page, /^Type of work/));
+  await expect(page.getByRole('searchbox', { name: 'Search' })).toBeFocused();
+  await page.keyboard.type('leak repair\n');
+  await expect(button(page, /^Type of work/)).toBeFocused();
 }
 
 test('Acceptance check 3: the technician at 2 km is suggested before the one at 10 km', async ({
@@ -30,21 +33,22 @@ test('Acceptance check 3: the technician at 2 km is suggested before the one at 
   await firm.addCustomer({}, pin);
   const page = await open(firm.admin, `/planning?day=${day}`);
   await startBooking(page);
-  await button(page, 'Suggest technician').click();
+  await tabTo(button(page, 'Suggest technician'));
 
   const offers = suggestions(page).getByRole('button', { name: /km/ });
   await expect(offers).toHaveText([/Paul Renard.*home base.*2 km/, /Awa Diallo.*10 km/]);
   await expect(suggestions(page)).toContainText('Théo Vidal (missing skill: Plumbing)');
-  await offers.first().click();
-  await button(page, 'Save and assign').click();
+  await tabTo(offers.first());
+  await tabTo(button(page, 'Save and assign'));
   await expect(block(page, 'Leak repair')).toContainText('09:00');
+  await expect(button(page, 'New intervention')).toBeFocused();
 });
 
 test('an emergency shifts the job it displaces, and reaches the technician’s open screen', async ({
   server,
-  firm,
   open,
 }) => {
+  const firm = await firmAtMidday(server);
   const technician = await firm.hire();
   const routine = await firm.book(technician, {
     title: 'Leaking tap',
@@ -67,12 +71,13 @@ test('an emergency shifts the job it displaces, and reaches the technician’s o
 
 test('an emergency over work in progress warns, and an open break refuses', async ({
   server,
-  firm,
   open,
 }) => {
+  const firm = await firmAtMidday(server);
   const technician = await firm.hire();
   await arrive(technician, await firm.book(technician));
-  const page = await open(firm.admin, '/planning');
+  // An emergency starts now, whichever day the calendar shows.
+  const page = await open(firm.admin, `/planning?day=${day}`);
   await startBooking(page);
   await page.getByRole('radio', { name: 'Emergency' }).click();
   await button(page, 'Suggest technician').click();
@@ -92,7 +97,10 @@ test('an absence lists the jobs to move, and sends them to be planned', async ({
   await button(page, 'Record an absence').click();
   await button(page, 'Save').click();
   await expect(page.getByText('1 job to move')).toBeVisible();
+  await button(page, 'Give to free colleagues').click();
+  await expect(page.getByText('No colleague with the skills is free')).toBeVisible();
   await button(page, 'Send all to “To plan”').click();
+  await expect(page.getByText('1 job to move')).toBeHidden();
   await page.keyboard.press('Escape');
   await expect(block(page, 'Burst pipe')).toBeHidden();
 
@@ -101,11 +109,55 @@ test('an absence lists the jobs to move, and sends them to be planned', async ({
   await expect(suggestions(page)).toContainText('Next free slots');
 });
 
-test('the live map clusters jobs, and shows who is located and who is not', async ({
-  server,
+test('work done offline on a reassigned job is accepted, and its follow-up is quoted', async ({
   firm,
   open,
 }) => {
+  const [ines, malik] = [await firm.hire(), await firm.hire({ name: 'Malik Sorel' })];
+  const { siteId } = await workJob(malik, await firm.book(malik, { title: 'First leak' }));
+  const job = await firm.book(ines, { siteId, plannedStart: at('09:00') });
+  await firm.admin.patch(`/interventions/${job.id}`, { technicianId: malik.id });
+  for (const action of [
+    { type: 'move', status: 'en_route' },
+    { type: 'move', status: 'in_progress' },
+    { type: 'writeReport', text: 'The whole riser must go.' },
+    { type: 'move', status: 'completed', outcome: 'quote_needed' },
+  ]) {
+    const id = crypto.randomUUID();
+    const logged = { id, authorId: ines.id, at: job.createdAt, heldVersion: job.version };
+    await ines.post('/field/actions', {
+      ...logged,
+      action: { id, interventionId: job.id, ...action },
+    });
+  }
+
+  const page = await open(firm.admin, `/planning?day=${day}&job=${job.id}`);
+  await button(page, 'Review the work').click();
+  await button(page, 'Accept the work as done').click();
+  await button(page.getByRole('dialog'), 'Accept the work as done').click();
+  await button(page, 'Book its follow-up').click();
+  await expect(button(page, /^Burst pipe.*Quote needed$/)).toBeVisible();
+  await expect(button(page, 'Earlier visit: Inès Carré The whole riser must go.')).toBeVisible();
+  await button(page, 'Choose another time').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /2 visits here.*Inès Carré · Quote needed.*Malik Sorel · Resolved/s,
+  );
+  await page.keyboard.press('Escape');
+
+  await button(page, 'Write a quote').click();
+  await page.getByRole('textbox', { name: 'Description' }).fill('New riser');
+  await page.getByRole('textbox', { name: 'Unit price' }).fill('900');
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Burst pipe.*Quote · Draft$/)).toBeVisible();
+});
+
+test('the live map clusters jobs, and shows who is located and who is not', async ({
+  server,
+  open,
+}) => {
+  const firm = await firmAtMidday(server);
   const [ines, malik] = [await firm.hire(), await firm.hire({ name: 'Malik Sorel' })];
   const siteAt = async (lat) => (await firm.addCustomer({}, { ...pin, lat })).site.id;
   const job = await firm.book(ines, { siteId: await siteAt(48.86) });

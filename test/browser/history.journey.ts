@@ -2,28 +2,56 @@ import { phone } from '../support/chromium';
 import { addPhoto, addReport, arrive, moveTo, sign, workJob } from '../support/fieldWork';
 import { readPdf } from '../support/pdf';
 import { button, expect, test } from './fixtures';
+import { tabTo } from './keyboard';
 
 const inDays = (days: number) => new Date(Date.now() + days * 86_400_000).toISOString();
 
-test('one word of a report finds an old job, its photos and its PDF', async ({ firm, open }) => {
+/** Two seconds of silence, as an 8 kHz WAV file. */
+const recording = Buffer.concat([
+  Buffer.from('UklGRqQ+AABXQVZFZm10IBAAAAABAAEAQB8AAEAfAAABAAgAZGF0YYA+AAA=', 'base64'),
+  Buffer.alloc(16_000, 128),
+]);
+
+const keptOnDevice = (page) =>
+  page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const cache = await done(indexedDB.open('aplomb-cache'));
+    return String(await done(cache.transaction('values').objectStore('values').getAll()));
+  });
+
+test('by keyboard, one word of a report finds an old job, its recording, photos and PDF', async ({
+  firm,
+  open,
+}) => {
   const technician = await firm.hire();
   const job = await firm.book(technician, { title: 'Frozen pipe', plannedStart: inDays(-700) });
   await arrive(technician, job);
   for (const kind of ['before', 'after']) await addPhoto(technician, job, kind);
   await addReport(technician, job, 'Tuyau fendu par le gel derrière la chaudière.');
+  await technician.post(`/interventions/${job.id}/report-entries`, {
+    audioKey: await technician.upload(recording),
+  });
   await sign(technician, job);
   await moveTo(technician, job, 'completed');
   await firm.book(null, { title: 'Dripping tap' });
 
   const page = await open(firm.admin, '/history');
   await expect(button(page, /Dripping tap/)).toBeVisible();
-  await page.getByRole('searchbox').fill('chaudiere');
+  await tabTo(page.getByRole('searchbox'), 'chaudiere');
+  await expect(page).toHaveURL(/q=chaudiere/);
   await expect(button(page, /Dripping tap/)).toBeHidden();
   await page.reload();
   await expect(button(page, /Frozen pipe/).getByTestId('match')).toHaveText('chaudière');
 
-  await button(page, /^Before photo/).click();
-  await button(page, 'Compare before and after').click();
+  await tabTo(button(page, /^Play/));
+  await expect(page.getByRole('progressbar', { name: /^Dictated/ })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]/,
+  );
+
+  await tabTo(button(page, /^Before photo/));
+  await tabTo(button(page, 'Compare before and after'));
   const comparison = page.getByRole('dialog', { name: 'Before and after' });
   for (const name of [/^Before photo/, /^After photo/])
     await expect(comparison.getByAltText(name)).toHaveJSProperty('naturalWidth', 1100);
@@ -32,7 +60,7 @@ test('one word of a report finds an old job, its photos and its PDF', async ({ f
   const opened = page
     .context()
     .waitForEvent('request', (request) => /\/files\/[\w-]+$/.test(request.url()));
-  await button(page, 'Report PDF').click();
+  await tabTo(button(page, 'Report PDF'));
   const pdf = await page.request.get((await opened).url());
   expect((await readPdf(await pdf.body())).text).toContain('fendu par le gel');
 });
@@ -82,7 +110,7 @@ test('a job postponed twice, reassigned, completed, reopened and completed again
   await button(page, 'Add the note').click();
   await expect(timeline.filter({ hasText: 'Claire Roux added an internal note' })).toBeVisible();
   await button(page, 'Plan a follow-up').click();
-  await expect(page.getByText('Visited for the same trade in the last 30 days')).toBeVisible();
+  await expect(page.getByText('1 visit here in the last 30 days')).toBeVisible();
   await button(page, /^Save/).click();
   await expect(page.getByText('Leads to')).toBeVisible();
 });
@@ -100,8 +128,7 @@ test('a technician reads and searches the site’s earlier visits offline', asyn
   await page.getByRole('link', { name: /Last visit/ }).click();
   await expect(page.getByRole('link', { name: /Water heater/ })).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  // The device writes its copy a moment after each answer.
-  await page.waitForTimeout(1000);
+  await expect.poll(() => keptOnDevice(page)).toContain('/visits');
   await page.context().setOffline(true);
   await page.reload();
   await page.getByRole('searchbox').fill('stopc');

@@ -99,10 +99,21 @@ export const history = {
     'Older visits need a connection.',
     'Les visites plus anciennes demandent une connexion.',
   ],
-  recentVisit: ['Visited in the last {{days}} days', 'Site visité ces {{days}} derniers jours'],
-  returnVisit: [
-    'Visited for the same trade in the last {{days}} days',
-    'Site visité pour le même métier ces {{days}} derniers jours',
+  recentVisits_one: [
+    '{{count}} visit here in the last {{days}} days',
+    '{{count}} visite ici ces {{days}} derniers jours',
+  ],
+  recentVisits_other: [
+    '{{count}} visits here in the last {{days}} days',
+    '{{count}} visites ici ces {{days}} derniers jours',
+  ],
+  openHere_one: [
+    '{{count}} other job is open here',
+    '{{count}} autre intervention est ouverte ici',
+  ],
+  openHere_other: [
+    '{{count}} other jobs are open here',
+    '{{count}} autres interventions sont ouvertes ici',
   ],
   noVisitMatchHint: ['Try the beginning of a word.', 'Essayez le début d’un mot.'],
 } as const satisfies Wording;

@@ -34,6 +34,22 @@ export const privacy = {
     '{{count}} open jobs will be cancelled.',
     '{{count}} interventions ouvertes seront annulées.',
   ],
+  unbilledJobs_one: [
+    '{{count}} completed job has no invoice, and can get none afterwards.',
+    '{{count}} intervention terminée n’est pas facturée, et ne pourra plus l’être.',
+  ],
+  unbilledJobs_other: [
+    '{{count}} completed jobs have no invoice, and can get none afterwards.',
+    '{{count}} interventions terminées ne sont pas facturées, et ne pourront plus l’être.',
+  ],
+  unpaidInvoices_one: [
+    '{{count}} invoice is unpaid. You will no longer be able to chase it from here.',
+    '{{count}} facture est impayée. Vous ne pourrez plus la relancer d’ici.',
+  ],
+  unpaidInvoices_other: [
+    '{{count}} invoices are unpaid. You will no longer be able to chase them from here.',
+    '{{count}} factures sont impayées. Vous ne pourrez plus les relancer d’ici.',
+  ],
   downloadFirst: [
     'The law wants the original invoices kept for ten years. Download the data, which holds them, before erasing.',
     'La loi impose de conserver dix ans les factures originales. Téléchargez les données, qui les contiennent, avant d’effacer.',

@@ -10,6 +10,7 @@ export const record = {
     'Le rapport est en préparation. Il ne sera pas envoyé par e-mail.',
   ],
   followUp: ['Plan a follow-up', 'Planifier une suite'],
+  planFollowUp: ['Book its follow-up', 'Planifier sa suite'],
   follows: ['Follows {{number}}.', 'Suite de {{number}}.'],
   duplicate: ['Duplicate', 'Dupliquer'],
   postpone: ['Postpone', 'Reporter'],

@@ -40,6 +40,7 @@ export const team = {
     'Not on the map, so distances are unknown.',
     'Adresse non située : distances inconnues.',
   ],
+  access: ['Access', 'Accès'],
   signIn: ['Sign-in', 'Connexion'],
   twoFactor: ['Password and authenticator', 'Mot de passe et code'],
   passwordOnly: ['Password', 'Mot de passe'],

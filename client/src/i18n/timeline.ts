@@ -139,6 +139,8 @@ export const timeline = {
     '{{who}} a retiré le paiement de {{number}}',
   ],
   billing_void: ['{{who}} voided {{number}}', '{{who}} a annulé {{number}}'],
+  waived: ['{{who}} marked it as no charge', '{{who}} l’a marquée sans frais'],
+  charged: ['{{who}} put it back in “To invoice”', '{{who}} l’a remise dans « À facturer »'],
   noteAdded: ['{{who}} added an internal note', '{{who}} a ajouté une note interne'],
   noteRemoved: ['{{who}} removed an internal note', '{{who}} a retiré une note interne'],
 

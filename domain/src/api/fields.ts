@@ -11,8 +11,13 @@ export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 export const day = z.iso.date().refine(plausibleYear, implausibleYear);
 export const timeOfDay = z.iso.time({ precision: -1 });
-export const instant = z.iso
-  .datetime({ offset: true })
+export const instant = z
+  .string()
+  // ISO 8601 may leave out the seconds, and the colon of the offset.
+  .overwrite((value) =>
+    value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true }))
   .refine(plausibleYear, implausibleYear)
   .transform((value) => new Date(value).toISOString());
 export const latitude = z.number().min(-90).max(90);

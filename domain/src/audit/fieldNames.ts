@@ -83,6 +83,7 @@ export const fieldNames: Record<string, Localized> = {
   invitationExpiresAt: both('Invitation expires', 'Fin de l’invitation'),
   invitationWithdrawn: both('Invitation withdrawn', 'Invitation retirée'),
   invoiced: both('Invoiced', 'Facturée'),
+  noCharge: both('No charge', 'Sans frais'),
   issuedAt: both('Issued', 'Émission'),
   itemCode: both('Item', 'Point de contrôle'),
   items: both('Items', 'Points de contrôle'),

@@ -32,6 +32,7 @@ export type BillingStep = 'issued' | 'accepted' | 'paid' | 'unpaid' | 'void' | '
 declare module '../interventions/events' {
   interface EventFacts {
     billing: { step: BillingStep; kind: DocumentKind; number: string; totalIncVat: string };
+    charge_changed: { noCharge: boolean };
   }
 }
 

@@ -36,6 +36,7 @@ const billingFigures = z.object({
 });
 export type BillingFigures = z.infer<typeof billingFigures>;
 
+const charging = z.object({ noCharge: z.boolean() });
 const mailing = byId.extend({ to: blankable(email), message: text(4000).optional() });
 
 function step<Input extends z.ZodType>(
@@ -105,6 +106,7 @@ export const documentEndpoints = {
   remind: step('remind', 'Email a reminder for an overdue invoice', mailing),
   accept: step('accept', 'Record that a quote is accepted', byId),
   convert: step('convert', 'Draft a quote’s invoice, and answer with it', byId),
+  copy: step('copy', 'Draft a copy of a quote or an invoice, and answer with it', byId),
   plan: step('job', 'Make a job to plan from a quote', byId.extend({ siteId: id, type: code })),
   pay: step(
     'pay',
@@ -126,6 +128,12 @@ export const billingEndpoints = {
     input: nothing,
     output: billingFigures,
     follows: ['billing', 'interventions'],
+  }),
+  setNoCharge: endpoint('patch', '/interventions/:id/billing', {
+    summary: 'Say whether a completed job goes without an invoice',
+    permission: 'bill',
+    input: byId.extend(charging.shape),
+    output: charging,
   }),
   journal: endpoint('get', '/billing/export.csv', {
     summary: 'Export a period’s invoices and credit notes, with a row for each VAT rate',

@@ -1,10 +1,11 @@
+import type { Intervention } from '../interventions/intervention';
 import { Decimal } from 'decimal.js';
 import type { JobRecord } from '../interventions/record';
 import { labourMinutes } from '../materials/material';
 import { LABOUR_CODE, type PriceItem, TRAVEL_CODE } from '../materials/priceList';
 import type { Language } from '../text/localized';
 import { formatDuration } from '../time/formats';
-import type { Line } from './document';
+import type { Line, ListedDocument } from './document';
 import { billingProblems } from './problems';
 import { type Priced, totalsOf } from './totals';
 
@@ -54,4 +55,12 @@ export function linesFromJob(
     });
   }
   return lines;
+}
+
+/** What a job's quote or invoice says above its lines. */
+export function headingFromJob(
+  job: Intervention,
+): Pick<ListedDocument, 'customerId' | 'interventionId' | 'title' | 'place' | 'orderReference'> {
+  const { id, customerId, title, siteAddress, orderReference } = job;
+  return { customerId, interventionId: id, title, place: siteAddress, orderReference };
 }

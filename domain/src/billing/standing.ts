@@ -3,7 +3,7 @@ import type { DocumentKind, DocumentStatus, ListedDocument } from './document';
 export const awaitedStatuses = ['issued', 'sent'] as const;
 
 export type DocumentAction =
-  'send' | 'remind' | 'accept' | 'convert' | 'plan' | 'pay' | 'unpay' | 'void';
+  'send' | 'remind' | 'accept' | 'convert' | 'copy' | 'plan' | 'pay' | 'unpay' | 'void';
 
 const liveQuote = [...awaitedStatuses, 'accepted'] as const;
 const liveInvoice = [...awaitedStatuses, 'paid'] as const;
@@ -16,6 +16,7 @@ const allowedFrom: Record<
   remind: { invoice: awaitedStatuses },
   accept: { quote: awaitedStatuses },
   convert: { quote: liveQuote },
+  copy: { quote: [...liveQuote, 'void'], invoice: [...liveInvoice, 'void'] },
   plan: { quote: liveQuote },
   pay: { invoice: awaitedStatuses },
   unpay: { invoice: ['paid'] },

@@ -52,6 +52,8 @@ export type InstrumentChoice = z.infer<typeof instrumentChoice>;
 
 /** A job's own copy of a checklist. It needs nothing from the catalogue to be shown or judged. */
 export const jobChecklist = checklistTemplate.omit({ archived: true }).extend({
+  id: out.id.optional(),
+  interventionId: out.id.optional(),
   required: z.boolean(),
   items: z.array(checklistItem),
   instrumentId: out.id.nullable(),

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { precision } from '../addresses/place';
-import { email, instant, latitude, longitude } from '../api/fields';
+import { day, email, instant, latitude, longitude } from '../api/fields';
 import { fold } from '../text/fold';
 import type { Language } from '../text/localized';
 import type { Customer } from './customer';
@@ -40,6 +40,14 @@ export function codeBy<Value>(schema: z.ZodType<Value>): CellReader<Value> {
   return (cell) => (rounded.test(cell) ? null : schema.safeParse(cell).data);
 }
 
+/** Nothing for 01/02/2027, which names two days. */
+function onlyDayIn(cell: string): string | undefined {
+  const [a, b, c] = cell.split(/[ /.-]/).map((part) => part.padStart(2, '0'));
+  const orders = new Set([`${a}-${b}-${c}`, `${c}-${b}-${a}`, `${c}-${a}-${b}`]);
+  const days = [...orders].filter((reading) => day.safeParse(reading).success);
+  return days.length === 1 ? days[0] : undefined;
+}
+
 export const cellReaders = {
   email: checkedBy(email),
   lat: degrees(latitude),
@@ -50,7 +58,7 @@ export const cellReaders = {
     if (/^fr/i.test(cell)) return 'fr';
     return /^(en|anglais)/i.test(cell) ? 'en' : null;
   },
-  // Only year-first dates: 01/02/2027 names two days. Noon keeps the day across time zones.
+  // Noon keeps the day across time zones.
   consentSmsAt: (cell: string): string | undefined =>
-    instant.safeParse(cell.includes('T') ? cell : `${cell}T12:00:00Z`).data,
+    instant.safeParse(cell).data ?? instant.safeParse(`${onlyDayIn(cell)}T12:00:00Z`).data,
 };

@@ -24,7 +24,7 @@ export const selection = z.object({
   priority: priority.optional(),
   outcome: outcome.optional(),
   nonCompliant: flag.optional(),
-  /** Completed, and on no invoice yet. For the office. */
+  /** Completed, to be charged, and on no invoice yet. For the office. */
   toInvoice: flag.optional(),
 });
 export type Selection = z.infer<typeof selection>;

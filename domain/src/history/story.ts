@@ -16,7 +16,7 @@ export type JobNote = z.infer<typeof jobNote>;
 
 /** All that the office knows of a job. */
 export const story = z.object({
-  job: jobRecord.extend({ invoiced: z.boolean() }),
+  job: jobRecord.extend({ invoiced: z.boolean(), noCharge: z.boolean() }),
   timeline: z.array(timelineEvent),
   notes: z.array(jobNote),
   /** The job that it follows, and those that follow it. */

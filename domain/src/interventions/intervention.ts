@@ -62,8 +62,9 @@ export const intervention = z.object({
   createdAt: out.instant,
 });
 export type Intervention = z.infer<typeof intervention> & {
-  /** Outside the schema, so that only the office's answers, which declare it, carry it. */
+  /** Outside the schema, so that only the office's answers, which declare them, carry them. */
   invoiced?: boolean;
+  noCharge?: boolean;
 };
 
 export const newIntervention = z.object({
@@ -89,14 +90,20 @@ export type NewIntervention = z.infer<typeof newIntervention>;
 export const interventionChanges = newIntervention
   .omit({ followsId: true })
   .partial()
-  .extend({ id, version: z.int32().optional() });
+  .extend({
+    id,
+    version: z.int32().optional(),
+    status: status
+      .optional()
+      .describe('Follows from the plan. Any other is refused: use `/status`.'),
+  });
 export type InterventionChanges = z.infer<typeof interventionChanges>;
 
 export const statusMove = z.object({
   status,
   /** When it happened on the device. */
   at: instant.optional(),
-  postponeReason: text(500).optional(),
+  postponeReason: text(500).nullish(),
   cancelReason: text(500).optional(),
   plannedStart: instant.nullish(),
   outcome: outcome.optional(),

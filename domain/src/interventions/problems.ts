@@ -15,6 +15,15 @@ export const jobProblems = {
         `Une intervention ne peut pas passer de « ${statusNames[from].fr} » à « ${statusNames[to].fr} ».`,
       ),
     ),
+  statusNotEditable: (): Problem =>
+    fieldProblem(
+      'status_not_editable',
+      'status',
+      both(
+        'Change the status with POST /interventions/:id/status.',
+        'Changez le statut avec POST /interventions/:id/status.',
+      ),
+    ),
   closed: (status: Status): Problem =>
     new Problem(
       409,

@@ -21,6 +21,10 @@ export function isUnderWay(status: Status): boolean {
   return status === 'en_route' || status === 'in_progress';
 }
 
+export function waitsToBePlanned(status: Status): boolean {
+  return status === 'draft' || status === 'postponed';
+}
+
 export function isClosed(status: Status): boolean {
   return status === 'completed' || status === 'cancelled';
 }

@@ -44,7 +44,7 @@ export function shiftedBy(emergency: Need, technicianId: string, jobs: PlannedJo
   return shifted;
 }
 
-/** Each job with the nearest free colleague who can do it. One that nobody can take is left out. */
+/** Each job with the nearest colleague who is at work, free and able. The others are left out. */
 export function handedOver(
   displaced: PlannedJob[],
   details: PinnedJob[],
@@ -60,12 +60,12 @@ export function handedOver(
       crew: situation.crew.filter(({ id }) => id !== job.technicianId),
       jobs: [...situation.jobs, ...handed],
     };
-    const [best] = suggestTechnicians(
+    const best = suggestTechnicians(
       { ...detail, ...job },
       pointAt(detail.lat, detail.lng),
       colleagues,
       positions,
-    ).offered;
+    ).offered.find(({ outsideHours, busyWith }) => !outsideHours && !busyWith);
     if (best) handed.push({ ...job, technicianId: best.person.id });
   }
   return handed;

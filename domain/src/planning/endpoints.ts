@@ -3,9 +3,11 @@ import { endpoint, nothing } from '../api/endpoint';
 import { byId, day, id, out } from '../api/fields';
 import { pageOf, paging } from '../api/paging';
 import { says } from '../api/validation';
+import { documentStatus } from '../billing/document';
 import {
   intervention,
   interventionChanges,
+  outcome,
   savedIntervention,
 } from '../interventions/intervention';
 import { locationFix } from '../presence/locationFix';
@@ -40,6 +42,14 @@ export type AbsenceWithJobs = z.infer<typeof absenceWithJobs>;
 const pinnedJob = intervention.extend({ lat: z.number().nullable(), lng: z.number().nullable() });
 export type PinnedJob = z.infer<typeof pinnedJob>;
 
+const waitingJob = intervention.extend({
+  /** How the job that it follows ended. */
+  followedOutcome: outcome.nullable(),
+  /** Where its latest quote stands. */
+  quoteStatus: documentStatus.nullable(),
+});
+export type WaitingJob = z.infer<typeof waitingJob>;
+
 export const planningEndpoints = {
   plan: endpoint('get', '/plan', {
     summary: 'Read the crew with their jobs, absences and breaks over some days',
@@ -52,7 +62,7 @@ export const planningEndpoints = {
     summary: 'List drafts and postponed jobs, most pressing first',
     permission: 'plan',
     input: paging,
-    output: pageOf(intervention),
+    output: pageOf(waitingJob),
     follows: ['interventions'],
   }),
   rebook: endpoint('post', '/plan/moves', {
@@ -96,6 +106,13 @@ export const availabilityEndpoints = {
     permission: 'plan',
     input: newAbsence,
     output: absenceWithJobs,
+  }),
+  handOver: endpoint('post', '/absences/:id/hand-over', {
+    summary:
+      'Give an absence’s jobs to the nearest free colleagues, and list those that were taken',
+    permission: 'plan',
+    input: byId,
+    output: pageOf(intervention),
   }),
   removeAbsence: endpoint('delete', '/absences/:id', {
     summary: 'Remove an absence',

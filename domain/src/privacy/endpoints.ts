@@ -9,8 +9,10 @@ const holdings = z.object({
   sites: count,
   jobs: count,
   openJobs: count,
+  unbilledJobs: count,
   files: count,
   invoices: count,
+  unpaidInvoices: count,
 });
 export type Holdings = z.infer<typeof holdings>;
 

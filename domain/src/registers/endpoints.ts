@@ -22,6 +22,12 @@ export const qualificationEndpoints = {
     input: paging,
     output: pageOf(qualification),
   }),
+  read: endpoint('get', '/welder-qualifications/:id', {
+    summary: 'Read a welder qualification',
+    permission,
+    input: byId,
+    output: qualification,
+  }),
   create: endpoint('post', '/welder-qualifications', {
     summary: 'Add a welder qualification',
     permission,
@@ -48,6 +54,12 @@ export const instrumentEndpoints = {
     permission,
     input: paging,
     output: pageOf(instrument),
+  }),
+  read: endpoint('get', '/instruments/:id', {
+    summary: 'Read an instrument',
+    permission,
+    input: byId,
+    output: instrument,
   }),
   create: endpoint('post', '/instruments', {
     summary: 'Add an instrument',
@@ -81,6 +93,12 @@ export const vehicleEndpoints = {
     permission,
     input: paging,
     output: pageOf(vehicle),
+  }),
+  read: endpoint('get', '/vehicles/:id', {
+    summary: 'Read a vehicle',
+    permission,
+    input: byId,
+    output: vehicle,
   }),
   create: endpoint('post', '/vehicles', {
     summary: 'Add a vehicle',

@@ -5,7 +5,8 @@ import { type Language, languages } from '@aplomb/domain/text/localized';
 import type { Request } from 'express';
 
 export function readInput<E extends Endpoint>(endpoint: E, request: Request): Received<E> {
-  const given: unknown = hasJsonBody(endpoint) ? request.body : request.query;
+  const filled = Object.entries(request.query).filter(([, value]) => value !== '');
+  const given: unknown = hasJsonBody(endpoint) ? request.body : Object.fromEntries(filled);
   // A body that is not a JSON object must not pass for an empty change.
   const unparsed = given === undefined && Number(request.get('content-length')) > 0;
   if (unparsed || Array.isArray(given)) throw problems.unreadable();

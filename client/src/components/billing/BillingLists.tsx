@@ -18,7 +18,7 @@ import { EmptyState, Loaded } from '@/components/shared/States';
 import { ListAndDetail } from '@/components/shell/ListAndDetail';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { useWindowSize } from '@/context/useWindowSize';
-import { invoiceJob, openDocument, startDocument } from '@/controllers/billing/navigation';
+import { invoiceJob, openDocument, startDocument } from '@/controllers/billing/documents';
 import type { Billing } from '@/controllers/billing/useBilling';
 import { useFormats } from '@/i18n/useFormats';
 import { DocumentRow, kindLooks } from './DocumentRow';
@@ -54,6 +54,9 @@ export function DocumentList({ billing, children }: ListProps): ReactNode {
   const opened = useRemote(documentEndpoints.read, open);
   const none = (
     <EmptyState icon={kindLooks[kind].icon} title={t(`none_${kind}`)} hint={t(`noneHint_${kind}`)}>
+      {kind === 'invoice' && Boolean(billing.figures?.toInvoice) && (
+        <Button look="navy" label={t('seeJobs')} onPress={() => billing.show('jobs')} />
+      )}
       <Button icon={Plus} label={t(`new_${kind}`)} onPress={() => startDocument(kind)} />
     </EmptyState>
   );

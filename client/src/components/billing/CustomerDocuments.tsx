@@ -9,7 +9,7 @@ import { Section } from '@/components/shared/Card';
 import { Row } from '@/components/shared/Stack';
 import { Loaded } from '@/components/shared/States';
 import { SectionNote } from '@/components/trades/SectionNote';
-import { openDocument, startDocument } from '@/controllers/billing/navigation';
+import { openDocument, startDocument } from '@/controllers/billing/documents';
 import { DocumentRow } from './DocumentRow';
 
 /** A customer's quotes and invoices. An `erased` one gets no new ones. */
@@ -45,7 +45,7 @@ export function CustomerDocuments({
               look="outline"
               icon={Plus}
               label={t(`new_${kind}`)}
-              onPress={() => startDocument(kind, customerId)}
+              onPress={() => startDocument(kind, { customerId })}
             />
           ))}
         </Row>

@@ -18,7 +18,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { StyleSheet } from 'react-native';
-import { openDocument } from '@/controllers/billing/navigation';
+import { openDocument } from '@/controllers/billing/documents';
 import { useFormats } from '@/i18n/useFormats';
 import { DocumentActions } from './DocumentActions';
 import { kindLooks, StandingPill } from './DocumentRow';

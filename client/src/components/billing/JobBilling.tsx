@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Card';
-import { invoiceJob, openDocument } from '@/controllers/billing/navigation';
+import { invoiceJob, openDocument } from '@/controllers/billing/documents';
 import { DocumentRow } from './DocumentRow';
 
 export function InvoiceJobButton({ job }: { job: Intervention }): ReactNode {
   const { t } = useTranslation('billing');
-  if (job.status !== 'completed' || job.invoiced) return null;
+  if (job.status !== 'completed' || job.invoiced || job.noCharge) return null;
   return (
     <Button
       look="navy"

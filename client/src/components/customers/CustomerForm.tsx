@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { AddressField } from '@/components/addresses/AddressField';
 import { SectionHeading } from '@/components/shared/Card';
 import { Columns } from '@/components/shared/Columns';
-import { SegmentedField, ToggleField } from '@/components/shared/form/ChoiceFields';
+import { SegmentedField } from '@/components/shared/form/ChoiceFields';
 import { FormSheet } from '@/components/shared/form/FormSheet';
 import { SelectField } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
 import { Column } from '@/components/shared/Stack';
 import { languageOptions } from '@/constants/languages';
 import { useCustomerForm } from '@/controllers/customers/useCustomerForm';
-import { Lookalikes } from './Lookalikes';
+import { ContactFields } from './ContactFields';
 
 interface CustomerFormProps {
   customer?: Customer;
@@ -34,10 +34,7 @@ export function CustomerForm({
     onOpen?.(id);
   };
   const { form, pickPlace } = useCustomerForm(customer, searched, leaveFor);
-  const [kind, name, phone, email] = useWatch({
-    control: form.control,
-    name: ['kind', 'name', 'phone', 'email'],
-  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
   const kinds = customerKind.options.map((value) => ({ value, label: t(value) }));
   const registered = kind === 'business' || Boolean(customer?.companyNumber || customer?.vatNumber);
   return (
@@ -46,32 +43,7 @@ export function CustomerForm({
         <Column gap={14}>
           <SectionHeading title={t('contactDetails')} />
           <SegmentedField form={form} name="kind" label={t('kind')} options={kinds} />
-          <TextField form={form} name="name" label={t('name')} autoFocus={!customer} />
-          <Columns min={170}>
-            <TextField
-              form={form}
-              name="phone"
-              kind="phone"
-              autoComplete="off"
-              label={t('phone')}
-            />
-            <TextField
-              form={form}
-              name="email"
-              kind="email"
-              autoComplete="off"
-              label={t('email')}
-            />
-          </Columns>
-          {!customer && (
-            <Lookalikes name={name} phone={phone} email={email} onPick={({ id }) => leaveFor(id)} />
-          )}
-          <ToggleField
-            form={form}
-            name="consentSms"
-            label={t('consentSms')}
-            hint={t('consentHint')}
-          />
+          <ContactFields control={form.control} onKnown={customer ? undefined : leaveFor} />
           <SelectField
             form={form}
             name="language"

@@ -1,77 +1,21 @@
-import { type AbsenceWithJobs, availabilityEndpoints } from '@aplomb/domain/planning/endpoints';
+import { availabilityEndpoints } from '@aplomb/domain/planning/endpoints';
 import type { CrewMember } from '@aplomb/domain/planning/plan';
-import { addMinutes } from '@aplomb/domain/time/calendar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Clock from 'lucide-react-native/icons/clock';
-import Trash from 'lucide-react-native/icons/trash';
 import { Info } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { Button } from '@/components/shared/Button';
-import { Band, SectionHeading } from '@/components/shared/Card';
-import { ListRow } from '@/components/shared/ListRow';
+import { SectionHeading } from '@/components/shared/Card';
 import { Sheet } from '@/components/shared/Sheet';
 import { Column, Row } from '@/components/shared/Stack';
 import { Loaded } from '@/components/shared/States';
 import { Text } from '@/components/shared/Text';
-import { TradeDisc } from '@/components/trades/TradeDisc';
-import { removeAbsence, unassign } from '@/controllers/planning/useAvailability';
 import type { Planning } from '@/controllers/planning/usePlanning';
 import { useFormats } from '@/i18n/useFormats';
+import { AbsenceBand } from './AbsenceBand';
 import { AbsenceForm, HoursForm } from './AvailabilityForms';
-
-function AbsenceBand({
-  absence,
-  show,
-}: {
-  absence: AbsenceWithJobs;
-  show: Planning['show'];
-}): ReactNode {
-  const { t } = useTranslation('planning');
-  const { time, shortWeekday, dateTime } = useFormats();
-  const { start, end, jobsToMove } = absence;
-  const wholeDays = time(start) === '00:00' && time(end) === '00:00';
-  const ends = wholeDays
-    ? new Set([start, addMinutes(end, -1)].map(shortWeekday))
-    : [start, end].map(dateTime);
-  return (
-    <Band tint={jobsToMove.length > 0 ? 'cream' : 'page'}>
-      <Column grow gap={8}>
-        <Row>
-          <Column grow gap={0}>
-            <Text variant="heading">{t(absence.kind)}</Text>
-            <Text variant="secondary">{[...ends].join(' – ')}</Text>
-          </Column>
-          <Button
-            round
-            look="white"
-            icon={Trash}
-            label={t('removeAbsence')}
-            onPress={() => removeAbsence(absence)}
-          />
-        </Row>
-        {jobsToMove.length > 0 && (
-          <Text variant="label" color="orangeText">
-            {t('jobsToMove', { count: jobsToMove.length })}
-          </Text>
-        )}
-        {jobsToMove.map((job) => (
-          <ListRow
-            key={job.id}
-            leading={<TradeDisc type={job.type} size={32} />}
-            title={job.title}
-            detail={`${shortWeekday(job.plannedStart)}, ${time(job.plannedStart)} · ${job.customerName}`}
-            onPress={() => show({ kind: 'edit', job })}
-          />
-        ))}
-        {jobsToMove.length > 0 && (
-          <Button look="navy" label={t('sendToPlan')} onPress={() => unassign(jobsToMove)} />
-        )}
-      </Column>
-    </Band>
-  );
-}
 
 /** One person's absences and working hours, opened from the head of their column. */
 export function AvailabilitySheet({

@@ -1,5 +1,6 @@
 import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { spanOf } from '@aplomb/domain/planning/plan';
+import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +19,17 @@ import type { Advice } from '@/controllers/planning/useAdvice';
 import type { Planning } from '@/controllers/planning/usePlanning';
 import { useFormats } from '@/i18n/useFormats';
 import { Consequences } from './Consequences';
+import { JobBackground } from './JobBackground';
 import { SuggestionList } from './SuggestionList';
 import { useJobMenu } from './useJobMenu';
 
-function Assignment({ advice, planning }: { advice: Advice; planning: Planning }): ReactNode {
+interface AssignmentProps {
+  job: JobRecord;
+  advice: Advice;
+  planning: Planning;
+}
+
+function Assignment({ job, advice, planning }: AssignmentProps): ReactNode {
   const { t } = useTranslation('planning');
   const { time, weekday } = useFormats();
   const { moves, remedy, choose } = planning.selected;
@@ -29,7 +37,18 @@ function Assignment({ advice, planning }: { advice: Advice; planning: Planning }
   const person = advice.crew.find(({ id }) => id === moves[0]?.slot.technicianId);
   return (
     <>
-      <Fact label={t('when')} value={`${weekday(plannedStart)}, ${time(plannedStart)}`} />
+      <Row>
+        <Column grow>
+          <Fact label={t('when')} value={`${weekday(plannedStart)}, ${time(plannedStart)}`} />
+        </Column>
+        <Button
+          round
+          look="soft"
+          icon={Pencil}
+          label={t('otherTime')}
+          onPress={() => planning.show({ kind: 'edit', job, suggest: true })}
+        />
+      </Row>
       <SuggestionList advice={advice} chosenId={person?.id} choose={choose} />
       {person && (
         <Consequences advice={advice} technicianId={person.id} remedy={remedy} choose={choose} />
@@ -46,7 +65,7 @@ function Assignment({ advice, planning }: { advice: Advice; planning: Planning }
 
 function Booking({ job }: { job: JobRecord }): ReactNode {
   const { t } = useTranslation('planning');
-  const { time, shortWeekday, ago, phone } = useFormats();
+  const { time, shortWeekday, ago } = useFormats();
   const now = useNow();
   const span = job.plannedStart && spanOf({ ...job, plannedStart: job.plannedStart });
   const seen = job.seenAt ? t('seenAt', { when: ago(job.seenAt, now) }) : t('notSeen');
@@ -61,11 +80,6 @@ function Booking({ job }: { job: JobRecord }): ReactNode {
         value={job.technicianName}
         detail={job.status === 'scheduled' ? seen : null}
       />
-      <Fact
-        label={t('where')}
-        value={job.siteAddress}
-        detail={job.customer.phone && phone(job.customer.phone)}
-      />
     </>
   );
 }
@@ -73,7 +87,7 @@ function Booking({ job }: { job: JobRecord }): ReactNode {
 /** The selected job: who could take it if it waits, or its booking and what can be done with it. */
 export function JobPanel({ planning }: { planning: Planning }): ReactNode {
   const { t } = useTranslation(['planning', 'common']);
-  const { ago, duration } = useFormats();
+  const { ago, duration, phone } = useFormats();
   const { desk } = useWindowSize();
   const now = useNow();
   const menuOf = useJobMenu(planning.show);
@@ -89,7 +103,7 @@ export function JobPanel({ planning }: { planning: Planning }): ReactNode {
               <StatusPill status={job.status} />
             )}
             <Text grow variant="small">
-              {advice ? ago(job.createdAt, now) : job.number}
+              {advice ? t('logged', { when: ago(job.createdAt, now) }) : job.number}
             </Text>
             {advice && <ActionMenu look="quiet" actions={menuOf(job)} />}
             {desk && (
@@ -103,14 +117,15 @@ export function JobPanel({ planning }: { planning: Planning }): ReactNode {
             )}
           </Row>
           <JobBand job={job} detail={`${job.customerName} · ${duration(job.durationMin)}`} />
-          {job.description !== '' && (
-            <Text variant="secondary" color="body" numberOfLines={4}>
-              {job.description}
-            </Text>
-          )}
+          <JobBackground job={job} />
+          <Fact
+            label={t('where')}
+            value={job.siteAddress}
+            detail={job.customer.phone && phone(job.customer.phone)}
+          />
           {advice ? (
             <Loaded remote={advice} rows={2}>
-              {(ready) => <Assignment advice={ready} planning={planning} />}
+              {(ready) => <Assignment job={job} advice={ready} planning={planning} />}
             </Loaded>
           ) : (
             <>

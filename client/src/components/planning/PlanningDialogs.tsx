@@ -29,7 +29,7 @@ export function PlanningDialogs({ planning }: { planning: Planning }): ReactNode
     dialog?.kind === 'edit' ? { id: dialog.job.id } : null,
   );
 
-  const close = (): void => show(null);
+  const close = (): void => show((dialog?.kind === 'edit' && dialog.back) || null);
   const follow = ({ plannedStart }: Intervention): unknown =>
     plannedStart && setAddress({ day: dayOf(plannedStart, timeZone) });
 
@@ -39,7 +39,9 @@ export function PlanningDialogs({ planning }: { planning: Planning }): ReactNode
     case 'edit':
       // A cached copy may be older than the block that was pressed.
       if (edited.data && edited.data.version >= dialog.job.version)
-        return <JobEditor seed={edited.data} onClose={close} onSaved={follow} />;
+        return (
+          <JobEditor seed={edited.data} suggest={dialog.suggest} onClose={close} onSaved={follow} />
+        );
       return (
         <Sheet title={dialog.job.title} width={920} onClose={close}>
           <Loaded remote={{ ...edited, data: undefined }}>{() => null}</Loaded>

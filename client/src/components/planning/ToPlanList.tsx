@@ -1,14 +1,12 @@
-import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import type { WaitingJob } from '@aplomb/domain/planning/endpoints';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmergencyPill, StatusPill } from '@/components/interventions/StatusPill';
 import { Button } from '@/components/shared/Button';
 import { ListRow } from '@/components/shared/ListRow';
-import { Pill } from '@/components/shared/Pill';
-import { Column, Row } from '@/components/shared/Stack';
+import { Column } from '@/components/shared/Stack';
 import { EmptyState, Loaded } from '@/components/shared/States';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { colors } from '@/constants/theme';
@@ -17,23 +15,9 @@ import type { Planning } from '@/controllers/planning/usePlanning';
 import { useFormats } from '@/i18n/useFormats';
 import { followsDrag, useDrag } from './calendar/drag';
 import { useCalendarChunk } from './useCalendarChunk';
+import { WhyWaiting } from './WhyWaiting';
 
-function WhyWaiting({ job, today }: { job: Intervention; today: string }): ReactNode {
-  const { t } = useTranslation('planning');
-  const { shortDay } = useFormats();
-  if (job.priority === 'emergency') return <EmergencyPill />;
-  if (job.status === 'postponed') return <StatusPill status={job.status} />;
-  if (job.dueBy)
-    return (
-      <Pill
-        tone={job.dueBy < today ? 'red' : 'blue'}
-        label={t('dueBy', { day: shortDay(job.dueBy) })}
-      />
-    );
-  return job.followsId && <Pill tone="violet" label={t('followUp')} />;
-}
-
-function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }): ReactNode {
+function WaitingRow({ job, planning }: { job: WaitingJob; planning: Planning }): ReactNode {
   const { duration } = useFormats();
   const { desk } = useWindowSize();
   const DragSource = useCalendarChunk().data?.DragSource;
@@ -54,9 +38,7 @@ function WaitingJob({ job, planning }: { job: Intervention; planning: Planning }
       detail={`${job.customerName} · ${note}`}
       trailing={desk && <GripVertical size={16} color={colors.muted} />}
     >
-      <Row>
-        <WhyWaiting job={job} today={planning.today} />
-      </Row>
+      <WhyWaiting job={job} today={planning.today} />
     </ListRow>
   );
   if (!desk || !DragSource) return row;
@@ -82,7 +64,7 @@ export function ToPlanList({ planning }: { planning: Planning }): ReactNode {
             <EmptyState icon={CalendarCheck} title={t('allPlanned')} hint={t('allPlannedHint')} />
           )}
           {jobs.map((job) => (
-            <WaitingJob key={job.id} job={job} planning={planning} />
+            <WaitingRow key={job.id} job={job} planning={planning} />
           ))}
           {toPlan.hasMore && (
             <Button look="link" label={t('shell:more')} onPress={toPlan.loadMore} />

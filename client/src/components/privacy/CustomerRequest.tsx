@@ -18,6 +18,7 @@ import { useErasure } from '@/controllers/privacy/useErasure';
 import { useFormats } from '@/i18n/useFormats';
 
 const counted = ['sites', 'jobs', 'files', 'invoices'] as const;
+const unfinished = ['openJobs', 'unbilledJobs', 'unpaidInvoices'] as const;
 
 function Choices({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation('privacy');
@@ -33,7 +34,9 @@ function Choices({ customer }: { customer: Customer }): ReactNode {
           </Columns>
           <Notice tone="orange" icon={Eraser} title={t('goes')} text={t('goesBody')} />
           <Notice tone="blue" icon={Archive} title={t('stays')} text={t('staysBody')} />
-          {held.openJobs > 0 && <Notice text={t('openJobs', { count: held.openJobs })} />}
+          {unfinished.map(
+            (name) => held[name] > 0 && <Notice key={name} text={t(name, { count: held[name] })} />,
+          )}
           {awaitsDownload && <Notice text={t('downloadFirst')} />}
           <Row wrap>
             <Button grow look="navy" icon={Download} label={t('download')} onPress={download} />

@@ -72,8 +72,8 @@ export function MemberDetail({ member }: { member: User }): ReactNode {
         <Fact
           label={t('signIn')}
           value={member.joinedAt && t(member.twoFactor ? 'twoFactor' : 'passwordOnly')}
-          detail={t(`role_${member.role}`)}
         />
+        <Fact label={t('access')} value={t(`role_${member.role}`)} />
         <Fact
           label={t('homeBase')}
           value={member.homeAddress}

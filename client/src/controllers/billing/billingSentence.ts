@@ -9,3 +9,8 @@ export const billing: Teller<'billing'> = ({ facts }, { t, who, say, money }) =>
   text: t(`billing_${facts.step}`, { who, number: bold(facts.number) }),
   details: [dotted(say(kindNames[facts.kind]), money(facts.totalIncVat))],
 });
+
+export const chargeChanged: Teller<'charge_changed'> = ({ facts }, { t, who }) => ({
+  icon: ReceiptEuro,
+  text: t(facts.noCharge ? 'waived' : 'charged', { who }),
+});

@@ -7,6 +7,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -16,12 +17,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { change } from '@/api/queries';
 import type { MenuAction } from '@/components/shared/ActionMenu';
 import { confirm } from '@/context/feedback';
 import { openPdf, saveDownload } from '@/device/documents';
-import { deleteDraft } from './deleteDraft';
-import { openDocument, remember } from './navigation';
+import { changeDocument, deleteDraft, openDocument } from './documents';
 import { useCurrentDay } from './useCurrentDay';
 
 type Dialog = Extract<DocumentAction, 'send' | 'remind' | 'pay' | 'plan' | 'void'>;
@@ -40,8 +39,9 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
   const { id, kind, status, pdfKey, number, related, interventionId } = document;
   const isBilled = kind === 'quote' && related.some((invoice) => invoice.status !== 'void');
   const may = (action: DocumentAction): boolean => allows(document, action);
-  const step = async (action: 'accept' | 'convert' | 'unpay' | 'void'): Promise<BillingDocument> =>
-    remember(await change(documentEndpoints[action], { id }));
+  const step = (
+    action: 'accept' | 'convert' | 'copy' | 'unpay' | 'void',
+  ): Promise<BillingDocument> => changeDocument(documentEndpoints[action], { id });
   const confirmed = (
     action: 'unpay' | 'void',
     label: string,
@@ -59,6 +59,11 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
   });
 
   const send = may('send') && { label: t('send'), icon: Send, run: () => setDialog('send') };
+  const copy = may('copy') && {
+    label: t(status === 'void' ? 'correct' : 'copy'),
+    icon: Copy,
+    run: () => step('copy').then(openDocument),
+  };
   const voiding =
     kind === 'quote'
       ? confirmed('void', t('voidQuote'), t('voidQuoteBody'))
@@ -75,6 +80,7 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
       run: () => setDialog('remind'),
     },
     standing === 'issued' && send,
+    status === 'void' && copy,
     may('pay') && { label: t('pay'), icon: Banknote, run: () => setDialog('pay') },
     may('accept') && { label: t('accept'), icon: Check, run: () => step('accept') },
     may('plan') &&
@@ -96,6 +102,7 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
       icon: Download,
       run: () => saveDownload(fileEndpoints.read, { key: pdfKey }, `${number}.pdf`),
     },
+    status !== 'void' && copy,
     may('unpay') && { ...confirmed('unpay', t('unpay'), t('unpayBody')), icon: Undo2 },
     may('void') && !isBilled && { ...voiding, icon: Ban, danger: true },
     status === 'draft' && {

@@ -10,11 +10,11 @@ import { asTyped } from '@aplomb/domain/text/decimal';
 import type { Customer } from '@aplomb/domain/customers/customer';
 import { customerEndpoints } from '@aplomb/domain/customers/endpoints';
 import { useRouter } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { call } from '@/api/http';
-import { change, useRemote } from '@/api/queries';
+import { useRemote } from '@/api/queries';
 import { confirm, toast } from '@/context/feedback';
 import { type EntryForm, useEntryForm } from '@/controllers/shared/useEntryForm';
 import { useLeaveGuard } from '@/controllers/shared/useLeaveGuard';
@@ -25,9 +25,7 @@ import {
   draftValues,
   withoutTrailingBlanks,
 } from './draftValues';
-import { remember } from './navigation';
-
-type Intent = 'save' | 'preview' | 'issue';
+import { changeDocument, deleteDraft } from './documents';
 
 export interface DraftSources {
   seed: DraftSeed;
@@ -42,8 +40,10 @@ export interface DraftEditing extends DraftSources {
   usualRate: string;
   pages: string[] | null;
   changedElsewhere: boolean;
-  /** Saves the draft, then does what was asked. */
-  submit(intent: Intent): Promise<void>;
+  deleted: boolean;
+  preview(): Promise<void>;
+  issue(): Promise<void>;
+  remove(): Promise<void>;
   closePreview(): void;
   keep(whose: 'mine' | 'theirs'): void;
 }
@@ -52,7 +52,7 @@ export function useDraftEditor({ seed, terms, prices }: DraftSources): DraftEdit
   const { t } = useTranslation('billing');
   const { language, money } = useFormats();
   const router = useRouter();
-  const intent = useRef<Intent>('save');
+  const [deleted, setDeleted] = useState(false);
   const [version, setVersion] = useState(seed.version);
   const [pages, setPages] = useState<string[] | null>(null);
   const labourRate = prices.find(({ code }) => code === LABOUR_CODE)?.vatRate;
@@ -60,23 +60,29 @@ export function useDraftEditor({ seed, terms, prices }: DraftSources): DraftEdit
 
   const store = async (input: NewDocument): Promise<BillingDocument> => {
     const draft = seed.id
-      ? await change(documentEndpoints.update, { ...input, id: seed.id, version })
-      : await change(documentEndpoints.create, input);
-    setVersion(remember(draft).version);
-    if (!seed.id) router.setParams({ id: draft.id, kind: undefined, customerId: undefined });
+      ? await changeDocument(documentEndpoints.update, { ...input, id: seed.id, version })
+      : await changeDocument(documentEndpoints.create, {
+          ...input,
+          interventionId: seed.interventionId,
+        });
+    setVersion(draft.version);
+    if (!seed.id)
+      router.setParams({ id: draft.id, kind: undefined, customerId: undefined, jobId: undefined });
     return draft;
   };
-  const sequels: Record<Intent, (draft: BillingDocument) => unknown> = {
-    save: () => toast(t('draftSaved')),
-    preview: async ({ id }) => setPages((await call(documentEndpoints.preview, { id })).pages),
-    issue: async (draft) => {
-      const title = t('issueTitle', { total: money(draft.totalIncVat) });
-      if (!(await confirm({ title, body: t('issueBody'), confirmLabel: t('issue') }))) return;
-      const { number } = remember(
-        await change(documentEndpoints.issue, { id: draft.id, version: draft.version }),
-      );
-      toast(t('issuedAs', { number }));
-    },
+  const preview = async (input: NewDocument): Promise<void> => {
+    const { id } = await store(input);
+    setPages((await call(documentEndpoints.preview, { id })).pages);
+  };
+  const issue = async (input: NewDocument): Promise<void> => {
+    const draft = await store(input);
+    const title = t('issueTitle', { total: money(draft.totalIncVat) });
+    if (!(await confirm({ title, body: t('issueBody'), confirmLabel: t('issue') }))) return;
+    const { number } = await changeDocument(documentEndpoints.issue, {
+      id: draft.id,
+      version: draft.version,
+    });
+    toast(t('issuedAs', { number }));
   };
 
   const initial = draftValues(seed, usualRate, language);
@@ -84,7 +90,7 @@ export function useDraftEditor({ seed, terms, prices }: DraftSources): DraftEdit
     schema: newDocument,
     initial,
     toInput: withoutTrailingBlanks,
-    save: async (input) => sequels[intent.current](await store(input)),
+    save: (input) => store(input).then(() => toast(t('draftSaved'))),
   });
   useLeaveGuard(form);
   const customerId = useWatch({ control: form.control, name: 'customerId' });
@@ -99,10 +105,14 @@ export function useDraftEditor({ seed, terms, prices }: DraftSources): DraftEdit
     usualRate,
     pages,
     changedElsewhere: !form.busy && (seed.version ?? 0) > (version ?? 0),
-    submit: async (next) => {
-      intent.current = next;
-      await form.submit();
-      intent.current = 'save';
+    // Not before the form is clean, or leaving would ask about the changes.
+    deleted: deleted && !form.dirty,
+    preview: () => form.submitTo(preview),
+    issue: () => form.submitTo(issue),
+    remove: async () => {
+      if (!seed.id || !(await deleteDraft(seed.id))) return;
+      form.reset();
+      setDeleted(true);
     },
     closePreview: () => setPages(null),
     keep: (whose) => {

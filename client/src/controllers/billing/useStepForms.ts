@@ -1,16 +1,14 @@
 import type { Sent } from '@aplomb/domain/api/endpoint';
 import { email, requiredText } from '@aplomb/domain/api/fields';
 import type { BillingDocument } from '@aplomb/domain/billing/document';
-import { billingEndpoints, documentEndpoints } from '@aplomb/domain/billing/endpoints';
+import { documentEndpoints } from '@aplomb/domain/billing/endpoints';
 import { type Mailing, usualMessage } from '@aplomb/domain/billing/letters';
-import { inZone, toDay } from '@aplomb/domain/time/calendar';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { change } from '@/api/queries';
 import { toast } from '@/context/feedback';
 import { type EntryForm, useEntryForm } from '@/controllers/shared/useEntryForm';
-import { saveDownload } from '@/device/documents';
 import { useFormats } from '@/i18n/useFormats';
-import { remember } from './navigation';
+import { changeDocument } from './documents';
 import { useCurrentDay } from './useCurrentDay';
 
 export interface StepProps {
@@ -33,7 +31,7 @@ export function useEmailForm(
   return useEntryForm({
     schema: endpoint.input.extend({ to: email }),
     initial,
-    save: (input) => change(endpoint, input).then(remember).then(onClose),
+    save: (input) => changeDocument(endpoint, input).then(onClose),
   });
 }
 
@@ -43,7 +41,7 @@ export function usePaymentForm({ document: { id }, onClose }: StepProps): EntryF
   return useEntryForm({
     schema: pay.input,
     initial,
-    save: (input) => change(pay, input).then(remember).then(onClose),
+    save: (input) => changeDocument(pay, input).then(onClose),
   });
 }
 
@@ -54,7 +52,7 @@ export function useVoidForm({
   return useEntryForm({
     schema: documentEndpoints.void.input.extend({ reason: requiredText(500) }),
     initial: { id, reason: '' },
-    save: (input) => change(documentEndpoints.void, input).then(remember).then(onClose),
+    save: (input) => changeDocument(documentEndpoints.void, input).then(onClose),
   });
 }
 
@@ -67,26 +65,14 @@ export function usePlanForm(
     schema: documentEndpoints.plan.input,
     initial: { id, siteId, type: '' },
     save: async (input) => {
-      const { interventionNumber } = remember(await change(documentEndpoints.plan, input));
+      const { interventionId, interventionNumber } = await changeDocument(
+        documentEndpoints.plan,
+        input,
+      );
       onClose();
-      toast(t('planned', { number: interventionNumber }));
+      toast(t('planned', { number: interventionNumber }), {
+        action: { label: t('planNow'), run: () => router.push(`/planning?job=${interventionId}`) },
+      });
     },
-  });
-}
-
-export function useJournalForm(
-  onDone: () => void,
-): EntryForm<Record<'from' | 'to' | 'vatRate', string>> {
-  const { journal } = billingEndpoints;
-  const lastMonth = inZone(useCurrentDay(), 'utc').minus({ months: 1 });
-  return useEntryForm({
-    schema: journal.input,
-    initial: {
-      from: toDay(lastMonth.startOf('month')),
-      to: toDay(lastMonth.endOf('month')),
-      vatRate: '',
-    },
-    save: (period) =>
-      saveDownload(journal, period, `sales-${period.from}-${period.to}.csv`).then(onDone),
   });
 }

@@ -1,7 +1,6 @@
 import type { Place } from '@aplomb/domain/addresses/place';
 import { type Customer, newCustomer } from '@aplomb/domain/customers/customer';
 import { customerEndpoints } from '@aplomb/domain/customers/endpoints';
-import { readPhone } from '@aplomb/domain/customers/phone';
 import type { Site } from '@aplomb/domain/customers/site';
 import type { Language } from '@aplomb/domain/text/localized';
 import { useState } from 'react';
@@ -9,6 +8,7 @@ import { change } from '@/api/queries';
 import { useSession } from '@/context/session';
 import { type EntryForm, useEntryForm } from '@/controllers/shared/useEntryForm';
 import { newId } from '@/device/ids';
+import { fieldForSearch } from './useCustomerFinder';
 import { usePickedPlace } from './usePickedPlace';
 
 type Details = Omit<
@@ -36,11 +36,6 @@ const newcomer: CustomerValues = {
   site: { address: '', accessNotes: '' },
 };
 
-function startedFrom(typed: string, country: string): CustomerValues {
-  if (typed.includes('@')) return { ...newcomer, email: typed };
-  return { ...newcomer, [readPhone(typed, country) ? 'phone' : 'name']: typed };
-}
-
 /** Edits a customer, or with none adds one, starting from what was searched for. */
 export function useCustomerForm(
   customer: Customer | undefined,
@@ -52,7 +47,7 @@ export function useCustomerForm(
   const { remember, positionAt } = usePickedPlace();
   const initial: CustomerValues = customer
     ? { ...newcomer, ...customer, language: customer.language ?? '' }
-    : startedFrom(searched, country);
+    : { ...newcomer, [fieldForSearch(searched, country)]: searched };
   const form = useEntryForm({
     schema: newCustomer,
     initial,

@@ -2,11 +2,13 @@ import { fileEndpoints } from '@aplomb/domain/files/endpoints';
 import { historyEndpoints } from '@aplomb/domain/history/endpoints';
 import type { Story } from '@aplomb/domain/history/story';
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
-import { isClosed, mayMove } from '@aplomb/domain/interventions/status';
+import { isClosed, mayMove, waitsToBePlanned } from '@aplomb/domain/interventions/status';
 import { reportFileName } from '@aplomb/domain/reports/report';
+import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Copy from 'lucide-react-native/icons/copy';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,6 +19,7 @@ import { change } from '@/api/queries';
 import type { MenuAction } from '@/components/shared/ActionMenu';
 import { confirm, toast } from '@/context/feedback';
 import { useSession } from '@/context/session';
+import { useJobBillingActions } from '@/controllers/billing/useJobBillingActions';
 import type { JobSeed } from '@/controllers/interventions/jobValues';
 import { openPdf } from '@/device/documents';
 
@@ -25,17 +28,19 @@ type Dialog = 'postpone' | 'cancel' | JobSeed | undefined;
 interface RecordActions {
   /** What the job's state calls for first. */
   main: MenuAction | null;
-  followUp(): void;
+  followUp: MenuAction;
   others: (MenuAction | false)[];
   dialog: Dialog;
   closeDialog(): void;
 }
 
-export function useRecordActions({ job, hasReport }: Story): RecordActions {
+export function useRecordActions({ job, hasReport, related }: Story): RecordActions {
   const { t } = useTranslation(['record', 'common']);
   const { user } = useSession();
   const [dialog, setDialog] = useState<Dialog>();
   const { id, number, status, version, reportPdfKey: key } = job;
+  const waiting = related.find((other) => other.followsId === id && waitsToBePlanned(other.status));
+  const billing = useJobBillingActions(job, waiting);
   const copy = {
     ...job,
     id: undefined,
@@ -74,8 +79,16 @@ export function useRecordActions({ job, hasReport }: Story): RecordActions {
 
   return {
     main: main(),
-    followUp: () => setDialog({ ...copy, followsId: id, description: t('follows', { number }) }),
+    followUp: {
+      label: t(waiting ? 'planFollowUp' : 'followUp'),
+      icon: CornerDownRight,
+      run: () =>
+        waiting
+          ? router.push(`/planning?job=${waiting.id}`)
+          : setDialog({ ...copy, followsId: id, description: t('follows', { number }) }),
+    },
     others: [
+      ...billing,
       { label: t('duplicate'), icon: Copy, run: () => setDialog(copy) },
       status === 'completed' &&
         mayMove(user, status, 'in_progress') && {

@@ -7,6 +7,7 @@ import {
   type Priority,
 } from '@aplomb/domain/interventions/intervention';
 import { atTime, dayOf, inZone } from '@aplomb/domain/time/calendar';
+import type { z } from 'zod';
 
 /** What a new job starts from: an empty slot, a customer's page, or a job to copy or follow. */
 export type JobSeed = Partial<Intervention>;
@@ -22,6 +23,7 @@ export interface JobValues {
   email: string;
   consentSms: boolean;
   address: string;
+  accessNotes: string;
   type: string;
   jobTypes: string[];
   title: string;
@@ -40,7 +42,9 @@ export const jobEntry = newIntervention.extend({
   customerId: id,
   ...newCustomer.pick({ name: true, phone: true, email: true, consentSms: true }).partial().shape,
   address: newSite.shape.address.optional(),
+  accessNotes: newSite.shape.accessNotes,
 });
+export type JobEntry = z.output<typeof jobEntry>;
 
 export function valuesOf(job: JobSeed, zone: string): JobValues {
   return {
@@ -51,6 +55,7 @@ export function valuesOf(job: JobSeed, zone: string): JobValues {
     email: '',
     consentSms: false,
     address: '',
+    accessNotes: '',
     type: job.type ?? '',
     jobTypes: job.jobTypes ?? [],
     title: job.title ?? '',
@@ -77,11 +82,11 @@ export function startOf(
 }
 
 export function entryOf(values: JobValues, seed: JobSeed, zone: string): object {
-  const { name, phone, email, consentSms, address, day, ...job } = values;
+  const { name, phone, email, consentSms, address, accessNotes, day, ...job } = values;
   return {
     ...job,
     ...(values.customerId === NEW && { name, phone, email, consentSms }),
-    ...(values.siteId === NEW && { address }),
+    ...(values.siteId === NEW && { address, accessNotes }),
     // A day with no time is refused at the time's box, rather than saved with no start.
     plannedStart: startOf(values, seed, zone) ?? (day ? '' : null),
     durationMin: Number(values.durationMin),

@@ -1,13 +1,17 @@
 import { addressEndpoints } from '@aplomb/domain/addresses/endpoints';
 import { pointAt } from '@aplomb/domain/addresses/place';
-import { customerEndpoints, siteEndpoints } from '@aplomb/domain/customers/endpoints';
+import { siteEndpoints } from '@aplomb/domain/customers/endpoints';
 import type { Site } from '@aplomb/domain/customers/site';
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
-import { type Intervention, newIntervention } from '@aplomb/domain/interventions/intervention';
+import {
+  type Intervention,
+  newIntervention,
+  type Priority,
+} from '@aplomb/domain/interventions/intervention';
+import { nextQuarterHour } from '@aplomb/domain/planning/freeSlots';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { change, type Remote, useRemote } from '@/api/queries';
 import { toast, toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
@@ -19,6 +23,7 @@ import type { Choice } from '../planning/useSelectedJob';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
 import {
   entryOf,
+  type JobEntry,
   jobEntry,
   type JobSeed,
   type JobValues,
@@ -26,8 +31,10 @@ import {
   startOf,
   valuesOf,
 } from './jobValues';
+import { placeOf } from './placeOf';
 
 export interface JobEditing {
+  jobId: string;
   form: EntryForm<JobValues>;
   values: JobValues;
   sites: Site[];
@@ -35,34 +42,8 @@ export interface JobEditing {
   advice: Remote<Advice> | null;
   remedy: Remedy;
   choose(choice: Choice): void;
-}
-
-type Entry = z.output<typeof jobEntry>;
-
-/** Creates what was typed in place. Each id goes back in the form, so a second try adds no copy. */
-async function placeOf(
-  entry: Entry,
-  setValue: EntryForm<JobValues>['setValue'],
-): Promise<Pick<Entry, 'customerId' | 'siteId'>> {
-  const { name = '', address = '', phone, email, consentSms } = entry;
-  let { customerId, siteId } = entry;
-  if (customerId === NEW) {
-    customerId = (
-      await change(customerEndpoints.create, {
-        name,
-        phone,
-        email,
-        consentSms,
-        billingAddress: address,
-      })
-    ).id;
-    setValue('customerId', customerId);
-  }
-  if (siteId === NEW) {
-    siteId = (await change(siteEndpoints.create, { customerId, address })).id;
-    setValue('siteId', siteId);
-  }
-  return { customerId, siteId };
+  startSoon(): void;
+  setPriority(priority: Priority): void;
 }
 
 /** Edits the seed if it has an id, and otherwise makes a new job from it. */
@@ -109,7 +90,7 @@ export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void
       : null;
   const advice = useAdvice(need, pointAt(place?.lat, place?.lng));
 
-  async function save(entry: Entry): Promise<void> {
+  async function save(entry: JobEntry): Promise<void> {
     const displaced = entry.technicianId
       ? advice.data?.movesFor(entry.technicianId, remedy)
       : undefined;
@@ -134,6 +115,24 @@ export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void
       setValue('plannedStart', slot.plannedStart);
     }
   };
+  const startSoon = (): void => choose({ plannedStart: nextQuarterHour(new Date().toISOString()) });
+  const setPriority = (chosen: Priority): void => {
+    setValue('priority', chosen, { shouldDirty: true });
+    // The start came from whichever day the calendar showed, and an emergency cannot wait for that.
+    const unchosen =
+      !seed.id && !seed.technicianId && plannedStart === (opened.plannedStart ?? null);
+    if (chosen === 'emergency' && unchosen) startSoon();
+  };
 
-  return { form, values, sites: sites ?? [], advice: need && advice, remedy, choose };
+  return {
+    jobId: opened.id,
+    form,
+    values,
+    sites: sites ?? [],
+    advice: need && advice,
+    remedy,
+    choose,
+    startSoon,
+    setPriority,
+  };
 }

@@ -65,8 +65,17 @@ export async function removeAbsence({ id }: Absence): Promise<void> {
   });
 }
 
-export function unassign(jobs: PlannedJob[]): Promise<unknown> {
-  return change(planningEndpoints.rebook, {
+export async function handOver({ id }: Absence): Promise<void> {
+  const t = i18n.getFixedT(null, 'planning');
+  const { items } = await change(availabilityEndpoints.handOver, { id });
+  const names = [...new Set(items.map((job) => job.technicianName))].join(', ');
+  if (items.length === 0) toast(t('nobodyTakes'), { kind: 'warning' });
+  else toast(t('handedOver', { count: items.length, names }));
+}
+
+export async function unassign(jobs: PlannedJob[]): Promise<void> {
+  await change(planningEndpoints.rebook, {
     moves: jobs.map(({ id, version }) => ({ id, version, technicianId: null })),
   });
+  toast(i18n.t('sentToPlan', { ns: 'planning', count: jobs.length }));
 }

@@ -1,3 +1,4 @@
+import { waitsToBePlanned } from '@aplomb/domain/interventions/status';
 import type { SavedIntervention } from '@aplomb/domain/interventions/intervention';
 import { planningEndpoints, type Rebooking } from '@aplomb/domain/planning/endpoints';
 import type { PlannedJob } from '@aplomb/domain/planning/plan';
@@ -85,8 +86,8 @@ export function useJobMoves(): JobMoves {
 
   const move = async (moves: Move[]): Promise<void> => {
     const next = moves.map(({ job, slot }): PlannedJob => {
-      const waiting = job.status === 'draft' || job.status === 'postponed';
-      return { ...job, ...slot, seen: false, status: waiting ? 'scheduled' : job.status };
+      const status = waitsToBePlanned(job.status) ? 'scheduled' : job.status;
+      return { ...job, ...slot, seen: false, status };
     });
     setHoped((others) => [
       ...others.filter(({ id }) => !next.some((job) => job.id === id)),

@@ -1,5 +1,4 @@
-import type { Intervention } from '@aplomb/domain/interventions/intervention';
-import { planningEndpoints } from '@aplomb/domain/planning/endpoints';
+import { planningEndpoints, type WaitingJob } from '@aplomb/domain/planning/endpoints';
 import type { CrewMember, PlannedJob, Situation } from '@aplomb/domain/planning/plan';
 import { nextQuarterHour } from '@aplomb/domain/planning/freeSlots';
 import { addDays, atTime, dayOf, inZone, mondayOf } from '@aplomb/domain/time/calendar';
@@ -16,7 +15,8 @@ import { useJobMoves } from './useJobMoves';
 import { type SelectedJob, useSelectedJob } from './useSelectedJob';
 
 export type PlanningDialog =
-  | { kind: 'menu' | 'postpone' | 'cancel' | 'edit'; job: MovableJob }
+  | { kind: 'menu' | 'postpone' | 'cancel'; job: MovableJob }
+  | { kind: 'edit'; job: MovableJob; suggest?: boolean; back?: PlanningDialog }
   | { kind: 'new'; seed: JobSeed }
   | { kind: 'person'; id: string }
   | { kind: 'tray' };
@@ -32,7 +32,7 @@ export interface Planning {
   /** The plan as the filters leave it. */
   situation: Remote<Situation>;
   wholeCrew: CrewMember[];
-  toPlan: RemoteList<Intervention>;
+  toPlan: RemoteList<WaitingJob>;
   selected: SelectedJob;
   dialog: PlanningDialog | null;
   show(dialog: PlanningDialog | null): void;

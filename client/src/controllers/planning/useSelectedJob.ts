@@ -1,3 +1,4 @@
+import { waitsToBePlanned } from '@aplomb/domain/interventions/status';
 import { pointAt } from '@aplomb/domain/addresses/place';
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
@@ -34,7 +35,7 @@ export function useSelectedJob(id: string | undefined, shownDay: string): Select
   const choice = chosen.id === id ? chosen : {};
 
   const job = record.data;
-  const waiting = job?.status === 'draft' || job?.status === 'postponed';
+  const waiting = job !== undefined && waitsToBePlanned(job.status);
   const wanted =
     job?.plannedStart ?? (job?.priority === 'emergency' ? now : atTime(shownDay, '08:00', zone));
   const plannedStart = choice.plannedStart ?? later(wanted, nextQuarterHour(now));

@@ -31,7 +31,14 @@ interface Options<Values, Schema extends z.ZodType> {
   initial: Values;
   /** Turns the boxes into the schema's input, where they differ. */
   toInput?(values: Values): unknown;
-  save(input: z.output<Schema>): Promise<unknown>;
+  save: Save<Schema>;
+}
+
+type Save<Schema> = (input: z.output<Schema>) => Promise<unknown>;
+
+interface OtherEndings<Schema> {
+  /** Submits with another `save`, for a form that has several buttons. */
+  submitTo(save: Save<Schema>): Promise<void>;
 }
 
 /** Whatever refuses the values, the schema or the server, its words land under their field. */
@@ -40,7 +47,7 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
   initial,
   toInput,
   save,
-}: Options<Values, Schema>): EntryForm<Values> {
+}: Options<Values, Schema>): EntryForm<Values> & OtherEndings<Schema> {
   'use no memo'; // react-hook-form reports its state through a proxy that memoising would freeze.
   const { control, setValue, getValues, reset, setError, clearErrors, formState } = useForm<Values>(
     { defaultValues: initial as DefaultValues<Values> },
@@ -58,14 +65,14 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
     setFailure(atFields.length > 0 ? { ...problem, detail: i18n.t('checkFields') } : problem);
   };
 
-  const submit = async (): Promise<void> => {
+  const submitTo = async (take: Save<Schema>): Promise<void> => {
     if (busy) return;
     setBusy(true);
     setFailure(null);
     clearErrors();
     const values = getValues();
     try {
-      await save(validate(schema, toInput ? toInput(values) : values));
+      await take(validate(schema, toInput ? toInput(values) : values));
       reset(getValues());
     } catch (error) {
       show(describeFailure(error));
@@ -73,5 +80,15 @@ export function useEntryForm<Values extends FieldValues, Schema extends z.ZodTyp
     setBusy(false);
   };
 
-  return { control, setValue, getValues, reset, submit, busy, failure, dirty: formState.isDirty };
+  return {
+    control,
+    setValue,
+    getValues,
+    reset,
+    submit: () => submitTo(save),
+    submitTo,
+    busy,
+    failure,
+    dirty: formState.isDirty,
+  };
 }

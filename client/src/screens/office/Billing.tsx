@@ -14,7 +14,7 @@ import { SearchBox } from '@/components/shared/SearchBox';
 import { Segmented } from '@/components/shared/Segmented';
 import { Screen } from '@/components/shell/Screen';
 import { useWindowSize } from '@/context/useWindowSize';
-import { startDocument } from '@/controllers/billing/navigation';
+import { startDocument } from '@/controllers/billing/documents';
 import { useBilling } from '@/controllers/billing/useBilling';
 
 export function Billing(): ReactNode {

@@ -31,6 +31,7 @@ create table interventions (
   non_compliant boolean not null default false,
   report_pdf_key uuid,
   invoiced boolean not null default false,
+  no_charge boolean not null default false,
   version integer not null default 1,
   created_at timestamptz(3) not null default current_moment(),
   listed_at timestamptz(3) not null generated always as (coalesce(planned_start, created_at)) stored,

@@ -76,7 +76,8 @@ where source_id is not null and status <> 'void';
 call isolate('documents');
 call audit('documents', 'document', '{imprint, notification_id, listed_at}');
 
-create index on interventions (company_id, listed_at, id) where status = 'completed' and not invoiced;
+create index on interventions (company_id, listed_at, id)
+where status = 'completed' and not invoiced and not no_charge;
 
 -- A document's personal values, kept apart so that erasure leaves its number and amounts whole.
 create table document_wordings (

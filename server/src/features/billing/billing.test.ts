@@ -56,6 +56,66 @@ test('a job is invoiced from its labour and materials, and waits again once that
   expect(await waits(job)).toBe(true);
 });
 
+test('a job marked as no charge, or whose customer is erased, no longer waits for an invoice', async () => {
+  const job = await workJob(technician, await firm.book(technician));
+  const path = `/interventions/${job.id}`;
+  const count = async () => (await admin.get('/billing/figures')).toInvoice;
+  const before = await count();
+  await admin.patch(`${path}/billing`, { noCharge: true });
+  expect([await waits(job), await count()]).toEqual([false, before - 1]);
+  for (const page of [path, `${path}/timeline`, '/interventions'])
+    expect(JSON.stringify(await technician.get(page))).not.toContain('noCharge');
+  await admin.patch(`${path}/billing`, { noCharge: false });
+  expect([await waits(job), await count()]).toEqual([true, before]);
+
+  await issued(firm, { customerId: job.customerId });
+  expect(await admin.get(`/customers/${job.customerId}/holdings`)).toMatchObject({
+    unbilledJobs: 1,
+    unpaidInvoices: 1,
+  });
+  await admin.delete(`/customers/${job.customerId}`);
+  expect([await waits(job), await count()]).toEqual([false, before - 1]);
+});
+
+test('a void invoice’s copy takes its place on the job and the quote, once', async () => {
+  const { id: interventionId, customerId } = await firm.book(null);
+  const quote = await issued(firm, { kind: 'quote', customerId, interventionId });
+  const invoice = await act(await act(quote, 'convert'), 'issue');
+  const copy = {
+    kind: 'invoice',
+    status: 'draft',
+    number: null,
+    dueOn: null,
+    lines: invoice.lines,
+  };
+  expect(await act(invoice, 'copy')).toMatchObject({
+    ...copy,
+    interventionId: null,
+    sourceId: null,
+  });
+  await act(invoice, 'void');
+  expect(await act(invoice, 'copy')).toMatchObject({ ...copy, interventionId, sourceId: quote.id });
+  await expect(act(invoice, 'copy')).rejects.toThrow('already_invoiced');
+  await expect(act(quote, 'convert')).rejects.toThrow('already_invoiced');
+});
+
+test.each(['issued', 'sent'])(
+  'a payment taken back leaves the invoice %s, as it was',
+  async (status) => {
+    const invoice = await issued(firm);
+    if (status === 'sent') await act(invoice, 'send');
+    const figures = await admin.get('/billing/figures');
+    await act(invoice, 'pay', { paymentMethod: 'cash' });
+    expect(await act(invoice, 'unpay')).toMatchObject({
+      status,
+      paidOn: null,
+      paymentMethod: null,
+    });
+    expect(await admin.get('/billing/figures')).toEqual(figures);
+    await expect(act(invoice, 'unpay')).rejects.toThrow('wrong_document_status');
+  },
+);
+
 test.each(['quote', 'job'])(
   'a quote and its job are billed once, starting from the %s',
   async (first) => {
@@ -72,6 +132,7 @@ test.each(['quote', 'job'])(
       technicianId: technician.id,
       plannedStart: server.clock.now(),
     });
+    expect(job).toMatchObject({ title: 'Labour', description: 'Labour\nValve' });
     await workJob(technician, job);
     expect(await waits(job)).toBe(first === 'job');
     if (first === 'job')

@@ -1,11 +1,12 @@
 import type { Received } from '@aplomb/domain/api/endpoint';
 import type { BillingDocument } from '@aplomb/domain/billing/document';
 import type { documentEndpoints } from '@aplomb/domain/billing/endpoints';
-import { linesFromJob } from '@aplomb/domain/billing/lines';
+import { headingFromJob, linesFromJob } from '@aplomb/domain/billing/lines';
 import { billingProblems } from '@aplomb/domain/billing/problems';
 import { allows } from '@aplomb/domain/billing/standing';
 import { dayOf } from '@aplomb/domain/time/calendar';
 import type { Tenant } from '../../db/tenant';
+import { holdCustomer } from '../customers/queries';
 import { createJob } from '../interventions/create';
 import { holdJob } from '../interventions/queries';
 import { recordOf } from '../interventions/record';
@@ -16,20 +17,50 @@ import { readDocument, saveDocument } from './queries';
 import { acceptQuote, holdFor } from './steps';
 import { readTerms } from './terms';
 
+const MAX_TITLE = 60;
 const MAX_BRIEFING = 4000;
+
+const cutTo = (length: number, words = ''): string => [...words].slice(0, length).join('');
+
+/** A quote and its job are billed once between them. */
+async function checkUnbilled(
+  tenant: Tenant,
+  quote: BillingDocument | null,
+  jobId: string | null,
+): Promise<void> {
+  const onJob = jobId ? await standingDocuments(tenant, jobId) : [];
+  const linked = [...(quote?.related ?? []), ...onJob];
+  if (linked.some(({ kind, status }) => kind === 'invoice' && status !== 'void'))
+    throw billingProblems.alreadyInvoiced();
+}
 
 export async function convertQuote(
   tenant: Tenant,
   { id }: { id: string },
 ): Promise<BillingDocument> {
   const quote = await holdFor(tenant, id, 'convert');
-  const onJob = quote.interventionId ? await standingDocuments(tenant, quote.interventionId) : [];
-  if (
-    [...quote.related, ...onJob].some(({ kind, status }) => kind === 'invoice' && status !== 'void')
-  )
-    throw billingProblems.alreadyInvoiced();
+  await checkUnbilled(tenant, quote, quote.interventionId);
   if (allows(quote, 'accept')) await acceptQuote(tenant, quote);
   return insertDraft(tenant, { ...quote, id: undefined, kind: 'invoice', sourceId: id });
+}
+
+/** The copy of a void document takes its place on the job and the quote. Any other is new work. */
+export async function copyDocument(
+  tenant: Tenant,
+  { id }: { id: string },
+): Promise<BillingDocument> {
+  const original = await holdFor(tenant, id, 'copy');
+  const { customerId, interventionId, sourceId, kind, status } = original;
+  await holdCustomer(tenant, customerId);
+  const copy = { ...original, id: undefined, dueOn: null, validUntil: null };
+  if (status !== 'void')
+    return insertDraft(tenant, { ...copy, interventionId: null, sourceId: null, serviceOn: null });
+
+  if (kind === 'invoice') {
+    const quote = sourceId ? await readDocument(tenant, { id: sourceId }) : null;
+    await checkUnbilled(tenant, quote, interventionId);
+  }
+  return insertDraft(tenant, copy);
 }
 
 /** The job waits in "To plan". Its technician reads what was quoted, without prices or discounts. */
@@ -47,9 +78,9 @@ export async function planQuote(
     siteId,
     type,
     customerId: quote.customerId,
-    title: quote.title || undefined,
+    title: quote.title || cutTo(MAX_TITLE, work[0]),
     orderReference: quote.orderReference,
-    description: [...work.join('\n')].slice(0, MAX_BRIEFING).join(''),
+    description: cutTo(MAX_BRIEFING, work.join('\n')),
   });
   const link = { interventionId: job.id };
   for (const invoice of quote.related) await saveDocument(tenant, invoice.id, link);
@@ -80,11 +111,7 @@ export async function invoiceJob(tenant: Tenant, { id }: { id: string }): Promis
   const { vatExempt } = await readTerms(tenant);
   return insertDraft(tenant, {
     kind: 'invoice',
-    customerId: job.customerId,
-    interventionId: id,
-    title: job.title,
-    place: job.siteAddress,
-    orderReference: job.orderReference,
+    ...headingFromJob(job),
     serviceOn,
     lines: vatExempt ? lines.map((line) => ({ ...line, vatRate: 0 })) : lines,
   });

@@ -1,7 +1,10 @@
 import type { BillingStep, ListedDocument } from '@aplomb/domain/billing/document';
+import { type RawBuilder, sql } from 'kysely';
 import type { Tenant } from '../../db/tenant';
 import { recordEvent } from '../interventions/events';
 import { readJob } from '../interventions/queries';
+
+export const awaitsInvoice: RawBuilder<boolean> = sql`status = 'completed' and not invoiced and not no_charge`;
 
 /** A job's documents that are not void, newest first. */
 export function standingDocuments(

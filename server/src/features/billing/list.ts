@@ -9,6 +9,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
 import { isFound, lookUpWords } from '../../db/wordSearch';
+import { awaitsInvoice } from './jobLink';
 import { selectDocuments, toDocument } from './queries';
 
 const documentWords = { table: 'document_search', key: 'document_id' };
@@ -59,9 +60,7 @@ export async function readFigures(tenant: Tenant): Promise<BillingFigures> {
       sumOf(awaited).as('outstanding'),
       sumOf(standsAs('overdue', tenant)).as('overdue'),
       sumOf(sql`status = 'paid' and paid_on >= ${firstOfMonth}`).as('paidThisMonth'),
-      sql<number>`(select count(*) from interventions where status = 'completed' and not invoiced)`.as(
-        'toInvoice',
-      ),
+      sql<number>`(select count(*) from interventions where ${awaitsInvoice})`.as('toInvoice'),
     ])
     .executeTakeFirstOrThrow();
 }

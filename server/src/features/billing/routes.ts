@@ -1,12 +1,13 @@
 import { billingEndpoints, documentEndpoints } from '@aplomb/domain/billing/endpoints';
 import { route, slowRoute } from '../../http/route';
 import type { Feature } from '../feature';
-import { convertQuote, invoiceJob, planQuote } from './conversions';
+import { convertQuote, copyDocument, invoiceJob, planQuote } from './conversions';
 import { createDraft, removeDraft, updateDraft } from './drafts';
 import { emailDocument } from './email';
 import { issueDocument } from './issue';
 import { exportJournal } from './journal';
 import { listDocuments, readFigures } from './list';
+import { setNoCharge } from './noCharge';
 import { buildPdf } from './pdf';
 import { previewDocument } from './preview';
 import { readDocument } from './queries';
@@ -27,10 +28,12 @@ export const billing: Feature = {
     slowRoute(documentEndpoints.remind, (visit, input) => emailDocument(visit, 'remind', input)),
     route(documentEndpoints.accept, acceptQuote),
     route(documentEndpoints.convert, convertQuote),
+    route(documentEndpoints.copy, copyDocument),
     route(documentEndpoints.plan, planQuote),
     route(documentEndpoints.pay, payInvoice),
     route(documentEndpoints.unpay, unpayInvoice),
     route(documentEndpoints.void, voidDocument),
+    route(billingEndpoints.setNoCharge, setNoCharge),
     route(billingEndpoints.figures, readFigures),
     slowRoute(billingEndpoints.journal, exportJournal),
     route(billingEndpoints.terms, readTerms),

@@ -132,3 +132,36 @@ test('a total is no customer, and numbers that a spreadsheet rounded are told, n
   ]);
   expect(await customers()).toMatchObject([{ name: 'Roy', phone: null, siteAddress: 'Paris' }]);
 });
+
+test('fences, rules and control codes are no customers, nor part of one', async () => {
+  const { take, customers } = await office();
+  const lines = [
+    '```csv',
+    'Nom;Ville',
+    '=====;=====',
+    '\x1B[32mRoy\x1B[0m;#REF!',
+    '???;Lille',
+    '```',
+    '\x1A',
+  ];
+  expect(await take(lines.join('\n'))).toMatchObject({
+    created: 1,
+    problems: [{ row: 5, code: 'name_missing' }],
+  });
+  expect(await customers()).toMatchObject([{ name: 'Roy', siteAddress: null }]);
+});
+
+test('a date of consent is read if it can mean only one day, and told if not', async () => {
+  const { take, customers } = await office();
+  const dates = ['2026-03-14', '14/03/2026', '3/14/2026', '14.03.2026 09:30', '02/11/2026'];
+  const { problems } = await take(
+    ['Name;Date of text consent', ...dates.map((date, rank) => `Flat ${rank};${date}`)].join('\n'),
+  );
+  expect(problems).toMatchObject([
+    { row: 6, detail: 'Date of text consent: write “02/11/2026” as YYYY-MM-DD.' },
+  ]);
+  expect((await customers()).map(({ consentSmsAt }) => consentSmsAt)).toEqual([
+    ...Array(4).fill('2026-03-14T12:00:00.000Z'),
+    null,
+  ]);
+});

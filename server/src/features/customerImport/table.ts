@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { matchColumns } from '@aplomb/domain/customers/columns';
 import { MAX_IMPORT_ROWS } from '@aplomb/domain/customers/import';
 import { customerProblems } from '@aplomb/domain/customers/problems';
@@ -14,7 +15,8 @@ export interface Table {
 const MAX_COLUMNS = 256;
 const TITLE_LENGTH = 100;
 const totalLabel = /^(grand total|total|totaux|total général) ?:?$/i;
-const noValue = /^(-+|#?n\/a|null|\\n)$/i;
+/** Bare punctuation, a Markdown fence, a formula's error, or a program's word for nothing. */
+const noValue = /^([^\p{L}\p{N}]+|```\w+|#[a-z/0]+[!?]|#?n\/a|null|\\n)$/iu;
 
 function textOf(cell: unknown): string {
   return cell instanceof Date ? (cell.toJSON() ?? '') : unguarded(String(cell ?? '')).trim();
@@ -24,11 +26,11 @@ function textOf(cell: unknown): string {
 function tidied(cell: unknown): string {
   const text = textOf(cell);
   if (!text || noValue.test(text)) return '';
-  return text
+  return stripVTControlCharacters(text)
     .normalize()
     .replace(/^="(.*)"$/, '$1')
     .replace(/(\\r)?\\n/g, '\n')
-    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/[\u200B\uFEFF]|[^\P{Cc}\s]/gu, '')
     .replace(/[^\S\n]+/g, ' ');
 }
 

@@ -1,3 +1,4 @@
+import { waitsToBePlanned } from '@aplomb/domain/interventions/status';
 import { addDays, addMinutes, atTime, dayOf } from '@aplomb/domain/time/calendar';
 import { enqueue, type Task } from '../../queue/task';
 import { customerMessagesHeld } from '../field/conflicts';
@@ -35,7 +36,7 @@ export const tellCustomer: Task<{ id: string }> = {
       if (sameCustomer && before.plannedStart === after.plannedStart) return;
 
       if (before.toldId && before.plannedStart && !sameCustomer) {
-        const willReturn = job.status === 'postponed' || job.status === 'draft';
+        const willReturn = waitsToBePlanned(job.status);
         // Merging customers moves a site to another record of the same person.
         const customerId = before.siteId === job.siteId ? job.customerId : before.toldId;
         await sendVisitMessage(tenant, job, willReturn ? 'visit_postponed' : 'visit_cancelled', {
@@ -58,7 +59,7 @@ export const tellCustomer: Task<{ id: string }> = {
 };
 
 export const tellCustomerOfChanges: EventListener = async (tenant, { id }, event) => {
-  if (changesThePlan(event) || event.type === 'conflict_reviewed')
+  if (changesThePlan(event))
     await enqueue(
       tenant,
       tellCustomer,

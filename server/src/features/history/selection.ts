@@ -5,6 +5,7 @@ import { daySpan } from '@aplomb/domain/time/calendar';
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Tables } from '../../db/tables';
 import type { Acting } from '../../db/tenant';
+import { awaitsInvoice } from '../billing/jobLink';
 import { readableBy } from '../interventions/access';
 import { matching } from './search';
 
@@ -38,7 +39,7 @@ export async function selected(acting: Acting, selection: Selection): Promise<Co
   if (nonCompliant !== undefined) conditions.push(job('nonCompliant', '=', sql.lit(nonCompliant)));
   if (toInvoice) {
     if (!can(acting.user, 'bill')) throw problems.forbidden();
-    conditions.push(sql<boolean>`status = 'completed' and not invoiced`);
+    conditions.push(awaitsInvoice);
   }
   if (equipmentId) {
     const links = job

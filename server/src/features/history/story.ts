@@ -27,7 +27,11 @@ export async function readStory(acting: Acting, { id }: { id: string }): Promise
   const report = await latestReport(acting, id);
   const linked = sql<boolean>`(follows_id = ${id} or id = ${job.followsId})`;
   return {
-    job: { ...(await recordOf(acting, job)), invoiced: Boolean(job.invoiced) },
+    job: {
+      ...(await recordOf(acting, job)),
+      invoiced: Boolean(job.invoiced),
+      noCharge: Boolean(job.noCharge),
+    },
     timeline: await wholeTimeline(acting, id),
     notes: await notesOf(acting, id),
     related: await listedJobs(acting.db, linked).orderBy('createdAt').execute(),

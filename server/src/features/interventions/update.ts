@@ -23,7 +23,7 @@ export function checkVersion(job: Intervention, version: number | undefined): vo
 
 export async function updateJob(
   tenant: Tenant,
-  { id, version, ...given }: InterventionChanges,
+  { id, version, status: claimedStatus, ...given }: InterventionChanges,
 ): Promise<Intervention> {
   const before = await holdJob(tenant, id);
   checkVersion(before, version);
@@ -41,9 +41,11 @@ export async function updateJob(
   const fields = (Object.keys(changes) as Field[]).filter(
     (field) => !isDeepStrictEqual(before[field], wanted[field]),
   );
+  const status = statusAfterPlanning(before, wanted);
+  if (claimedStatus && claimedStatus !== status && claimedStatus !== before.status)
+    throw jobProblems.statusNotEditable();
   if (fields.length === 0) return before;
 
-  const status = statusAfterPlanning(before, wanted);
   const rebooked = fields.includes('technicianId') || fields.includes('plannedStart');
   const job = await saveJob(tenant, id, {
     ...changes,

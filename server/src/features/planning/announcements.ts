@@ -11,6 +11,7 @@ export function changesThePlan(event: NewEvent): boolean {
     return ['scheduled', 'postponed', 'cancelled'].includes(event.facts.to);
   return (
     event.type === 'changed' ||
+    event.type === 'conflict_reviewed' ||
     (event.type === 'created' && event.facts.booking.technicianId !== null)
   );
 }

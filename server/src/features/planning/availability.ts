@@ -8,7 +8,7 @@ import type { Tenant } from '../../db/tenant';
 import { signal } from '../live/signal';
 import { jobsWithin } from './queries';
 
-async function withJobs(tenant: Tenant, absence: Absence): Promise<AbsenceWithJobs> {
+export async function withJobs(tenant: Tenant, absence: Absence): Promise<AbsenceWithJobs> {
   const jobs = await jobsWithin(tenant, absence, absence.userId);
   return {
     ...absence,

@@ -2,6 +2,7 @@ import { addDays, atTime, dayOf } from '@aplomb/domain/time/calendar';
 import { expect, test, vi } from 'vitest';
 import { moveTo } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
+import { handsetOf } from '../../../../test/support/handset';
 import { serverForSuite } from '../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -61,6 +62,38 @@ test('a handover tells both technicians, and a cancellation tells everyone', asy
     'push assignment_cancelled',
     'push assignment_withdrawn',
     'sms visit_cancelled',
+  ]);
+});
+
+test('the office hears of a postponement from the field, and not of its own', async () => {
+  const [atDoor, atDesk] = [await announced(), await announced()];
+  await moveTo(ines, atDoor.job, 'postponed', { postponeReason: 'Nobody home' });
+  await moveTo(admin, atDesk.job, 'postponed', { postponeReason: 'Van in repair' });
+  await server.settle();
+  expect((await admin.get('/inbox')).items).toMatchObject([
+    {
+      title: `Inès Carré postponed ${atDoor.job.number}`,
+      body: 'Fournil des Lilas · Nobody home',
+      link: `/planning?job=${atDoor.job.id}`,
+    },
+  ]);
+});
+
+test('accepting work done offline withdraws the job from the colleague it was given to', async () => {
+  const { job } = await announced();
+  const phone = handsetOf(ines);
+  for (const status of ['en_route', 'in_progress', 'completed'])
+    await phone.record(job, { type: 'move', status });
+  await edit(job, { technicianId: malik.id });
+  await phone.sync();
+  await server.settle(1);
+  const sentBefore = server.sent.pushes.length;
+
+  const [conflict] = (await admin.get(`/interventions/${job.id}/conflicts`)).items;
+  await admin.post(`/conflicts/${conflict.id}/review`, { decision: 'accept_work' });
+  await server.settle();
+  expect(server.sent.pushes.slice(sentBefore)).toMatchObject([
+    { userId: malik.id, title: 'Job withdrawn · Burst pipe' },
   ]);
 });
 

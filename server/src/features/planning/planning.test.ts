@@ -53,28 +53,55 @@ test('several moves are made together or not at all', async () => {
   ).toEqual([[], []]);
 });
 
-test('an absence lists the jobs to move', async () => {
-  const technician = await firm.hire();
-  await firm.book(technician, { plannedStart: at('09:00') });
-  const afternoon = await firm.book(technician, { plannedStart: at('14:00') });
-  const absence = await admin.post('/absences', {
-    userId: technician.id,
+test('an absence lists the jobs to move, and gives each to the nearest colleague who can go', async () => {
+  const own = await createFirm(server);
+  const everyDay = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+    weekday,
+    start: '08:00',
+    end: '18:00',
+  }));
+  const hire = async (name, homeLat, workingHours = everyDay) => {
+    const person = await own.hire({ name, homeLat, homeLng: 2.37 });
+    await own.admin.put(`/users/${person.id}/working-hours`, { workingHours });
+    return person;
+  };
+  const ill = await hire('Ill', 48.86);
+  await Promise.all([hire('Off duty', 48.86, []), hire('Near', 48.9), hire('Far', 49.5)]);
+  const book = (title, time, details = {}) =>
+    own.book(ill, { title, plannedStart: at(time), ...details });
+  await book('Morning', '09:00');
+  await book('Tap', '14:00');
+  await book('Sink', '14:30');
+  await book('Meter', '16:00', { requiredSkills: ['gas'] });
+  const titles = ({ jobsToMove }) => jobsToMove.map(({ title }) => title);
+
+  const absence = await own.admin.post('/absences', {
+    userId: ill.id,
     kind: 'sickness',
     start: at('12:00'),
     end: at('18:00'),
   });
-  expect(absence.jobsToMove.map(({ id }) => id)).toEqual([afternoon.id]);
+  expect(titles(absence)).toEqual(['Tap', 'Sink', 'Meter']);
+  expect((await own.admin.post(`/absences/${absence.id}/hand-over`)).items).toMatchObject([
+    { title: 'Tap', technicianName: 'Near', plannedStart: at('14:00') },
+    { title: 'Sink', technicianName: 'Far', plannedStart: at('14:30') },
+  ]);
+  expect((await own.admin.get('/absences')).items.map(titles)).toEqual([['Meter']]);
 });
 
-test('emergencies lead the jobs to plan, page after page', async () => {
-  await firm.book(null, { title: 'Later', dueBy: addDays(day, 20) });
-  await firm.book(null, { title: 'Soon' });
-  await firm.book(null, { title: 'Now', priority: 'emergency' });
+test('emergencies lead the jobs to plan, then those with a time, page after page', async () => {
+  await firm.book(null, { title: 'Due later', plannedStart: null, dueBy: addDays(day, 20) });
+  await firm.book(null, { title: 'Undated', plannedStart: null });
+  await firm.book(null, { title: 'Afternoon', plannedStart: at('14:00') });
+  await firm.book(null, { title: 'Morning', plannedStart: at('09:00') });
+  await firm.book(null, { title: 'Now', plannedStart: null, priority: 'emergency' });
   const page = await admin.get('/to-plan?limit=2');
   const rest = await admin.get(`/to-plan?cursor=${page.nextCursor}`);
   expect([...page.items, ...rest.items].map(({ title }) => title)).toEqual([
     'Now',
-    'Soon',
-    'Later',
+    'Morning',
+    'Afternoon',
+    'Undated',
+    'Due later',
   ]);
 });

@@ -1,5 +1,6 @@
 import type { Page, Paging } from '@aplomb/domain/api/paging';
-import { type Intervention, MAX_DURATION_MIN } from '@aplomb/domain/interventions/intervention';
+import { MAX_DURATION_MIN } from '@aplomb/domain/interventions/intervention';
+import type { WaitingJob } from '@aplomb/domain/planning/endpoints';
 import type { CrewMember, PlannedJob, Situation } from '@aplomb/domain/planning/plan';
 import { addMinutes, type Span } from '@aplomb/domain/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
@@ -75,10 +76,24 @@ export async function readSituation(
   };
 }
 
-export function listToPlan({ db }: Tenant, paging: Paging): Promise<Page<Intervention>> {
-  const urgency = sql<string>`priority || coalesce(due_by, created_at::date)`;
+/** Emergencies first, then jobs that have a time, then by the day they are due or were logged. */
+const urgency = sql<string>`priority || (planned_start is null)
+  || to_char(coalesce(planned_start, due_by, created_at), 'YYYYMMDDHH24MI')`;
+const followedOutcome = sql<WaitingJob['followedOutcome']>`(
+  select outcome from interventions as followed where id = interventions.follows_id
+)`;
+const quoteStatus = sql<WaitingJob['quoteStatus']>`(
+  select status from documents where intervention_id = interventions.id and kind = 'quote'
+  order by created_at desc limit 1
+)`;
+
+export function listToPlan({ db }: Tenant, paging: Paging): Promise<Page<WaitingJob>> {
   const waiting = selectJobs(db)
-    .select(urgency.as('urgency'))
+    .select([
+      urgency.as('urgency'),
+      followedOutcome.as('followedOutcome'),
+      quoteStatus.as('quoteStatus'),
+    ])
     .where(sql<boolean>`status in ('draft', 'postponed')`);
   return readPage(db.selectFrom(waiting.as('waiting')).selectAll(), paging, ['urgency', 'number']);
 }

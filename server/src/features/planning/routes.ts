@@ -6,9 +6,11 @@ import type { Feature } from '../feature';
 import { updateJob } from '../interventions/update';
 import { addAbsence, listAbsences, removeAbsence, setWorkingHours } from './availability';
 import { checkBooking } from './checkBooking';
+import { handOverAbsence } from './handOver';
 import { lastFixes, pinsOn } from './mapQueries';
 import { listToPlan, readSituation } from './queries';
 import { chaseUnseen, markSeen } from './seen';
+import { tellOfficeOfPostponement } from './tellOffice';
 import { tellTechnician, tellTechnicianOfChanges } from './tellTechnician';
 
 export const planning: Feature = {
@@ -30,9 +32,12 @@ export const planning: Feature = {
     route(planningEndpoints.markSeen, markSeen),
     route(availabilityEndpoints.listAbsences, listAbsences),
     route(availabilityEndpoints.addAbsence, addAbsence),
+    route(availabilityEndpoints.handOver, (acting, input) =>
+      handOverAbsence(acting, input).then(wholeList),
+    ),
     route(availabilityEndpoints.removeAbsence, removeAbsence),
     route(availabilityEndpoints.setWorkingHours, setWorkingHours),
   ],
   tasks: [tellTechnician, chaseUnseen],
-  listeners: [tellTechnicianOfChanges],
+  listeners: [tellTechnicianOfChanges, tellOfficeOfPostponement],
 };

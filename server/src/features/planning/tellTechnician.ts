@@ -46,7 +46,7 @@ export const tellTechnician: Task<{ id: string; byUserId?: string }> = {
     transact(async (tenant) => {
       const job = await readJob(tenant, id);
       const { before, after } = await announce(tenant, job, 'technician');
-      if (isDeepStrictEqual(before, after) || job.status === 'completed') return;
+      if (isDeepStrictEqual(before, after)) return;
 
       const sameTechnician = before.toldId === after.toldId;
       if (before.toldId && before.plannedStart && !sameTechnician && before.toldId !== byUserId) {
@@ -57,7 +57,7 @@ export const tellTechnician: Task<{ id: string; byUserId?: string }> = {
           link: '/today',
         });
       }
-      if (after.toldId && after.plannedStart) {
+      if (after.toldId && after.plannedStart && job.status !== 'completed') {
         const fresh = job.priority === 'emergency' ? 'assignment_emergency' : 'assignment_new';
         const raised = before.priority === 'normal' && after.priority === 'emergency';
         const template = sameTechnician && !raised ? 'assignment_moved' : fresh;

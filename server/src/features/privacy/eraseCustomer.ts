@@ -86,6 +86,7 @@ async function blankRecords({ db, company, now }: Tenant, { id }: Reach): Promis
       postponeReason: null,
       cancelReason: null,
       reportPdfKey: null,
+      noCharge: true,
     })
     .where('customerId', '=', id)
     .execute();

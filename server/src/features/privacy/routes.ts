@@ -1,3 +1,4 @@
+import { awaitedStatuses } from '@aplomb/domain/billing/standing';
 import { type Holdings, privacyEndpoints } from '@aplomb/domain/privacy/endpoints';
 import { dayOf } from '@aplomb/domain/time/calendar';
 import { found } from '@aplomb/domain/api/problem';
@@ -5,6 +6,7 @@ import { sql } from 'kysely';
 import { auditAct } from '../../db/audit';
 import type { Tenant } from '../../db/tenant';
 import { route, slowRoute } from '../../http/route';
+import { awaitsInvoice } from '../billing/jobLink';
 import { readCustomer } from '../customers/queries';
 import type { Feature } from '../feature';
 import { anonymiseUser } from './anonymiseUser';
@@ -13,16 +15,16 @@ import { eraseCustomer } from './eraseCustomer';
 
 async function countHoldings({ db }: Tenant, { id }: { id: string }): Promise<Holdings> {
   const { rows } = await sql<Holdings>`
-    with jobs as (select id, status from interventions where customer_id = ${id})
+    with jobs as (select * from interventions where customer_id = ${id}),
+      invoices as (select status from documents where customer_id = ${id} and kind = 'invoice')
     select
       (select count(*) from sites where customer_id = customers.id) as sites,
       (select count(*) from jobs) as jobs,
       (select count(*) from jobs where status not in ('completed', 'cancelled')) as open_jobs,
+      (select count(*) from jobs where ${awaitsInvoice}) as unbilled_jobs,
       (select count(*) from files where intervention_id in (select id from jobs)) as files,
-      (
-        select count(*) from documents
-        where customer_id = customers.id and kind = 'invoice' and status <> 'draft'
-      ) as invoices
+      (select count(*) from invoices where status <> 'draft') as invoices,
+      (select count(*) from invoices where status = any(${awaitedStatuses})) as unpaid_invoices
     from customers where id = ${id}`.execute(db);
   return found(rows[0]);
 }

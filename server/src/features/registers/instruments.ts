@@ -50,6 +50,7 @@ async function keepCalibration(tenant: Tenant, { id }: { id: string }): Promise<
 
 export const instrumentRoutes: Route[] = [
   route(instrumentEndpoints.list, listInstruments),
+  route(instrumentEndpoints.read, (acting, input) => readEntry(acting, listInstruments, input)),
   route(instrumentEndpoints.create, async (acting, input) => {
     checkDates(input);
     return keepCalibration(

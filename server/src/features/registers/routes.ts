@@ -21,6 +21,9 @@ async function takeCertificate(
 
 const qualificationRoutes: Route[] = [
   route(qualificationEndpoints.list, listQualifications),
+  route(qualificationEndpoints.read, (acting, input) =>
+    readEntry(acting, listQualifications, input),
+  ),
   route(qualificationEndpoints.create, async (acting, input) => {
     await takeCertificate(acting, input);
     const added = await acting.db
@@ -48,6 +51,7 @@ const qualificationRoutes: Route[] = [
 
 const vehicleRoutes: Route[] = [
   route(vehicleEndpoints.list, listVehicles),
+  route(vehicleEndpoints.read, (acting, input) => readEntry(acting, listVehicles, input)),
   route(vehicleEndpoints.create, async (acting, input) => {
     const added = await acting.db
       .insertInto('vehicles')

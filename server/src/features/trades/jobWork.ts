@@ -12,7 +12,8 @@ export type TradeWork = Stored & Pick<JobRecord, 'checklists' | 'closedDefects'>
 /** One row of lists, for the `job` of the query around it. */
 const workOfJob = sql`
   with sheet as (
-    select reference_code as "referenceCode", version, trade, names, notice, items, required,
+    select id, intervention_id as "interventionId",
+      reference_code as "referenceCode", version, trade, names, notice, items, required,
       shows_meter_number as "showsMeterNumber", instrument_id as "instrumentId", instrument
     from job_checklists where intervention_id = job.id order by seq
   ), answer as (

@@ -3,7 +3,7 @@ import { Redirect } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/shared/Button';
@@ -14,7 +14,6 @@ import { Sheet } from '@/components/shared/Sheet';
 import { Column, Row } from '@/components/shared/Stack';
 import { Screen } from '@/components/shell/Screen';
 import { colors, floatingShadow, radii } from '@/constants/theme';
-import { deleteDraft } from '@/controllers/billing/deleteDraft';
 import { type DraftSources, useDraftEditor } from '@/controllers/billing/useDraftEditor';
 import { useFormats } from '@/i18n/useFormats';
 import { DraftClosing } from './DraftClosing';
@@ -26,33 +25,20 @@ export function DraftEditor(sources: DraftSources): ReactNode {
   const { t } = useTranslation('billing');
   const { say } = useFormats();
   const editor = useDraftEditor(sources);
-  const [deleted, setDeleted] = useState(false);
   const {
     form,
     pages,
-    submit,
     seed: { id, kind },
   } = editor;
-  if (deleted && !form.dirty) return <Redirect href="/billing" />;
+  if (editor.deleted) return <Redirect href={`/billing?tab=${kind}s`} />;
 
-  const remove = async (): Promise<void> => {
-    if (!id || !(await deleteDraft(id))) return;
-    form.reset();
-    setDeleted(true);
-  };
   const dock = (
     <Column gap={8}>
       <FormFailure form={form} />
       <Row style={styles.dock}>
-        <Button
-          round
-          look="night"
-          icon={Eye}
-          label={t('preview')}
-          onPress={() => submit('preview')}
-        />
-        <Button grow look="night" label={t('saveDraft')} onPress={() => submit('save')} />
-        <Button grow icon={Stamp} label={t('issue')} onPress={() => submit('issue')} />
+        <Button round look="night" icon={Eye} label={t('preview')} onPress={editor.preview} />
+        <Button grow look="night" label={t('saveDraft')} onPress={form.submit} />
+        <Button grow icon={Stamp} label={t('issue')} onPress={editor.issue} />
       </Row>
     </Column>
   );
@@ -64,7 +50,13 @@ export function DraftEditor(sources: DraftSources): ReactNode {
       dock={dock}
       actions={
         id !== undefined && (
-          <Button round look="white" icon={Trash} label={t('deleteDraft')} onPress={remove} />
+          <Button
+            round
+            look="white"
+            icon={Trash}
+            label={t('deleteDraft')}
+            onPress={editor.remove}
+          />
         )
       }
     >

@@ -1,3 +1,4 @@
+import type { ListedCustomer } from '@aplomb/domain/customers/customer';
 import { dotted } from '@aplomb/domain/text/dotted';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -19,7 +20,15 @@ import type { DraftEditing } from '@/controllers/billing/useDraftEditor';
 function CustomerField({ form, customer, seed }: DraftEditing): ReactNode {
   const { t } = useTranslation('billing');
   const { value, error, onChange } = useField({ form, name: 'customerId' });
-  if (!value) return <CustomerFinder error={error} onPick={({ id }) => onChange(id)} />;
+  const pick = ({ id, siteCount, siteAddress }: ListedCustomer): void => {
+    onChange(id);
+    if (siteCount === 1 && !form.getValues('place')) form.setValue('place', siteAddress ?? '');
+  };
+  const unpick = (): void => {
+    onChange(null);
+    form.setValue('place', '');
+  };
+  if (!value) return <CustomerFinder error={error} onPick={pick} />;
   const isFree = !seed.interventionId && !seed.sourceId;
   return (
     <FieldFrame error={error}>
@@ -30,13 +39,7 @@ function CustomerField({ form, customer, seed }: DraftEditing): ReactNode {
         leading={<Avatar name={customer?.name ?? ''} size={48} />}
         trailing={
           isFree && (
-            <Button
-              round
-              look="soft"
-              icon={X}
-              label={t('changeCustomer')}
-              onPress={() => onChange(null)}
-            />
+            <Button round look="soft" icon={X} label={t('changeCustomer')} onPress={unpick} />
           )
         }
       />

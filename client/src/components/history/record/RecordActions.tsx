@@ -1,6 +1,5 @@
 import type { Story } from '@aplomb/domain/history/story';
 import { usePathname, useRouter } from 'expo-router';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,14 +28,8 @@ export function RecordActions({ story }: { story: Story }): ReactNode {
     <Row wrap>
       {main && <Button icon={main.icon} label={main.label} onPress={main.run} />}
       <InvoiceJobButton job={job} />
-      {!phone && <Button look="outline" label={t('followUp')} onPress={followUp} />}
-      <ActionMenu
-        actions={[
-          enlarge,
-          phone && { label: t('followUp'), icon: CornerDownRight, run: followUp },
-          ...others,
-        ]}
-      />
+      {!phone && <Button look="outline" label={followUp.label} onPress={followUp.run} />}
+      <ActionMenu actions={[enlarge, phone && followUp, ...others]} />
       {dialog === 'postpone' && <PostponeJobSheet job={job} onClose={closeDialog} />}
       {dialog === 'cancel' && <CancelJobSheet job={job} onClose={closeDialog} />}
       {typeof dialog === 'object' && <JobEditor seed={dialog} onClose={closeDialog} />}

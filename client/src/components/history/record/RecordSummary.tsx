@@ -22,17 +22,19 @@ import { Highlighted } from '../Highlighted';
 import { RecordActions } from './RecordActions';
 import { StatusTrack } from './StatusTrack';
 
-function Flags({ job }: { job: Intervention }): ReactNode {
-  const { t } = useTranslation();
+function Flags({ story: { job, erased } }: { story: Story }): ReactNode {
+  const { t } = useTranslation(['common', 'billing']);
   const { say } = useFormats();
   const emergency = job.priority === 'emergency';
   const wanting = job.outcome !== 'resolved' && job.outcome;
-  if (!emergency && !wanting && !job.nonCompliant) return null;
+  const free = job.noCharge && !job.invoiced && !erased;
+  if (!emergency && !wanting && !free && !job.nonCompliant) return null;
   return (
     <Row wrap>
       {emergency && <EmergencyPill />}
       {job.nonCompliant && <Pill tone="red" label={t('nonCompliant')} />}
       {wanting && <Pill tone="amber" label={say(outcomeNames[wanting])} />}
+      {free && <Pill tone="grey" label={t('billing:noCharge')} />}
     </Row>
   );
 }
@@ -78,7 +80,7 @@ export function RecordSummary({ story, terms }: { story: Story; terms: string[] 
       >
         <StatusPill status={status} />
       </JobBand>
-      <Flags job={job} />
+      <Flags story={story} />
       {story.erased ? <Notice tone="grey" text={t('erased')} /> : <RecordActions story={story} />}
       {(status === 'cancelled' || status === 'postponed') && (
         <Notice

@@ -9,38 +9,49 @@ import { SuggestionList } from '@/components/planning/SuggestionList';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
 import { Columns } from '@/components/shared/Columns';
-import { SegmentedField } from '@/components/shared/form/ChoiceFields';
+import { FieldFrame } from '@/components/shared/form/FieldFrame';
 import { MomentField } from '@/components/shared/form/MomentField';
 import { SelectField } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
 import { Notice } from '@/components/shared/Notice';
+import { Segmented } from '@/components/shared/Segmented';
 import { Loaded } from '@/components/shared/States';
 import type { JobEditing } from '@/controllers/interventions/useJobEditor';
 import { useFormats } from '@/i18n/useFormats';
 
 export function BookingFields({
   form,
-  values: { technicianId, day },
+  values,
   advice,
   remedy,
   choose,
-}: JobEditing): ReactNode {
+  setPriority,
+  startSoon,
+  suggest,
+}: JobEditing & { suggest: boolean }): ReactNode {
   const { t } = useTranslation(['jobEditor', 'planning']);
   const { say, weekday } = useFormats();
-  const [suggesting, setSuggesting] = useState(false);
+  const [suggesting, setSuggesting] = useState(suggest);
+  const { technicianId, day } = values;
   const team = useTeam();
   const people = team
     .filter(({ id, active, worksInField }) => (active && worksInField) || id === technicianId)
     .map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} size={28} /> }));
+  const showSuggestions = (): void => {
+    if (!day) startSoon();
+    setSuggesting(true);
+  };
 
   return (
     <>
-      <SegmentedField
-        form={form}
-        name="priority"
-        label={t('priority')}
-        options={priority.options.map((value) => ({ value, label: say(priorityNames[value]) }))}
-      />
+      <FieldFrame label={t('priority')}>
+        <Segmented
+          label={t('priority')}
+          options={priority.options.map((value) => ({ value, label: say(priorityNames[value]) }))}
+          value={values.priority}
+          onChange={setPriority}
+        />
+      </FieldFrame>
       <MomentField
         form={form}
         name="day"
@@ -69,7 +80,7 @@ export function BookingFields({
           look="navy"
           icon={LocateFixed}
           label={t('planning:suggest')}
-          onPress={() => setSuggesting(true)}
+          onPress={showSuggestions}
         />
       )}
       {suggesting && !advice && <Notice tone="blue" text={t('needsTime')} />}

@@ -15,11 +15,13 @@ import { SkillsField, WorkField } from './WorkFields';
 interface JobEditorProps {
   /** A whole job to edit, or what a new one starts from. */
   seed: JobSeed;
+  /** Opens with the suggestions showing. */
+  suggest?: boolean;
   onClose(): void;
   onSaved?(job: Intervention): void;
 }
 
-export function JobEditor({ seed, onClose, onSaved }: JobEditorProps): ReactNode {
+export function JobEditor({ seed, suggest = false, onClose, onSaved }: JobEditorProps): ReactNode {
   const { t } = useTranslation('jobEditor');
   const editing = useJobEditor(seed, (job) => {
     onClose();
@@ -49,7 +51,7 @@ export function JobEditor({ seed, onClose, onSaved }: JobEditorProps): ReactNode
         </Column>
         <Column gap={14}>
           <SectionHeading title={t('whenAndWho')} />
-          <BookingFields {...editing} />
+          <BookingFields {...editing} suggest={suggest} />
         </Column>
       </Columns>
     </FormSheet>

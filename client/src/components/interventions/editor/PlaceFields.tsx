@@ -1,29 +1,27 @@
 import { customerEndpoints } from '@aplomb/domain/customers/endpoints';
-import { readPhone } from '@aplomb/domain/customers/phone';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { RecentVisitNotice } from '@/components/history/RecentVisitNotice';
-import { Lookalikes } from '@/components/customers/Lookalikes';
+import { ContactFields } from '@/components/customers/ContactFields';
 import { Avatar } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
-import { Columns } from '@/components/shared/Columns';
-import { ToggleField } from '@/components/shared/form/ChoiceFields';
 import { SelectField } from '@/components/shared/form/Select';
 import { TextField } from '@/components/shared/form/TextField';
 import { useField } from '@/components/shared/form/useField';
 import { ListRow } from '@/components/shared/ListRow';
 import { AddressField } from '@/components/addresses/AddressField';
 import { useSession } from '@/context/session';
+import { fieldForSearch } from '@/controllers/customers/useCustomerFinder';
 import { NEW } from '@/controllers/interventions/jobValues';
 import type { JobEditing } from '@/controllers/interventions/useJobEditor';
 import { useFormats } from '@/i18n/useFormats';
 import { CustomerFinder } from './CustomerFinder';
 
 /** The customer and the site, each found or created in place. */
-export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
-  const { t } = useTranslation('jobEditor');
+export function PlaceFields({ jobId, form, values, sites }: JobEditing): ReactNode {
+  const { t } = useTranslation(['jobEditor', 'customers']);
   const formats = useFormats();
   const { country } = useSession().company;
   const { error, onChange } = useField({ form, name: 'customerId' });
@@ -38,7 +36,7 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
     form.setValue('siteId', id === NEW ? NEW : null);
   };
   const startNew = (typed: string): void => {
-    form.setValue(readPhone(typed, country) ? 'phone' : 'name', typed);
+    form.setValue(fieldForSearch(typed, country), typed);
     choose(NEW);
   };
   if (!customerId)
@@ -68,32 +66,7 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
         }
       />
       {isNew ? (
-        <>
-          <TextField form={form} name="name" label={t('name')} autoFocus />
-          <Columns min={170}>
-            <TextField
-              form={form}
-              name="phone"
-              kind="phone"
-              autoComplete="off"
-              label={t('phone')}
-            />
-            <TextField
-              form={form}
-              name="email"
-              kind="email"
-              autoComplete="off"
-              label={t('email')}
-            />
-          </Columns>
-          <Lookalikes
-            name={values.name}
-            phone={values.phone}
-            email={values.email}
-            onPick={({ id }) => choose(id)}
-          />
-          <ToggleField form={form} name="consentSms" label={t('consentSms')} />
-        </>
+        <ContactFields control={form.control} onKnown={choose} />
       ) : (
         <SelectField
           form={form}
@@ -104,9 +77,19 @@ export function PlaceFields({ form, values, sites }: JobEditing): ReactNode {
         />
       )}
       {siteId !== null && siteId !== NEW && (
-        <RecentVisitNotice siteId={siteId} type={values.type} />
+        <RecentVisitNotice siteId={siteId} type={values.type} jobId={jobId} />
       )}
-      {siteId === NEW && <AddressField form={form} name="address" label={t('address')} />}
+      {siteId === NEW && (
+        <>
+          <AddressField form={form} name="address" label={t('address')} />
+          <TextField
+            form={form}
+            name="accessNotes"
+            label={t('customers:accessNotes')}
+            placeholder={t('customers:accessHint')}
+          />
+        </>
+      )}
     </>
   );
 }

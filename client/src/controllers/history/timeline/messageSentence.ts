@@ -28,6 +28,7 @@ const subjects: Record<string, Localized> = {
   conflict: both('Conflict alert', 'Alerte de conflit'),
   danger: both('Danger alert', 'Alerte de danger'),
   halted: both('Alert that work has stopped', 'Alerte d’arrêt des travaux'),
+  postponed_on_site: both('Postponement alert', 'Alerte de report'),
   poor_review: both('Poor review alert', 'Alerte de mauvais avis'),
 };
 

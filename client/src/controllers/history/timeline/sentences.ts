@@ -21,7 +21,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { clockFace } from '@/components/field/Stopwatch';
-import { billing } from '@/controllers/billing/billingSentence';
+import { billing, chargeChanged } from '@/controllers/billing/billingSentence';
 import { message } from './messageSentence';
 import { changed, created, status } from './planSentences';
 import { bold, type Teller } from './voice';
@@ -33,6 +33,7 @@ export const sentences: { [Type in EventType]: Teller<Type> } = {
   status,
   message,
   billing,
+  charge_changed: chargeChanged,
   seen: (_, { t, who }) => ({ icon: Eye, text: t('seen', { who }) }),
 
   photo_added: ({ facts }, { t, who, run }) => ({
