@@ -49,6 +49,7 @@ export const mapColors = {
   sea: '#D5E3F5',
   land: '#F0EEEA',
   town: '#E6E2DE',
+  kerb: '#D8D2CB',
   border: '#CFC9C2',
 } as const;
 

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { Tap } from '@/components/shared/Tap';
-import { Text } from '@/components/shared/Text';
-import { useFormats } from '@/i18n/useFormats';
 
 export interface MomentInputProps {
   mode: 'date' | 'time';
@@ -13,27 +11,34 @@ export interface MomentInputProps {
   /** `YYYY-MM-DD` or `HH:mm`: a wall-clock value with no zone. Empty when unset. */
   value: string;
   onChange(value: string): void;
-  onFocus?(): void;
-  onBlur?(): void;
+  /** The value in words. */
+  children: ReactNode;
+  focused: boolean;
+  onFocus(): void;
+  onBlur(): void;
 }
 
 const patterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function MomentInput({ mode, label, value, onChange }: MomentInputProps): ReactNode {
-  const { t } = useTranslation();
-  const formats = useFormats();
+export function MomentInput({
+  mode,
+  label,
+  value,
+  onChange,
+  children,
+}: MomentInputProps): ReactNode {
+  const { t, i18n } = useTranslation();
   const [open, setOpen] = useState(false);
-  const shown = value && mode === 'date' ? formats.date(value) : value;
   return (
     <>
-      <Tap label={label} aria-valuetext={shown} onPress={() => setOpen(true)} style={styles.value}>
-        <Text color={value ? 'strong' : 'muted'}>{shown || t('choose')}</Text>
+      <Tap label={label} aria-valuetext={value} onPress={() => setOpen(true)} style={styles.value}>
+        {children}
       </Tap>
       <DateTimePicker
         isVisible={open}
         mode={mode}
         is24Hour
-        locale={formats.language}
+        locale={i18n.language}
         date={value ? DateTime.fromFormat(value, patterns[mode]).toJSDate() : undefined}
         confirmTextIOS={t('done')}
         cancelTextIOS={t('cancel')}

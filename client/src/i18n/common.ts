@@ -30,6 +30,11 @@ export const common = {
     'Try other words, or clear a filter.',
     'Essayez d’autres mots ou retirez un filtre.',
   ],
+  goneTitle: ['This record is not here', 'Cette fiche est introuvable'],
+  goneHint: [
+    'It may have been removed or merged, or the link may be mistyped.',
+    'Elle a peut-être été supprimée ou fusionnée, ou le lien est mal saisi.',
+  ],
   failedTitle: ['This could not be loaded', 'Chargement impossible'],
   offlineTitle: ['No connection', 'Pas de connexion'],
   unreachable: [

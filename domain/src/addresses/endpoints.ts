@@ -27,7 +27,7 @@ const baseMap = z.object({
   towns: z.array(
     z.object({ name: z.string(), lat: z.number(), lng: z.number(), population: z.number() }),
   ),
-  streets: z.array(z.object({ name: z.string(), lines: z.array(line) })),
+  streets: z.array(z.object({ name: z.string(), main: z.boolean(), lines: z.array(line) })),
 });
 export type BaseMap = z.infer<typeof baseMap>;
 

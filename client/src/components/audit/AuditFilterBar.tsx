@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '@/api/team';
-import { Chip, FilterChip } from '@/components/shared/Chips';
+import { Chip, ChipRow, FilterChip } from '@/components/shared/Chips';
 import { MomentBox } from '@/components/shared/form/MomentField';
 import type { Option } from '@/components/shared/Options';
 import { Popover } from '@/components/shared/Popover';
@@ -31,7 +31,7 @@ export function AuditFilterBar({
   const dated = Boolean(filters.from ?? filters.to);
   const period = [filters.from, filters.to].map((day) => (day ? shortDay(day) : '…')).join(' – ');
   return (
-    <>
+    <ChipRow>
       <FilterChip
         label={t('user')}
         options={people}
@@ -75,6 +75,6 @@ export function AuditFilterBar({
           </Column>
         )}
       </Popover>
-    </>
+    </ChipRow>
   );
 }

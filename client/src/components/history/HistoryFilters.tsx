@@ -9,11 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { useTrades } from '@/api/trades';
 import { CustomerFinder } from '@/components/interventions/editor/CustomerFinder';
-import { Chip, FilterChip, ToggleChip } from '@/components/shared/Chips';
+import { Chip, ChipRow, FilterChip, ToggleChip } from '@/components/shared/Chips';
 import { type Option, OptionRow } from '@/components/shared/Options';
 import { Popover } from '@/components/shared/Popover';
-import { Scroller } from '@/components/shared/Scroller';
-import { Row } from '@/components/shared/Stack';
 import { useCan } from '@/context/session';
 import { useWindowSize } from '@/context/useWindowSize';
 import type { Filters, History } from '@/controllers/history/useHistory';
@@ -106,15 +104,11 @@ export function HistoryFilters({ history }: { history: History }): ReactNode {
     </>
   );
   const clearing = clear && <Chip text={t('clearFilters')} icon={X} onPress={clear} />;
-  return phone ? (
-    <Scroller horizontal gap={6}>
-      {clearing}
+  return (
+    <ChipRow>
+      {phone && clearing}
       {chips}
-    </Scroller>
-  ) : (
-    <Row wrap gap={6}>
-      {chips}
-      {clearing}
-    </Row>
+      {!phone && clearing}
+    </ChipRow>
   );
 }

@@ -10,6 +10,7 @@ import { placeLabels, pointsOf } from './labels';
 const DRAWN_AT_ZOOM = 12;
 const POINTS_PER_KM = 40;
 const PEOPLE_PER_KM2 = 9000;
+const MAIN_WIDER = 1.9;
 
 function originOf({ land }: BaseMap): Camera {
   const [lng = 0, lat = 0] = land[0] ?? [];
@@ -27,8 +28,11 @@ function pathOf(lines: number[][], projection: GeoProjection): string {
     .join('');
 }
 
-function Shapes({ base }: { base: BaseMap }): ReactNode {
-  const projection = projectionOf(originOf(base), { width: 0, height: 0 });
+const drawnWith = (base: BaseMap): GeoProjection =>
+  projectionOf(originOf(base), { width: 0, height: 0 });
+
+function Land({ base }: { base: BaseMap }): ReactNode {
+  const projection = drawnWith(base);
   return (
     <>
       <Path
@@ -54,17 +58,19 @@ function Shapes({ base }: { base: BaseMap }): ReactNode {
           />
         );
       })}
-      <Path
-        d={pathOf(
-          base.streets.flatMap(({ lines }) => lines),
-          projection,
-        )}
-        fill="none"
-        stroke={colors.white}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
     </>
+  );
+}
+
+function Streets({ base, main }: { base: BaseMap; main: boolean }): ReactNode {
+  const lines = base.streets.flatMap((street) => (street.main === main ? street.lines : []));
+  return (
+    <Path
+      d={pathOf(lines, drawnWith(base))}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
 }
 
@@ -82,12 +88,24 @@ export function Ground({
   const scale = 2 ** (camera.zoom - DRAWN_AT_ZOOM);
   // Land that is only the bounds' four corners has no coast: what lies beyond is land too.
   const inland = base.land.length === 1 && base.land[0]?.length === 8;
-  const streetWidth = Math.max(0.6, 1.1 * scale ** 0.8);
+  const streetWidth = Math.max(0.6, 1.2 * scale ** 0.8) / scale;
   return (
     <Svg aria-hidden {...size}>
       <Rect {...size} fill={inland ? mapColors.land : mapColors.sea} />
-      <G transform={`translate(${x} ${y}) scale(${scale})`} strokeWidth={streetWidth / scale}>
-        <Shapes base={base} />
+      <G transform={`translate(${x} ${y}) scale(${scale})`}>
+        <Land base={base} />
+        <G stroke={mapColors.kerb} strokeWidth={MAIN_WIDER * streetWidth + 1.2 / scale}>
+          <Streets base={base} main />
+        </G>
+        {[false, true].map((main) => (
+          <G
+            key={String(main)}
+            stroke={colors.white}
+            strokeWidth={(main ? MAIN_WIDER : 1) * streetWidth}
+          >
+            <Streets base={base} main={main} />
+          </G>
+        ))}
       </G>
       {placeLabels(base, projection, camera.zoom, size).map((label, index) => (
         <Text

@@ -4,6 +4,11 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Text } from '@/components/shared/Text';
 import { colors, floatingShadow, radii } from '@/constants/theme';
 
+interface PersonPinProps {
+  name: string;
+  when: string;
+}
+
 export function Pin({
   fill,
   large,
@@ -27,7 +32,21 @@ export function CountPin({ count }: { count: number }): ReactNode {
   );
 }
 
-export function PersonPin({ name, when }: { name: string; when: string }): ReactNode {
+/** Half the size of a `PersonPin`, for a small map. */
+export function SmallPersonPin({ name, when }: PersonPinProps): ReactNode {
+  return (
+    <View style={styles.smallPerson}>
+      <View style={styles.pin}>
+        <Avatar name={name} size={26} fill={colors.indigo} />
+      </View>
+      <Text variant="small" weight="bold" color="white" style={styles.tag}>
+        {when}
+      </Text>
+    </View>
+  );
+}
+
+export function PersonPin({ name, when }: PersonPinProps): ReactNode {
   return (
     <View style={[styles.pin, styles.person]}>
       <Avatar name={name} size={28} fill={colors.indigo} />
@@ -54,6 +73,16 @@ const styles = StyleSheet.create({
     gap: 6,
     padding: 3,
     paddingRight: 10,
+    backgroundColor: colors.night,
+  },
+  smallPerson: { marginBottom: 60, alignItems: 'center' },
+  tag: {
+    marginTop: -6,
+    paddingHorizontal: 5,
+    overflow: 'hidden',
+    borderRadius: 7,
+    fontSize: 10,
+    lineHeight: 14,
     backgroundColor: colors.night,
   },
 });

@@ -13,6 +13,7 @@ export interface Label {
 
 const STREET_NAMES_FROM_ZOOM = 14.5;
 const MOST_LABELS = 70;
+const CREDIT_HEIGHT = 24;
 
 export function pointsOf(line: number[], projection: GeoProjection): [number, number][] {
   return Array.from({ length: line.length / 2 }, (_, index) =>
@@ -48,7 +49,7 @@ function reach({ text, fontSize, angle }: Label): [number, number] {
   return [half * Math.cos(radians) + 12, half * Math.abs(Math.sin(radians)) + 16];
 }
 
-/** Names for the largest towns, then streets, leaving out any that would touch another. */
+/** Names for the largest towns, then streets, leaving out any that would touch an edge or another. */
 export function placeLabels(
   base: BaseMap,
   projection: GeoProjection,
@@ -74,12 +75,14 @@ export function placeLabels(
   const placed: Label[] = [];
   for (const label of [...towns, ...streets]) {
     if (placed.length === MOST_LABELS) break;
-    if (label.x < 0 || label.y < 0 || label.x > width || label.y > height) continue;
     const [across, down] = reach(label);
+    const whole =
+      Math.min(label.x, width - label.x) > across &&
+      Math.min(label.y, height - CREDIT_HEIGHT - label.y) > down;
     const touches = (other: Label): boolean =>
       Math.abs(other.x - label.x) < across + reach(other)[0] &&
       Math.abs(other.y - label.y) < down + reach(other)[1];
-    if (!placed.some(touches)) placed.push(label);
+    if (whole && !placed.some(touches)) placed.push(label);
   }
   return placed;
 }

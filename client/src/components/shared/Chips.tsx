@@ -1,14 +1,36 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '@/constants/theme';
+import { useWindowSize } from '@/context/useWindowSize';
 import { type Option, Options } from './Options';
 import { Popover } from './Popover';
+import { Scroller } from './Scroller';
+import { Row } from './Stack';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+
+/** Wraps where there is room. On a phone it is one line, which scrolls from edge to edge. */
+export function ChipRow({ children }: PropsWithChildren): ReactNode {
+  const { phone, width } = useWindowSize();
+  return phone ? (
+    <Scroller
+      horizontal
+      gap={6}
+      style={[styles.bleed, { width }]}
+      contentContainerStyle={styles.inset}
+    >
+      {children}
+    </Scroller>
+  ) : (
+    <Row wrap gap={6} style={styles.wrapping}>
+      {children}
+    </Row>
+  );
+}
 
 export function Chip({
   text,
@@ -92,6 +114,9 @@ export function FilterChip<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  bleed: { marginHorizontal: -sizes.gutter },
+  inset: { paddingHorizontal: sizes.gutter },
+  wrapping: { maxWidth: '100%' },
   chip: {
     minHeight: sizes.touch,
     maxWidth: '100%',

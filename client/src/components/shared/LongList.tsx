@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RemoteList } from '@/api/queries';
 import { Card } from './Card';
+import { Scroller } from './Scroller';
 import { ErrorState, Loaded, Skeleton } from './States';
 
 interface LongListProps<Item> {
@@ -28,6 +29,18 @@ export function LongList<Item extends { id: string }>({
       <Skeleton rows={1} />
     </View>
   );
+  if (items.length === 0) {
+    return (
+      <Card grow style={styles.card}>
+        <Scroller gap={0} contentContainerStyle={[styles.content, styles.fill]}>
+          {header}
+          <Loaded remote={list} rows={7}>
+            {() => empty}
+          </Loaded>
+        </Scroller>
+      </Card>
+    );
+  }
   return (
     <Card grow style={styles.card}>
       <FlashList
@@ -40,11 +53,6 @@ export function LongList<Item extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Loaded remote={list} rows={7}>
-            {() => empty}
-          </Loaded>
-        }
         ListFooterComponent={list.hasMore ? more : null}
       />
     </Card>
@@ -54,4 +62,5 @@ export function LongList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   content: { padding: 10 },
+  fill: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,8 @@ export function EmptyState({
 export function ErrorState({ error, retry }: { error: unknown; retry(): unknown }): ReactNode {
   const { t } = useTranslation();
   const { code, detail } = describeFailure(error);
+  if (code === 'not_found')
+    return <EmptyState icon={SearchX} title={t('goneTitle')} hint={t('goneHint')} />;
   const offline = code === 'unreachable';
   return (
     <EmptyState

@@ -44,7 +44,7 @@ export function ScreenHeader({ title, back, heading, tools, actions }: HeaderPro
             variant="title"
             role="heading"
             aria-level={1}
-            numberOfLines={1}
+            numberOfLines={centred ? 2 : 1}
             grow={!desk}
             style={[centred && styles.centred, desk && styles.beside]}
           >
@@ -66,7 +66,7 @@ export function ScreenHeader({ title, back, heading, tools, actions }: HeaderPro
 }
 
 const styles = StyleSheet.create({
-  centred: { textAlign: 'center', fontSize: 18 },
+  centred: { textAlign: 'center', fontSize: 18, lineHeight: 22 },
   beside: { flexShrink: 1, marginRight: 12 },
   tools: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
 });

@@ -11,11 +11,11 @@ import { jobMarkers } from '@/components/map/jobMarkers';
 import { JobSummary } from '@/components/map/JobSummary';
 import { MapView } from '@/components/map/MapView';
 import { PersonNowRow } from '@/components/map/PersonNowRow';
-import { PersonPin } from '@/components/map/Pins';
+import { PersonPin, SmallPersonPin } from '@/components/map/Pins';
 import { Button } from '@/components/shared/Button';
 import { Card, Section, SectionHeading } from '@/components/shared/Card';
+import { ChipRow } from '@/components/shared/Chips';
 import { ListRow } from '@/components/shared/ListRow';
-import { Scroller } from '@/components/shared/Scroller';
 import { Sheet } from '@/components/shared/Sheet';
 import { EmptyState, Loaded } from '@/components/shared/States';
 import { Screen } from '@/components/shell/Screen';
@@ -30,7 +30,7 @@ const legend = ['scheduled', 'en_route', 'in_progress', 'completed'] as const;
 export function LiveMap(): ReactNode {
   const { t } = useTranslation(['map', 'common']);
   const { now, jobs, loading, team, selectedId, select } = useLiveMap();
-  const { ago, language } = useFormats();
+  const { ago, time, language } = useFormats();
   const { desk } = useWindowSize();
   const router = useRouter();
 
@@ -42,7 +42,11 @@ export function LiveMap(): ReactNode {
         ...fix,
         id,
         label: `${name}, ${when}`,
-        face: <PersonPin name={name} when={when} />,
+        face: desk ? (
+          <PersonPin name={name} when={when} />
+        ) : (
+          <SmallPersonPin name={name} when={time(fix.at)} />
+        ),
         onPress: () => select(id),
       },
     ];
@@ -68,12 +72,12 @@ export function LiveMap(): ReactNode {
   );
 
   const key = (
-    <Scroller horizontal gap={8} style={styles.key}>
+    <ChipRow>
       {legend.map((status) => (
         <StatusPill key={status} status={status} />
       ))}
       <EmergencyPill />
-    </Scroller>
+    </ChipRow>
   );
   return (
     <Screen fixed title={t('title')} tools={key}>
@@ -139,4 +143,4 @@ export function LiveMap(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ key: { maxWidth: '100%' }, fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

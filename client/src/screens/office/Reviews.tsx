@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { RatingSpread } from '@/components/reviews/RatingSpread';
 import { ReviewRow } from '@/components/reviews/ReviewRow';
 import { ReviewScores } from '@/components/reviews/ReviewScores';
-import { FilterChip } from '@/components/shared/Chips';
+import { ChipRow, FilterChip } from '@/components/shared/Chips';
 import { LongList } from '@/components/shared/LongList';
 import { Segmented } from '@/components/shared/Segmented';
 import { Column, Row } from '@/components/shared/Stack';
@@ -25,7 +25,7 @@ export function Reviews(): ReactNode {
   const [view, setView] = useState<'title' | 'averages'>('title');
 
   const chips = (
-    <>
+    <ChipRow>
       {groupings.map(({ filter, label, scores }) => (
         <FilterChip
           key={filter}
@@ -44,7 +44,7 @@ export function Reviews(): ReactNode {
         value={filters.rating}
         onChange={(value) => narrow('rating', value)}
       />
-    </>
+    </ChipRow>
   );
   const filtered = Object.values(filters).some(Boolean);
   const reviews = (

@@ -5,6 +5,7 @@ import { loadGazetteer } from './towns';
 
 const MOST_TOWNS = 400;
 const MOST_STREETS = 8000;
+const MAIN_FROM_HOUSES = 110;
 const STREETS_UNDER_DEGREES = 0.8;
 
 async function streetsWithin(
@@ -13,7 +14,8 @@ async function streetsWithin(
 ): Promise<BaseMap['streets']> {
   if (east - west > STREETS_UNDER_DEGREES) return [];
   const { rows } = await pool.query(
-    `select name, lines from streets where extent && $1::box order by size desc limit ${MOST_STREETS}`,
+    `select name, size >= ${MAIN_FROM_HOUSES} as main, lines from streets
+     where extent && $1::box order by size desc limit ${MOST_STREETS}`,
     [[west, south, east, north].join()],
   );
   return rows;

@@ -91,6 +91,10 @@ test('the base map has land, towns and the imported streets', async () => {
   const { land, towns, streets } = await admin.get('/base-map?bounds=2.2,48.8,2.5,48.95');
   expect(land).toHaveLength(1);
   expect(towns[0].name).toBe('Paris');
-  expect(streets[0]).toEqual({ name: 'Rue Saint-Maur', lines: [[2.381, 48.859, 2.3815, 48.8599]] });
+  expect(streets[0]).toEqual({
+    name: 'Rue Saint-Maur',
+    main: false,
+    lines: [[2.381, 48.859, 2.3815, 48.8599]],
+  });
   expect((await admin.get('/base-map?bounds=-6,45,-5,46')).land).toEqual([]);
 });

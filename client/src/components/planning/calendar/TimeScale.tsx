@@ -7,6 +7,8 @@ import { useFormats } from '@/i18n/useFormats';
 import { DAY_HEADING, type DayBand, hoursOf, yOf } from './axis';
 import { CREW_HEIGHT, GUTTER } from './grid';
 
+const CLOCK_HEIGHT = 20;
+
 interface TimeScaleProps {
   bands: DayBand[];
   now: string;
@@ -19,20 +21,23 @@ export function TimeScale({ bands, now, scrollY }: TimeScaleProps): ReactNode {
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
   const moment = Date.parse(now);
   const current = bands.find(({ from, to }) => from <= moment && moment < to);
+  const nowY = current ? yOf(current, moment) : -Infinity;
   return (
     <View style={styles.window}>
       <Animated.View style={following}>
         {bands.flatMap((band) =>
-          hoursOf(band).map((hour) => (
-            <Text
-              key={hour}
-              variant="small"
-              align="right"
-              style={[styles.hour, { top: yOf(band, hour) - 8 }]}
-            >
-              {time(new Date(hour).toISOString())}
-            </Text>
-          )),
+          hoursOf(band)
+            .filter((hour) => Math.abs(yOf(band, hour) - nowY) > CLOCK_HEIGHT - 4)
+            .map((hour) => (
+              <Text
+                key={hour}
+                variant="small"
+                align="right"
+                style={[styles.hour, { top: yOf(band, hour) - 8 }]}
+              >
+                {time(new Date(hour).toISOString())}
+              </Text>
+            )),
         )}
         {bands.length > 1 &&
           bands.map(({ day, top }) => (
@@ -43,7 +48,7 @@ export function TimeScale({ bands, now, scrollY }: TimeScaleProps): ReactNode {
             </View>
           ))}
         {current && (
-          <View style={[styles.now, { top: yOf(current, moment) - 10 }]}>
+          <View style={[styles.now, { top: nowY - CLOCK_HEIGHT / 2 }]}>
             <View style={styles.clock}>
               <Text variant="label" color="white">
                 {time(now)}
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     backgroundColor: colors.orange,
   },
-  line: { flex: 1, height: 2, backgroundColor: colors.accent },
+  line: { flex: 1, height: 1.5, opacity: 0.6, backgroundColor: colors.accent },
 });
