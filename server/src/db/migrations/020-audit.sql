@@ -11,6 +11,8 @@ create table audit_events (
 );
 create index on audit_events (company_id, at, seq);
 create index on audit_events (company_id, entity, at, seq);
+create index on audit_events (company_id, action, at, seq);
+create index on audit_events (company_id, user_id, at, seq);
 create index on audit_events (company_id, entity_id);
 call isolate('audit_events');
 call make_append_only('audit_events');

@@ -21,6 +21,8 @@ create table notifications (
   foreign key (company_id, customer_id) references customers
 );
 create index on notifications (company_id, created_at, id);
+create index on notifications (company_id, status, created_at, id);
+create index on notifications (company_id, customer_id) where customer_id is not null;
 create index on notifications (company_id, intervention_id);
 call isolate('notifications');
 call audit('notifications', 'notification', '{content, attempts, once_key}');

@@ -3,6 +3,8 @@ create index on interventions (company_id, technician_id, listed_at, id);
 create index on interventions (company_id, customer_id, listed_at, id);
 create index on interventions (company_id, site_id, listed_at, id);
 create index on interventions (company_id, listed_at, id) where non_compliant;
+create index on interventions (company_id, type, listed_at, id);
+create index on interventions (company_id, outcome, listed_at, id) where outcome <> 'resolved';
 -- Tells a return visit without reading the site's other jobs.
 create index on interventions (company_id, site_id, type, completed_at, id)
 where completed_at is not null;

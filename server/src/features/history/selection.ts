@@ -33,9 +33,12 @@ export async function selected(acting: Acting, selection: Selection): Promise<Co
     selection;
   const conditions = [
     readableBy(acting),
-    job.and({ customerId, siteId, technicianId, type, status, priority, outcome }),
+    job.and({ customerId, siteId, technicianId, type, priority }),
     ...inPeriod(selection, acting.company.timeZone),
   ];
+  // Written into the statement, so that a rare value gets a plan of its own, on a partial index.
+  if (status) conditions.push(job('status', '=', sql.lit(status)));
+  if (outcome) conditions.push(job('outcome', '=', sql.lit(outcome)));
   if (nonCompliant !== undefined) conditions.push(job('nonCompliant', '=', sql.lit(nonCompliant)));
   if (toInvoice) {
     if (!can(acting.user, 'bill')) throw problems.forbidden();
