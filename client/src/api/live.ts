@@ -1,5 +1,6 @@
 import { liveStream, type Topic } from '@aplomb/domain/notifications/live';
 import { createParser } from 'eventsource-parser';
+import { create } from 'zustand';
 import { credentialHeaders } from '@/device/credentials';
 import { urlOf } from './http';
 import { queryClient } from './queries';
@@ -9,6 +10,13 @@ const RECONNECT_MS = 2000;
 const GATHER_MS = 100;
 // The server sends a comment every 10 seconds, so a longer silence is a dead link.
 const SILENCE_MS = 25_000;
+
+const useLink = create(() => ({ failures: 0 }));
+
+/** True once reconnecting has failed: a stream that merely ends comes back at once. */
+export function useLiveLost(): boolean {
+  return useLink(({ failures }) => failures > 1);
+}
 
 const stale = new Set<Topic>();
 let refreshing = false;
@@ -38,6 +46,7 @@ async function listen(link: AbortController): Promise<void> {
   const reader = response.body?.getReader();
   if (!response.ok || !reader) return;
 
+  useLink.setState({ failures: 0 });
   // Catches up on whatever happened while the stream was down.
   void queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.follows) });
   const decoder = new TextDecoder();
@@ -63,7 +72,9 @@ export function followLive(): () => void {
     await listen(link)
       .then(refreshSession)
       .catch(() => undefined);
-    if (!stopped) retry = setTimeout(connect, RECONNECT_MS);
+    if (stopped) return;
+    useLink.setState(({ failures }) => ({ failures: failures + 1 }));
+    retry = setTimeout(connect, RECONNECT_MS);
   };
   void connect();
 

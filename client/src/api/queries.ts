@@ -31,6 +31,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** What failed together is tried again together, so that one press mends a whole screen. */
+export function retryFailed(): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  );
+}
+
 /** The one place that builds query keys. Without an input, it matches every query of the endpoint. */
 export function keyOf<E extends Endpoint>(endpoint: E, input?: Sent<E> | null): QueryKey {
   return input === undefined ? [endpoint.path] : [endpoint.path, input];

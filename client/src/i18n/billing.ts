@@ -36,11 +36,6 @@ export const billing = {
     'Les interventions terminées attendent ici d’être facturées ou marquées sans frais.',
   ],
   noDocuments: ['No quotes or invoices yet.', 'Aucun devis ni facture pour l’instant.'],
-  nothingOpen: ['Nothing is open', 'Aucune sélection'],
-  nothingOpenHint: [
-    'What you choose in the list opens here.',
-    'L’élément choisi dans la liste s’ouvre ici.',
-  ],
   showMore: ['Show more', 'Afficher plus'],
   invoiceJob: ['Invoice this job', 'Facturer l’intervention'],
   seeJobs: ['See the jobs to invoice', 'Voir les interventions à facturer'],

@@ -30,6 +30,15 @@ export const common = {
     'Try other words, or clear a filter.',
     'Essayez d’autres mots ou retirez un filtre.',
   ],
+  outOfDate: [
+    'No connection. This may be out of date, and will catch up by itself.',
+    'Pas de connexion. Cet écran peut dater, et se remettra à jour tout seul.',
+  ],
+  nothingOpen: ['Nothing is open', 'Aucune sélection'],
+  nothingOpenHint: [
+    'What you choose in the list opens here.',
+    'L’élément choisi dans la liste s’ouvre ici.',
+  ],
   goneTitle: ['This record is not here', 'Cette fiche est introuvable'],
   goneHint: [
     'It may have been removed or merged, or the link may be mistyped.',

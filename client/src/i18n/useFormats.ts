@@ -1,4 +1,3 @@
-import { displayPhone } from '@aplomb/domain/customers/phone';
 import type { Language, Localized } from '@aplomb/domain/text/localized';
 import { minutesBetween } from '@aplomb/domain/time/calendar';
 import { type Formats, formatsFor } from '@aplomb/domain/time/formats';
@@ -10,23 +9,24 @@ export interface ScreenFormats extends Formats {
   zone: string;
   /** Picks the reader's language from a wording that the domain or the server holds. */
   say(text: Localized): string;
-  phone(number: string): string;
   ago(at: string, now: string): string;
 }
+
+const unbroken = (words: string): string => words.replaceAll(' ', '\u00A0');
 
 /** Formats in the reader's language and the company's time zone, whatever the device's. */
 export function useFormats(): ScreenFormats {
   const { t, i18n } = useTranslation();
   const zone = useSessionState((state) => state.session?.company.timeZone ?? 'utc');
-  const country = useSessionState((state) => state.session?.company.country ?? '');
   const language = i18n.language as Language;
   const formats = formatsFor(language, zone);
   return {
     ...formats,
+    date: (at) => unbroken(formats.date(at)),
+    shortDay: (at) => unbroken(formats.shortDay(at)),
     language,
     zone,
     say: (text) => text[language],
-    phone: (number) => displayPhone(number, country),
     ago: (at, now) => {
       const minutes = Math.floor(minutesBetween(at, now));
       if (minutes < 1) return t('justNow');

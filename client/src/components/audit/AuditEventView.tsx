@@ -10,11 +10,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconDisc } from '@/components/shared/Avatar';
-import { Band, SectionHeading } from '@/components/shared/Card';
+import { SectionHeading } from '@/components/shared/Card';
 import { Columns } from '@/components/shared/Columns';
 import { Fact } from '@/components/shared/Facts';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { colors } from '@/constants/theme';
 import { useFormats } from '@/i18n/useFormats';
 import { useAuditWords } from './useAuditWords';
@@ -40,13 +41,12 @@ export function AuditEventView({ event }: { event: AuditEvent }): ReactNode {
   const changes = words.changes(event);
   return (
     <>
-      <Band tint="cream">
-        <ActionDisc action={event.action} />
-        <Column grow gap={0}>
-          <Text variant="heading">{words.headline(event)}</Text>
-          {event.subject !== null && <Text variant="secondary">{event.subject}</Text>}
-        </Column>
-      </Band>
+      <TitleBand
+        tint="cream"
+        leading={<ActionDisc action={event.action} />}
+        title={words.headline(event)}
+        detail={event.subject}
+      />
       <Columns min={140}>
         <Fact label={t('user')} value={words.author(event)} />
         <Fact label={t('when')} value={dateTime(event.at)} />

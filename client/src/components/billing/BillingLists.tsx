@@ -36,11 +36,6 @@ function useOpenRow(
   return desk && row ? { id: row.id } : null;
 }
 
-function NothingOpen(): ReactNode {
-  const { t } = useTranslation('billing');
-  return <EmptyState icon={ReceiptEuro} title={t('nothingOpen')} hint={t('nothingOpenHint')} />;
-}
-
 function NoMatch(): ReactNode {
   const { t } = useTranslation();
   return <EmptyState icon={Search} title={t('noMatch')} hint={t('noMatchHint')} />;
@@ -66,7 +61,7 @@ export function DocumentList({ billing, children }: ListProps): ReactNode {
     </Loaded>
   );
   return (
-    <ListAndDetail share="44%" detail={open ? detail : <NothingOpen />}>
+    <ListAndDetail share="44%" detail={open && detail}>
       {children}
       <LongList
         list={list}
@@ -97,7 +92,7 @@ export function ToInvoiceList({ billing, children }: ListProps): ReactNode {
     <Loaded remote={opened}>{(story) => <JobStory key={story.job.id} story={story} />}</Loaded>
   );
   return (
-    <ListAndDetail share="44%" detail={open ? detail : <NothingOpen />}>
+    <ListAndDetail share="44%" detail={open && detail}>
       {children}
       <LongList
         list={list}

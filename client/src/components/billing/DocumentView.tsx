@@ -10,7 +10,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '@/components/shared/Avatar';
-import { Band, Card, Divider, Section } from '@/components/shared/Card';
+import { Card, Divider, Section } from '@/components/shared/Card';
 import { Columns } from '@/components/shared/Columns';
 import { Fact } from '@/components/shared/Facts';
 import { LinkRow } from '@/components/shared/LinkRow';
@@ -18,6 +18,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { StyleSheet } from 'react-native';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { openDocument } from '@/controllers/billing/documents';
 import { useFormats } from '@/i18n/useFormats';
 import { DocumentActions } from './DocumentActions';
@@ -40,14 +41,13 @@ function Summary({ document }: ViewProps): ReactNode {
     : sentAt && dateTime(sentAt);
   return (
     <Card tight>
-      <Band>
-        <IconDisc {...kindLooks[kind]} />
-        <Column grow gap={0}>
-          <Text variant="heading">{number ?? say(kindNames[kind])}</Text>
-          <Text variant="secondary">{dotted(document.customerName, document.title)}</Text>
-        </Column>
+      <TitleBand
+        leading={<IconDisc {...kindLooks[kind]} />}
+        title={number ?? say(kindNames[kind])}
+        detail={dotted(document.customerName, document.title)}
+      >
         <StandingPill document={document} />
-      </Band>
+      </TitleBand>
       <DocumentActions document={document} />
       {delivery && (
         <Notice

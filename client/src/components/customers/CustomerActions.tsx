@@ -5,10 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobEditor } from '@/components/interventions/editor/JobEditor';
-import { ActionMenu } from '@/components/shared/ActionMenu';
-import { Button } from '@/components/shared/Button';
-import { Row } from '@/components/shared/Stack';
-import { useWindowSize } from '@/context/useWindowSize';
+import { ActionBar } from '@/components/shared/ActionBar';
 import { useCustomerActions } from '@/controllers/customers/useCustomerActions';
 import { dial } from '@/device/otherApps';
 import { CustomerForm } from './CustomerForm';
@@ -23,33 +20,20 @@ export function CustomerActions({
   onMerged(keptId: string): void;
 }): ReactNode {
   const { t } = useTranslation(['customers', 'common']);
-  const narrow = useWindowSize().phone;
   const [sheet, setSheet] = useState<'edit' | 'job' | { mergeWith?: Customer }>();
   const actions = useCustomerActions(customer, () => setSheet({}));
   const close = (): void => setSheet(undefined);
   const { id, name, phone, email } = customer;
   return (
     <>
-      <Row wrap>
-        <Button icon={CalendarPlus} label={t('newJob')} onPress={() => setSheet('job')} />
-        {phone && (
-          <Button
-            round={narrow}
-            look="navy"
-            icon={Phone}
-            label={t('call')}
-            onPress={() => dial(phone)}
-          />
-        )}
-        <Button
-          round={narrow}
-          look="outline"
-          icon={Pencil}
-          label={t('common:edit')}
-          onPress={() => setSheet('edit')}
-        />
-        <ActionMenu actions={actions} />
-      </Row>
+      <ActionBar
+        first={[
+          { label: t('newJob'), icon: CalendarPlus, run: () => setSheet('job') },
+          !!phone && { label: t('call'), icon: Phone, run: () => dial(phone) },
+          { label: t('common:edit'), icon: Pencil, run: () => setSheet('edit') },
+        ]}
+        more={actions}
+      />
       <Lookalikes
         name={name}
         phone={phone}

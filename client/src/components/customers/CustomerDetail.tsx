@@ -6,11 +6,10 @@ import { useRemote } from '@/api/queries';
 import { CustomerDocuments } from '@/components/billing/CustomerDocuments';
 import { RecentJobs } from '@/components/history/RecentJobs';
 import { ReviewList } from '@/components/reviews/ReviewList';
-import { Band, Card } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
 import { Notice } from '@/components/shared/Notice';
-import { Column } from '@/components/shared/Stack';
 import { Loaded } from '@/components/shared/States';
-import { Text } from '@/components/shared/Text';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { useFormats } from '@/i18n/useFormats';
 import { CustomerActions } from './CustomerActions';
 import { CustomerFacts } from './CustomerFacts';
@@ -32,17 +31,11 @@ export function CustomerDetail({ id, onMerged }: CustomerDetailProps): ReactNode
       {(customer) => (
         <>
           <Card gap={16}>
-            <Band>
-              <CustomerFace customer={customer} size={48} />
-              <Column grow gap={0}>
-                <Text variant="heading" role="heading" aria-level={2}>
-                  {customer.name}
-                </Text>
-                <Text variant="secondary">
-                  {t(customer.kind)} · {t('since', { date: date(customer.createdAt) })}
-                </Text>
-              </Column>
-            </Band>
+            <TitleBand
+              leading={<CustomerFace customer={customer} size={48} />}
+              title={customer.name}
+              detail={`${t(customer.kind)} · ${t('since', { date: date(customer.createdAt) })}`}
+            />
             {customer.deletedAt ? (
               <Notice
                 tone="grey"

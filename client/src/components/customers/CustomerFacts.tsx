@@ -5,17 +5,19 @@ import { Columns } from '@/components/shared/Columns';
 import { Fact } from '@/components/shared/Facts';
 import { languageOptions } from '@/constants/languages';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 export function CustomerFacts({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation('customers');
   const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   const { phone, email, consentSmsAt, companyNumber, vatNumber } = customer;
   const language = languageOptions.find(({ value }) => value === customer.language);
   return (
     <>
       {Boolean(phone ?? email) && (
         <Columns min={220}>
-          {phone && <Fact label={t('phone')} value={formats.phone(phone)} />}
+          {phone && <Fact label={t('phone')} value={formatPhone(phone)} />}
           {email && <Fact label={t('email')} value={email} />}
         </Columns>
       )}

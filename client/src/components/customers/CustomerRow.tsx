@@ -9,7 +9,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Column } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { colors } from '@/constants/theme';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 export function CustomerFace({
   customer,
@@ -34,10 +34,10 @@ interface CustomerRowProps {
 
 export function CustomerRow({ customer, terms, ...row }: CustomerRowProps): ReactNode {
   const { t } = useTranslation('customers');
-  const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   const { name, phone, email, siteAddress, billingAddress, siteCount, hasUnplacedSite } = customer;
   const address = siteAddress ?? billingAddress;
-  const contact = phone ? formats.phone(phone) : email;
+  const contact = phone ? formatPhone(phone) : email;
   return (
     <ListRow
       {...row}

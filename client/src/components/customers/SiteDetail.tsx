@@ -22,21 +22,21 @@ import { Column, Row } from '@/components/shared/Stack';
 import { radii } from '@/constants/theme';
 import { confirm } from '@/context/feedback';
 import { useWindowSize } from '@/context/useWindowSize';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { PinSheet } from './PinSheet';
 import { SiteForm } from './SiteForm';
 import { siteMarker } from './siteMarker';
 
 export function SiteDetail({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation(['customers', 'common']);
-  const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   const narrow = useWindowSize().phone;
   const router = useRouter();
   const [sheet, setSheet] = useState<'edit' | 'pin' | 'job'>();
   const close = (): void => setSheet(undefined);
   const { id, customerId, address, contactName, gasMeterNumber } = site;
   const pin = pointAt(site.lat, site.lng);
-  const contact = [contactName, site.contactPhone && formats.phone(site.contactPhone)]
+  const contact = [contactName, site.contactPhone && formatPhone(site.contactPhone)]
     .filter(Boolean)
     .join(' · ');
 

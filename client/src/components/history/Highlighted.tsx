@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/shared/Text';
 import { tones } from '@/constants/theme';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 /** A text with the searched words marked. It goes inside a `Text`. */
 export function Highlighted({ text, terms }: { text: string; terms: string[] }): ReactNode {
-  const { phone } = useFormats();
+  const formatPhone = usePhoneFormat();
   if (terms.length === 0) return text;
   const isPhone = /^\+\d+$/.test(text);
-  const pieces = isPhone ? [{ text: phone(text), match: true }] : markMatches(text, terms);
+  const pieces = isPhone ? [{ text: formatPhone(text), match: true }] : markMatches(text, terms);
   return pieces.map((piece, index) =>
     piece.match ? (
       <Text

@@ -16,7 +16,7 @@ import { MonthChart } from './MonthChart';
 
 /** Fetched apart from the list, which never waits for them. */
 export function HistoryFigures({
-  history: { selection, filter },
+  history: { selection, filter, list },
 }: {
   history: History;
 }): ReactNode {
@@ -25,7 +25,7 @@ export function HistoryFigures({
   const { phone } = useWindowSize();
   const elapsed = useElapsed();
   const { data, error, refetch } = useRemote(historyEndpoints.figures, selection);
-  if (error && !data) {
+  if (error && !data && !list.error) {
     return (
       <Notice text={t('figuresFailed')}>
         <Button look="outline" label={t('common:retry')} onPress={refetch} />

@@ -78,7 +78,7 @@ export function JobRow({ job, terms = [], wide, ...row }: JobRowProps): ReactNod
     return (
       <ListRow {...row} title={title} detail={detail} leading={disc}>
         <Row style={styles.foot}>
-          <Text grow variant="small">
+          <Text grow variant="small" numberOfLines={1}>
             {dotted(date(job.listedAt), job.technicianName)}
           </Text>
           <JobStanding job={job} />

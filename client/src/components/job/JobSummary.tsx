@@ -21,10 +21,12 @@ import { colors } from '@/constants/theme';
 import { useWindowSize } from '@/context/useWindowSize';
 import { useTimeOnSite } from '@/controllers/field/useTimeOnSite';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 function Details({ job }: { job: FieldJob }): ReactNode {
   const { t } = useTranslation('field');
-  const { shortWeekday, time, duration, phone } = useFormats();
+  const { shortWeekday, time, duration } = useFormats();
+  const formatPhone = usePhoneFormat();
   const { site, customer, plannedStart } = job;
   const number = site.contactPhone ?? customer.phone;
   return (
@@ -54,7 +56,7 @@ function Details({ job }: { job: FieldJob }): ReactNode {
         <Fact
           label={t('contact')}
           value={site.contactName || customer.name}
-          detail={number && phone(number)}
+          detail={number && formatPhone(number)}
         />
       </Columns>
       <Fact label={t('asked')} value={job.description} />

@@ -42,7 +42,7 @@ export function MessageRow({
       detail={[t(channel), log.recipientOf(message), dateTime(message.sentAt ?? message.createdAt)]
         .filter(Boolean)
         .join(' · ')}
-      trailing={<Pill tone={statusTones[status]} label={t(status)} />}
+      badge={<Pill tone={statusTones[status]} label={t(status)} />}
       onPress={
         interventionId && !failed ? () => router.push(`/history/${interventionId}`) : undefined
       }

@@ -18,6 +18,7 @@ import { useWindowSize } from '@/context/useWindowSize';
 import type { Advice } from '@/controllers/planning/useAdvice';
 import type { Planning } from '@/controllers/planning/usePlanning';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { Consequences } from './Consequences';
 import { JobBackground } from './JobBackground';
 import { SuggestionList } from './SuggestionList';
@@ -87,7 +88,8 @@ function Booking({ job }: { job: JobRecord }): ReactNode {
 /** The selected job: who could take it if it waits, or its booking and what can be done with it. */
 export function JobPanel({ planning }: { planning: Planning }): ReactNode {
   const { t } = useTranslation(['planning', 'common']);
-  const { ago, duration, phone } = useFormats();
+  const { ago, duration } = useFormats();
+  const formatPhone = usePhoneFormat();
   const { desk } = useWindowSize();
   const now = useNow();
   const menuOf = useJobMenu(planning.show);
@@ -121,7 +123,7 @@ export function JobPanel({ planning }: { planning: Planning }): ReactNode {
           <Fact
             label={t('where')}
             value={job.siteAddress}
-            detail={job.customer.phone && phone(job.customer.phone)}
+            detail={job.customer.phone && formatPhone(job.customer.phone)}
           />
           {advice ? (
             <Loaded remote={advice} rows={2}>

@@ -83,7 +83,7 @@ export function PlanningTools({ planning }: { planning: Planning }): ReactNode {
         <Button
           grow
           look="white"
-          label={t('toPlanCount', { count: toPlan.data?.length ?? 0 })}
+          label={toPlan.data ? t('toPlanCount', { count: toPlan.data.length }) : t('toPlan')}
           onPress={() => planning.show({ kind: 'tray' })}
           style={styles.tray}
         />

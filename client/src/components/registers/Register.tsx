@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { RemoteList } from '@/api/queries';
 import { IconDisc } from '@/components/shared/Avatar';
 import { Button } from '@/components/shared/Button';
-import { Band, Card } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { LongList } from '@/components/shared/LongList';
 import { Notice } from '@/components/shared/Notice';
@@ -17,7 +17,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Sheet } from '@/components/shared/Sheet';
 import { Row } from '@/components/shared/Stack';
 import { EmptyState } from '@/components/shared/States';
-import { Text } from '@/components/shared/Text';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { ListAndDetail } from '@/components/shell/ListAndDetail';
 import { Screen } from '@/components/shell/Screen';
 import { useWindowSize } from '@/context/useWindowSize';
@@ -69,13 +69,9 @@ export function Register<Entry extends AnyEntry>({
 
   const details = chosen && (
     <>
-      <Band>
-        <IconDisc icon={icon} />
-        <Text grow variant="heading">
-          {titleOf(chosen)}
-        </Text>
+      <TitleBand leading={<IconDisc icon={icon} />} title={titleOf(chosen)}>
         <ExpiryPill entry={chosen} />
-      </Band>
+      </TitleBand>
       <Row wrap>
         <Button
           icon={Pencil}
@@ -101,10 +97,12 @@ export function Register<Entry extends AnyEntry>({
     <Screen fixed title={t('title')} tools={tabs} actions={add(phone)}>
       <ListAndDetail
         detail={
-          <Card gap={16}>
-            {details}
-            <Notice tone="grey" text={t(`about_${name}`)} />
-          </Card>
+          details && (
+            <Card gap={16}>
+              {details}
+              <Notice tone="grey" text={t(`about_${name}`)} />
+            </Card>
+          )
         }
       >
         <LongList
@@ -120,7 +118,7 @@ export function Register<Entry extends AnyEntry>({
               detail={detailOf(entry)}
               selected={entry === chosen}
               leading={<IconDisc icon={icon} />}
-              trailing={<ExpiryPill entry={entry} />}
+              badge={<ExpiryPill entry={entry} />}
               onPress={() => setAddress({ entry: entry.id })}
             />
           )}

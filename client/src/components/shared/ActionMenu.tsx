@@ -16,7 +16,7 @@ export interface MenuAction {
   run(): unknown;
 }
 
-type Actions = (MenuAction | false | null | undefined)[];
+export type Actions = (MenuAction | false | null | undefined)[];
 
 export function ActionList({ actions, onDone }: { actions: Actions; onDone?(): void }): ReactNode {
   const choose = async (run: MenuAction['run']): Promise<unknown> => {

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '@/constants/theme';
-import { Column } from './Stack';
+import { useWindowSize } from '@/context/useWindowSize';
+import { Column, Row } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -10,6 +11,8 @@ interface ListRowProps {
   detail?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A wide pill: at the far end, or under the words on a phone. */
+  badge?: ReactNode;
   selected?: boolean;
   /** Gives the row a ground of its own, where it stands alone rather than in a long list. */
   ground?: 'page' | 'white';
@@ -21,11 +24,13 @@ export function ListRow({
   detail,
   leading,
   trailing,
+  badge,
   selected,
   ground = 'white',
   onPress,
   children,
 }: PropsWithChildren<ListRowProps>): ReactNode {
+  const { phone } = useWindowSize();
   const style = [styles.row, { backgroundColor: colors[ground] }, selected && styles.selected];
   const content = (
     <>
@@ -40,7 +45,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {phone && badge && <Row style={styles.under}>{badge}</Row>}
       </Column>
+      {!phone && badge}
       {trailing}
     </>
   );
@@ -65,5 +72,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.clear,
   },
+  under: { marginTop: 3 },
   selected: { backgroundColor: colors.selected, borderColor: colors.orange },
 });

@@ -6,7 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeFailure } from '@/api/failure';
-import type { Remote } from '@/api/queries';
+import { type Remote, retryFailed } from '@/api/queries';
 import { colors, radii } from '@/constants/theme';
 import { IconDisc } from './Avatar';
 import { Button } from './Button';
@@ -49,7 +49,11 @@ export function ErrorState({ error, retry }: { error: unknown; retry(): unknown 
       title={t(offline ? 'offlineTitle' : 'failedTitle')}
       hint={detail}
     >
-      <Button look="outline" label={t('retry')} onPress={retry} />
+      <Button
+        look="outline"
+        label={t('retry')}
+        onPress={() => Promise.all([retry(), retryFailed()])}
+      />
     </EmptyState>
   );
 }

@@ -1,7 +1,10 @@
+import PanelRightOpen from 'lucide-react-native/icons/panel-right-open';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Scroller } from '@/components/shared/Scroller';
 import { Column, Row } from '@/components/shared/Stack';
+import { EmptyState } from '@/components/shared/States';
 import { radii } from '@/constants/theme';
 import { useWindowSize } from '@/context/useWindowSize';
 
@@ -17,13 +20,20 @@ export function ListAndDetail({
   share = '40%',
   children,
 }: PropsWithChildren<ListAndDetailProps>): ReactNode {
+  const { t } = useTranslation();
   const { desk } = useWindowSize();
   return (
     <Row grow gap={14} align="stretch">
       <Column grow>{children}</Column>
       {desk && (
         <Scroller style={[styles.panel, { width: share }]} contentContainerStyle={styles.content}>
-          {detail}
+          {detail || (
+            <EmptyState
+              icon={PanelRightOpen}
+              title={t('nothingOpen')}
+              hint={t('nothingOpenHint')}
+            />
+          )}
         </Scroller>
       )}
     </Row>

@@ -7,26 +7,27 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTrades } from '@/api/trades';
 import { RecentJobs } from '@/components/history/RecentJobs';
-import { ActionMenu } from '@/components/shared/ActionMenu';
+import { ActionBar } from '@/components/shared/ActionBar';
 import { Avatar } from '@/components/shared/Avatar';
-import { Button } from '@/components/shared/Button';
-import { Band, Card, Section } from '@/components/shared/Card';
+import { Card, Section } from '@/components/shared/Card';
 import { Columns } from '@/components/shared/Columns';
 import { Fact } from '@/components/shared/Facts';
 import { Notice } from '@/components/shared/Notice';
 import { Pill } from '@/components/shared/Pill';
-import { Column, Row } from '@/components/shared/Stack';
-import { Text } from '@/components/shared/Text';
+import { Row } from '@/components/shared/Stack';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { useCan } from '@/context/session';
 import { useMemberActions } from '@/controllers/team/useMemberActions';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { InvitationLink } from './InvitationLink';
 import { MemberForm } from './MemberForm';
 import { MemberState } from './MemberState';
 
 export function MemberDetail({ member }: { member: User }): ReactNode {
   const { t } = useTranslation(['team', 'shell', 'common']);
-  const { phone, date } = useFormats();
+  const { date } = useFormats();
+  const formatPhone = usePhoneFormat();
   const { skillName } = useTrades();
   const router = useRouter();
   const manages = useCan('manageTeam');
@@ -36,28 +37,25 @@ export function MemberDetail({ member }: { member: User }): ReactNode {
   return (
     <>
       <Card gap={16}>
-        <Band>
-          <Avatar name={member.name} size={48} />
-          <Column grow gap={0}>
-            <Text variant="heading">{member.name}</Text>
-            <Text variant="secondary">{t(`shell:${member.role}`)}</Text>
-          </Column>
+        <TitleBand
+          leading={<Avatar name={member.name} size={48} />}
+          title={member.name}
+          detail={t(`shell:${member.role}`)}
+        >
           <MemberState member={member} />
-        </Band>
-        <Row wrap>
-          {manages && (
-            <Button icon={Pencil} label={t('common:edit')} onPress={() => setEditing(true)} />
-          )}
-          {member.worksInField && member.active && (
-            <Button
-              look="outline"
-              icon={CalendarDays}
-              label={t('seePlan')}
-              onPress={() => router.push(`/planning?view=week&technician=${member.id}`)}
-            />
-          )}
-          {manages && <ActionMenu actions={actions} />}
-        </Row>
+        </TitleBand>
+        <ActionBar
+          first={[
+            manages && { label: t('common:edit'), icon: Pencil, run: () => setEditing(true) },
+            member.worksInField &&
+              member.active && {
+                label: t('seePlan'),
+                icon: CalendarDays,
+                run: () => router.push(`/planning?view=week&technician=${member.id}`),
+              },
+          ]}
+          more={manages ? actions : []}
+        />
         {member.invitationExpiresAt && (
           <Notice
             tone="blue"
@@ -66,7 +64,7 @@ export function MemberDetail({ member }: { member: User }): ReactNode {
         )}
         <Fact label={t('email')} value={member.email} />
         <Columns min={140}>
-          {member.phone && <Fact label={t('phone')} value={phone(member.phone)} />}
+          {member.phone && <Fact label={t('phone')} value={formatPhone(member.phone)} />}
           {member.joinedAt && <Fact label={t('joined')} value={date(member.joinedAt)} />}
         </Columns>
         <Fact

@@ -19,8 +19,7 @@ export interface PersonNow {
 
 export interface LiveMap {
   now: string;
-  jobs: PinnedJob[];
-  loading: boolean;
+  pins: Remote<PinnedJob[]>;
   team: Remote<PersonNow[]>;
   /** A job's or a person's id. */
   selectedId: string | undefined;
@@ -33,8 +32,8 @@ export function useLiveMap(): LiveMap {
   const date = dayOf(now, zone);
   const [{ selected }, setAddress] = useAddressState<'selected'>();
   const plan = useRemote(planningEndpoints.plan, { from: date, to: date });
-  const pins = useRemote(planningEndpoints.pins, { date }).data;
-  const jobs = pins?.items ?? [];
+  const pins = useRemote(planningEndpoints.pins, { date });
+  const jobs = pins.data?.items ?? [];
   const fixes = useRemote(planningEndpoints.positions, {}).data?.items ?? [];
 
   const situation = plan.data && { ...plan.data, now, zone };
@@ -52,8 +51,7 @@ export function useLiveMap(): LiveMap {
   });
   return {
     now,
-    jobs,
-    loading: !pins,
+    pins: { ...pins, data: pins.data?.items },
     team: { ...plan, data: team },
     selectedId: selected,
     select: (id) => setAddress({ selected: id }),

@@ -6,7 +6,7 @@ import {
 } from '@aplomb/domain/notifications/notification';
 import { change, type RemoteList, useRemoteList } from '@/api/queries';
 import { useTeam } from '@/api/team';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { useAddressState } from '../shared/useAddressState';
 
 type Filters = Partial<Pick<Notification, 'channel' | 'status'>>;
@@ -20,7 +20,7 @@ export interface MessageLog {
 }
 
 export function useMessageLog(): MessageLog {
-  const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   const [address, setFilters] = useAddressState<keyof Filters>();
   const filters = {
     channel: channel.safeParse(address.channel).data,
@@ -33,7 +33,7 @@ export function useMessageLog(): MessageLog {
     messages: useRemoteList(messageEndpoints.list, filters),
     recipientOf: ({ channel: by, recipient }) => {
       if (by === 'push') return team.find(({ id }) => id === recipient)?.name ?? '';
-      return by === 'sms' ? formats.phone(recipient) : recipient;
+      return by === 'sms' ? formatPhone(recipient) : recipient;
     },
     retry: ({ id }) => change(messageEndpoints.retry, { id }),
   };

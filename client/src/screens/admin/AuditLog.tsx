@@ -52,10 +52,12 @@ export function AuditLog(): ReactNode {
     >
       <ListAndDetail
         detail={
-          <Card gap={16}>
-            {detail}
-            <Notice tone="grey" icon={Lock} text={t('readOnly')} />
-          </Card>
+          detail && (
+            <Card gap={16}>
+              {detail}
+              <Notice tone="grey" icon={Lock} text={t('readOnly')} />
+            </Card>
+          )
         }
       >
         <LongList

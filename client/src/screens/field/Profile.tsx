@@ -27,13 +27,15 @@ import { toastFailure } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { signOut, type TwoFactorTask, updateProfile } from '@/controllers/profile/useProfile';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 type SecurityTask = TwoFactorTask | 'changePassword';
 
 export function Profile(): ReactNode {
   const { t } = useTranslation(['profile', 'shell', 'team']);
   const { user, company } = useSession();
-  const { language, phone } = useFormats();
+  const { language } = useFormats();
+  const formatPhone = usePhoneFormat();
   const [sheet, setSheet] = useState<SecurityTask | 'details'>();
   const close = (): void => setSheet(undefined);
   const task = (name: SecurityTask, icon: LucideIcon): ReactNode => (
@@ -62,7 +64,7 @@ export function Profile(): ReactNode {
               />
             </Band>
             <Fact label={t('team:email')} value={user.email} />
-            <Fact label={t('team:phone')} value={user.phone && phone(user.phone)} />
+            <Fact label={t('team:phone')} value={user.phone && formatPhone(user.phone)} />
             <Segmented
               label={t('language')}
               options={languageOptions}

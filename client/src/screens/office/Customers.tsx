@@ -67,16 +67,12 @@ export function Customers(): ReactNode {
       actions={actions}
       tools={<SearchBox grow label={t('search')} value={typed} onChange={setTyped} />}
     >
-      {selectedId ? (
-        <ListAndDetail
-          share="56%"
-          detail={<CustomerDetail key={selectedId} id={selectedId} onMerged={open} />}
-        >
-          {rows}
-        </ListAndDetail>
-      ) : (
-        rows
-      )}
+      <ListAndDetail
+        share="56%"
+        detail={selectedId && <CustomerDetail key={selectedId} id={selectedId} onMerged={open} />}
+      >
+        {rows}
+      </ListAndDetail>
       {adding && <CustomerForm searched={q} onClose={() => setAdding(false)} onOpen={open} />}
     </Screen>
   );

@@ -27,18 +27,20 @@ export function EquipmentHistory(): ReactNode {
           </SiteCard>
         )}
       </Loaded>
-      <Section title={t('readings')}>
-        <Loaded remote={readings} rows={2}>
-          {({ items }) => (
-            <Column gap={20}>
-              {items.length === 0 && <Text variant="secondary">{t('noReadings')}</Text>}
-              {items.map((series) => (
-                <ReadingChart key={series.code + series.unit} series={series} />
-              ))}
-            </Column>
-          )}
-        </Loaded>
-      </Section>
+      {equipment.data && (
+        <Section title={t('readings')}>
+          <Loaded remote={readings} rows={2}>
+            {({ items }) => (
+              <Column gap={20}>
+                {items.length === 0 && <Text variant="secondary">{t('noReadings')}</Text>}
+                {items.map((series) => (
+                  <ReadingChart key={series.code + series.unit} series={series} />
+                ))}
+              </Column>
+            )}
+          </Loaded>
+        </Section>
+      )}
     </>
   );
   return (

@@ -17,7 +17,8 @@ import { Card, Section, SectionHeading } from '@/components/shared/Card';
 import { ChipRow } from '@/components/shared/Chips';
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
-import { EmptyState, Loaded } from '@/components/shared/States';
+import { EmptyState, ErrorState, Loaded } from '@/components/shared/States';
+import { OutOfDate } from '@/components/shell/OutOfDate';
 import { Screen } from '@/components/shell/Screen';
 import { MapWithList } from '@/components/map/MapWithList';
 import { TradeDisc } from '@/components/trades/TradeDisc';
@@ -29,7 +30,8 @@ const legend = ['scheduled', 'en_route', 'in_progress', 'completed'] as const;
 
 export function LiveMap(): ReactNode {
   const { t } = useTranslation(['map', 'common']);
-  const { now, jobs, loading, team, selectedId, select } = useLiveMap();
+  const { now, pins, team, selectedId, select } = useLiveMap();
+  const jobs = pins.data ?? [];
   const { ago, time, language } = useFormats();
   const { desk } = useWindowSize();
   const router = useRouter();
@@ -81,12 +83,17 @@ export function LiveMap(): ReactNode {
   );
   return (
     <Screen fixed title={t('title')} tools={key}>
+      {team.data && <OutOfDate />}
       <MapWithList
         map={
-          <MapView
-            loading={loading}
-            markers={[...jobMarkers(jobs, language, selectedId, select), ...people]}
-          />
+          pins.error && !pins.data ? (
+            <ErrorState error={pins.error} retry={pins.refetch} />
+          ) : (
+            <MapView
+              loading={!pins.data}
+              markers={[...jobMarkers(jobs, language, selectedId, select), ...people]}
+            />
+          )
         }
       >
         {desk && title && (

@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '@/components/shared/Avatar';
-import { Band, Card } from '@/components/shared/Card';
+import { Card } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
-import { Column, Row } from '@/components/shared/Stack';
-import { Text } from '@/components/shared/Text';
+import { Row } from '@/components/shared/Stack';
+import { TitleBand } from '@/components/shared/TitleBand';
 import { destinationsOf } from '@/components/shell/destinations';
 import { Screen } from '@/components/shell/Screen';
 import { colors } from '@/constants/theme';
@@ -19,15 +19,12 @@ export function More(): ReactNode {
   return (
     <Screen title={t('more')} maxWidth={720}>
       <Card tight>
-        <Band tint="cream">
-          <Avatar name={user.name} size={48} />
-          <Column grow gap={0}>
-            <Text variant="heading">{user.name}</Text>
-            <Text variant="secondary">
-              {t(user.role)} · {company.name}
-            </Text>
-          </Column>
-        </Band>
+        <TitleBand
+          tint="cream"
+          leading={<Avatar name={user.name} size={48} />}
+          title={user.name}
+          detail={`${t(user.role)} · ${company.name}`}
+        />
       </Card>
       <Card tight gap={0}>
         {destinationsOf(user).more.map(({ name, href, icon, Count }) => (

@@ -16,6 +16,7 @@ import { Card, SectionHeading } from '@/components/shared/Card';
 import { Scroller } from '@/components/shared/Scroller';
 import { Column, Row } from '@/components/shared/Stack';
 import { EmptyState, Loaded } from '@/components/shared/States';
+import { OutOfDate } from '@/components/shell/OutOfDate';
 import { Screen } from '@/components/shell/Screen';
 import { radii } from '@/constants/theme';
 import { useWindowSize } from '@/context/useWindowSize';
@@ -72,6 +73,7 @@ export function Planning(): ReactNode {
     >
       <Row grow gap={14} align="stretch">
         <Column grow>
+          {planning.situation.data && <OutOfDate />}
           <Loaded remote={planning.situation} rows={8}>
             {calendar}
           </Loaded>

@@ -5,18 +5,18 @@ import { Avatar } from '@/components/shared/Avatar';
 import { Section } from '@/components/shared/Card';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 export function ImportSample({ sample }: Pick<ImportReport, 'sample'>): ReactNode {
   const { t } = useTranslation('customerImport');
-  const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   if (sample.length === 0) return null;
   return (
     <Section flush title={t('sample')}>
       {sample.map(({ name, phone, email, billingAddress }, index) => (
         <ListRow key={index} title={name} detail={billingAddress} leading={<Avatar name={name} />}>
           <Text variant="secondary">
-            {[phone && formats.phone(phone), email].filter(Boolean).join(' · ')}
+            {[phone && formatPhone(phone), email].filter(Boolean).join(' · ')}
           </Text>
         </ListRow>
       ))}

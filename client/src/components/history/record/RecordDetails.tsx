@@ -16,11 +16,13 @@ import { Fact } from '@/components/shared/Facts';
 import { LinkRow } from '@/components/shared/LinkRow';
 import { Column } from '@/components/shared/Stack';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 export function RecordDetails({ story: { job, formerName } }: { story: Story }): ReactNode {
   const { t } = useTranslation('record');
   const router = useRouter();
-  const { phone, date, dateTime, duration, language } = useFormats();
+  const { date, dateTime, duration, language } = useFormats();
+  const formatPhone = usePhoneFormat();
   const { tradeName, jobTypeName } = useTrades();
   const { customer, site, technicianId, technicianName, plannedStart, dueBy } = job;
   return (
@@ -31,7 +33,7 @@ export function RecordDetails({ story: { job, formerName } }: { story: Story }):
         onPress={() => router.push(`/customers/${customer.id}`)}
         detail={dotted(
           formerName && t('formerName', { name: formerName }),
-          customer.phone && phone(customer.phone),
+          customer.phone && formatPhone(customer.phone),
           customer.email,
         )}
       />

@@ -13,7 +13,7 @@ import { Text } from '@/components/shared/Text';
 import { colors } from '@/constants/theme';
 import { toastFailure } from '@/context/feedback';
 import { useCustomerFinder } from '@/controllers/customers/useCustomerFinder';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 
 interface CustomerFinderProps {
   error?: string;
@@ -24,7 +24,7 @@ interface CustomerFinderProps {
 
 export function CustomerFinder({ error, exceptId, onPick, onNew }: CustomerFinderProps): ReactNode {
   const { t } = useTranslation('jobEditor');
-  const { phone } = useFormats();
+  const formatPhone = usePhoneFormat();
   const finder = useCustomerFinder(exceptId);
   const typed = finder.typed.trim();
   const pickFirst = (): void => {
@@ -47,7 +47,7 @@ export function CustomerFinder({ error, exceptId, onPick, onNew }: CustomerFinde
           leading={<Avatar name={customer.name} size={32} />}
           onPress={() => onPick(customer)}
           detail={dotted(
-            customer.phone && phone(customer.phone),
+            customer.phone && formatPhone(customer.phone),
             customer.siteAddress ?? customer.billingAddress,
           )}
         />

@@ -16,13 +16,13 @@ import { useSession } from '@/context/session';
 import { fieldForSearch } from '@/controllers/customers/useCustomerFinder';
 import { NEW } from '@/controllers/interventions/jobValues';
 import type { JobEditing } from '@/controllers/interventions/useJobEditor';
-import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { CustomerFinder } from './CustomerFinder';
 
 /** The customer and the site, each found or created in place. */
 export function PlaceFields({ jobId, form, values, sites }: JobEditing): ReactNode {
   const { t } = useTranslation(['jobEditor', 'customers']);
-  const formats = useFormats();
+  const formatPhone = usePhoneFormat();
   const { country } = useSession().company;
   const { error, onChange } = useField({ form, name: 'customerId' });
   const { customerId, siteId } = values;
@@ -53,7 +53,7 @@ export function PlaceFields({ jobId, form, values, sites }: JobEditing): ReactNo
       <ListRow
         ground="page"
         title={isNew ? t('newCustomer') : customer?.name}
-        detail={customer?.phone && formats.phone(customer.phone)}
+        detail={customer?.phone && formatPhone(customer.phone)}
         leading={customer && <Avatar name={customer.name} />}
         trailing={
           <Button

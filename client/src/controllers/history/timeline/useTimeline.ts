@@ -3,6 +3,7 @@ import { minutesBetween } from '@aplomb/domain/time/calendar';
 import { useTranslation } from 'react-i18next';
 import { useTrades } from '@/api/trades';
 import { useFormats } from '@/i18n/useFormats';
+import { usePhoneFormat } from '@/i18n/usePhoneFormat';
 import { sentences } from './sentences';
 import { bold, type Sentence, type Teller } from './voice';
 
@@ -45,13 +46,21 @@ function runsOf(events: TimelineEvent[]): Run[] {
 export function useTimeline(events: TimelineEvent[]): TimelineLine[] {
   const { t } = useTranslation('timeline');
   const formats = useFormats();
+  const phone = usePhoneFormat();
   const trades = useTrades();
   const { longDate, dateTime, time } = formats;
   return runsOf(events).map((run) => {
     const [event] = run;
     const { id, at, receivedAt, note, userName } = event;
     const tell = sentences[event.type] as Teller<EventType>;
-    const sentence = tell(event, { ...formats, t, trades, run, who: bold(userName ?? 'Aplomb') });
+    const sentence = tell(event, {
+      ...formats,
+      phone,
+      t,
+      trades,
+      run,
+      who: bold(userName ?? 'Aplomb'),
+    });
     const details = sentence.details ?? [note && t('quoted', { words: note })];
     const when =
       longDate(receivedAt) === longDate(at)

@@ -16,6 +16,7 @@ export interface Sentence {
 export interface Voice extends ScreenFormats {
   t: TFunction<'timeline'>;
   trades: Trades;
+  phone(number: string): string;
   /** Who did it, in bold. */
   who: string;
   /** The like events that this sentence stands for, itself included. */
