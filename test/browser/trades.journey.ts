@@ -222,7 +222,7 @@ test('a maintenance plan puts its first visit in “To plan”', async ({ firm, 
   await page.getByLabel('First visit').fill(dueBy);
   await button(page, 'Save').click();
   await shown(page, 'Every year');
-  expect((await firm.admin.get('/to-plan')).items).toMatchObject([
-    { title: 'Boiler service', dueBy },
-  ]);
+  await expect
+    .poll(async () => (await firm.admin.get('/to-plan')).items)
+    .toMatchObject([{ title: 'Boiler service', dueBy }]);
 });

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
-import type { Entry, NewEntry } from '@/offline/entry';
-import type { Shelf } from '@/offline/outbox';
+import type { Entry } from '@/offline/entry';
+import type { Outbox, Shelf } from '@/offline/outbox';
 import { localTurns } from '@/offline/turns';
 import { keepFile, removeFile } from './keptFiles';
 
@@ -25,9 +25,7 @@ export function shelfOf(userId: string): Shelf {
 }
 
 /** A phone's writes go on after the app has left the screen, so none is left over. */
-export function carryOver(_userId: string, _unwritten: () => NewEntry[]): NewEntry[] {
-  return [];
-}
+export function carryOver(_userId: string, _outbox: Outbox): void {}
 
 export interface LargeStorage {
   getItem(key: string): Promise<string | undefined>;

@@ -1,6 +1,7 @@
 import { createStore, del, get, set, values } from 'idb-keyval';
+import { toastFailure } from '@/context/feedback';
 import type { NewEntry } from '@/offline/entry';
-import type { Shelf } from '@/offline/outbox';
+import type { Outbox, Shelf } from '@/offline/outbox';
 import { localTurns } from '@/offline/turns';
 import { keepFile, removeFile } from './keptFiles';
 import type { LargeStorage } from './shelf';
@@ -26,19 +27,22 @@ export function shelfOf(userId: string): Shelf {
 
 /**
  * A page that closes cannot wait for its database. It leaves its last keystrokes in the one storage
- * that writes at once, and this returns those that the page before left.
+ * that writes at once, and another tab, or else the next page, takes them up.
  */
-export function carryOver(userId: string, unwritten: () => NewEntry[]): NewEntry[] {
+export function carryOver(userId: string, outbox: Outbox): void {
   const key = `unwritten/${userId}`;
-  const left = localStorage.getItem(key) ?? '[]';
-  localStorage.removeItem(key);
+  const takeUp = (): void => {
+    const left: NewEntry[] = JSON.parse(localStorage.getItem(key) ?? '[]');
+    localStorage.removeItem(key);
+    for (const entry of left) outbox.add(entry).catch(toastFailure);
+  };
+  takeUp();
+  addEventListener('storage', takeUp);
+  addEventListener('pageshow', takeUp);
   addEventListener('pagehide', () => {
-    const entries = unwritten().filter(({ file }) => !file);
-    if (entries.length > 0) localStorage.setItem(key, JSON.stringify(entries));
+    const left = outbox.unwritten.filter(({ file }) => !file);
+    if (left.length > 0) localStorage.setItem(key, JSON.stringify(left));
   });
-  // Brought back by the Back button, the page finishes its own writes.
-  addEventListener('pageshow', ({ persisted }) => persisted && localStorage.removeItem(key));
-  return JSON.parse(left);
 }
 
 const cache = createStore('aplomb-cache', 'values');

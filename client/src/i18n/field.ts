@@ -110,6 +110,11 @@ export const field = {
     'This job is no longer on your plan. What you captured still goes to the office.',
     'Cette intervention n’est plus à votre planning. Vos saisies sont tout de même transmises.',
   ],
+  notYours: ['This job is not on your plan', 'Cette intervention n’est pas à votre planning'],
+  notYoursHint: [
+    'The office may have given it to a colleague.',
+    'Le bureau l’a peut-être confiée à un collègue.',
+  ],
   backToToday: ['Back to Today', 'Retour à la journée'],
   sharingQuestion: ['Share your position on jobs?', 'Partager votre position en intervention ?'],
   sharingExplained: [
@@ -125,6 +130,7 @@ export const field = {
     'Avec le bureau, jusqu’à la fin de l’intervention',
   ],
   sharingOff: ['Your position is not shared', 'Position non partagée'],
+  positionUnavailable: ['Your position is unavailable', 'Position indisponible'],
   sharingOffHint: ['The job goes on without it', 'L’intervention se poursuit sans elle'],
   sharingPaused: ['Paused during your break', 'Suspendu pendant votre pause'],
   sharingUnavailable: [

@@ -9,7 +9,7 @@ export const history = {
     'Chercher un nom, un téléphone, une adresse, un mot d’un rapport',
   ],
   searchShort: ['Name, phone, address, any word', 'Nom, téléphone, adresse, un mot'],
-  searchVisits: ['Search reports and parts', 'Chercher dans les rapports et les pièces'],
+  searchVisits: ['Search reports and parts', 'Chercher un rapport, une pièce'],
   seeAll: ['See the full history', 'Voir tout l’historique'],
   none: ['No interventions yet', 'Pas encore d’intervention'],
   noneHint: [

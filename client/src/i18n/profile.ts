@@ -3,6 +3,7 @@ import type { Wording } from './wording';
 export const profile = {
   title: ['Profile', 'Profil'],
   editDetails: ['Edit your details', 'Modifier vos coordonnées'],
+  company: ['Company', 'Entreprise'],
   language: ['Language', 'Langue'],
   security: ['Security', 'Sécurité'],
   currentPassword: ['Current password', 'Mot de passe actuel'],

@@ -2,7 +2,6 @@ import { fieldEndpoints } from '@aplomb/domain/field/endpoints';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { call } from '@/api/http';
 import { keyOf, queryClient } from '@/api/queries';
-import { toastFailure } from '@/context/feedback';
 import { carryOver, onShelfChange, shelfOf } from '@/device/shelf';
 import { courierFor } from './courier';
 import { dropDrafts } from './drafts';
@@ -22,8 +21,7 @@ export interface FieldKit {
 function createKit(userId: string): FieldKit {
   const outbox = new Outbox(shelfOf(userId));
   onShelfChange(() => void outbox.reload());
-  for (const entry of carryOver(userId, () => outbox.unwritten))
-    outbox.add(entry).catch(toastFailure);
+  carryOver(userId, outbox);
   const sendAll = createSender(outbox, courierFor(userId));
   const queryKey = [...keyOf(fieldEndpoints.days), userId];
   const heldDays = (): HeldDays | undefined => queryClient.getQueryData(queryKey);

@@ -92,7 +92,12 @@ export class Outbox {
   }
 
   remove(matches: (entry: Entry) => boolean): Promise<void> {
-    return this.write(() => this.erase(this.entries.filter(matches)));
+    return this.write(async () => {
+      for (const gone of this.entries.filter(matches)) {
+        await this.erase(gone);
+        this.state.setState({ entries: this.entries.filter((entry) => entry !== gone) });
+      }
+    });
   }
 
   private write<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -103,7 +108,8 @@ export class Outbox {
   }
 
   private async store(given: NewEntry, uri?: string): Promise<void> {
-    if (this.entries.some(({ id }) => id === given.id)) return;
+    // An entry carried over from a closed page may have reached the disk after all.
+    const others = this.entries.filter(({ id }) => id !== given.id);
     // The clock keeps two tabs in order; the count keeps order when the clock is set back.
     const entry = { ...given, order: Math.max(Date.now(), (this.entries.at(-1)?.order ?? 0) + 1) };
     try {
@@ -113,9 +119,9 @@ export class Outbox {
       if (entry.file) await this.shelf.removeFile(entry.file.name);
       throw fieldProblems.deviceFull();
     }
-    const outdated = outdatedBy(entry, this.entries);
-    this.state.setState({ entries: [...this.entries, entry] });
-    await this.erase(outdated);
+    const outdated = outdatedBy(entry, others);
+    this.state.setState({ entries: [...others.filter((old) => !outdated.includes(old)), entry] });
+    for (const old of outdated) await this.erase(old);
   }
 
   private async read(): Promise<void> {
@@ -125,11 +131,8 @@ export class Outbox {
     this.state.setState({ loaded: true });
   }
 
-  private async erase(gone: Entry[]): Promise<void> {
-    for (const { id, file } of gone) {
-      await this.shelf.remove(id);
-      this.state.setState({ entries: this.entries.filter((entry) => entry.id !== id) });
-      if (file) await this.shelf.removeFile(file.name);
-    }
+  private async erase({ id, file }: Entry): Promise<void> {
+    await this.shelf.remove(id);
+    if (file) await this.shelf.removeFile(file.name);
   }
 }

@@ -11,6 +11,8 @@ export interface Agenda {
   over: FieldJob[];
 }
 
+const EMERGENCY_NOTICE_MIN = 60;
+
 const isToDo = (job: FieldJob): boolean => bookedStatuses.includes(job.status) && !job.haltedAt;
 const isEmergency = (job: FieldJob): boolean => job.priority === 'emergency';
 const byStart = (a: FieldJob, b: FieldJob): number =>
@@ -25,9 +27,9 @@ function byUrgency(a: FieldJob, b: FieldJob): number {
 function dayShown(job: FieldJob, today: string, zone: string): string {
   const moment = job.completedAt ?? job.plannedStart;
   if (!moment || isUnderWay(job.status)) return today;
-  const day = dayOf(moment, zone);
-  // An emergency booked before midnight is no less urgent after it.
-  return isToDo(job) && isEmergency(job) ? later(day, today) : day;
+  if (!isToDo(job) || !isEmergency(job)) return dayOf(moment, zone);
+  // Midnight hides no emergency: neither one left from yesterday, nor one due just after it.
+  return later(dayOf(addMinutes(moment, -EMERGENCY_NOTICE_MIN), zone), today);
 }
 
 export function agendaOf(jobs: FieldJob[], day: string, today: string, zone: string): Agenda {
@@ -38,6 +40,12 @@ export function agendaOf(jobs: FieldJob[], day: string, today: string, zone: str
     overdue: past.filter(isToDo).sort(byStart),
     over: ofDay.filter((job) => !isToDo(job)).sort(byStart),
   };
+}
+
+/** Where the technician has been today and still has to go, by the hour. */
+export function stopsOf(jobs: FieldJob[], today: string, zone: string): FieldJob[] {
+  const { toDo, over } = agendaOf(jobs, today, today, zone);
+  return [...toDo, ...over.filter(({ arrivedAt }) => arrivedAt)].sort(byStart);
 }
 
 /** When these jobs end if they are done one after another, none before its planned start. */

@@ -1,9 +1,10 @@
 import type { Photo } from '@aplomb/domain/interventions/captures';
 import { dotted } from '@aplomb/domain/text/dotted';
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/shared/Stack';
+import { Column, Row } from '@/components/shared/Stack';
 import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { colors, radii } from '@/constants/theme';
@@ -29,6 +30,9 @@ export function PhotoGrid({
           onPress={() => onOpen(id)}
           style={styles.tile}
         >
+          <Column grow align="center" justify="center">
+            <ImageIcon size={28} color={colors.inputOutline} />
+          </Column>
           <CaptureImage
             id={id}
             fileKey={fileKey}

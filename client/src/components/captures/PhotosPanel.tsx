@@ -2,6 +2,7 @@ import { type Photo, photoCaption, photoKind } from '@aplomb/domain/intervention
 import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PanelProps } from '@/components/job/panel';
 import { Button } from '@/components/shared/Button';
 import { Card, SectionHeading } from '@/components/shared/Card';
 import { Pill } from '@/components/shared/Pill';
@@ -10,7 +11,6 @@ import { useSession } from '@/context/session';
 import { usePhotos } from '@/controllers/captures/usePhotos';
 import { AddPhoto } from './AddPhoto';
 import { CameraLayer } from './CameraLayer';
-import type { PanelProps } from './panel';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoViewer } from './PhotoViewer';
 import { SavedText } from './SavedText';

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PanelProps } from '@/components/job/panel';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Card';
 import { Pill } from '@/components/shared/Pill';
@@ -12,7 +13,6 @@ import { StockPhrases } from '@/components/trades/StockPhrases';
 import { useReport } from '@/controllers/captures/useReport';
 import { AudioPlayer } from './AudioPlayer';
 import { DictateButton, TranscriptionSwitch } from './DictateButton';
-import type { PanelProps } from './panel';
 import { SavedText } from './SavedText';
 
 const box = { bare: true, multiline: true, maxLength: MAX_REPORT_LENGTH };
@@ -46,6 +46,7 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
             placeholder={t('noWords')}
             saved={entry.text ?? ''}
             save={(text) => write(entry.id, text)}
+            style={!entry.text && styles.unused}
           />
         )}
         {!own && entry.text && <Text selectable>{entry.text}</Text>}
@@ -78,4 +79,7 @@ export function ReportPanel({ job, editable }: PanelProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ typed: { minHeight: 132 } });
+const styles = StyleSheet.create({
+  typed: { minHeight: 132 },
+  unused: { minHeight: 46, height: 46 },
+});

@@ -3,6 +3,7 @@ import SignatureIcon from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { PanelProps } from '@/components/job/panel';
 import { SigningSummary } from '@/components/reports/SigningSummary';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Card';
@@ -13,7 +14,6 @@ import { colors, radii } from '@/constants/theme';
 import { useSession } from '@/context/session';
 import { useFormats } from '@/i18n/useFormats';
 import { CaptureImage } from './CaptureImage';
-import type { PanelProps } from './panel';
 
 export function SignaturePanel({ job, editable }: PanelProps): ReactNode {
   const { t } = useTranslation('captures');

@@ -1,8 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PanelProps } from '@/components/job/panel';
 import { EmptyState } from '@/components/shared/States';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
+import { useTradeWrite } from '@/controllers/field/useFieldDays';
 import { ChecklistCard } from './ChecklistCard';
 import { ChecklistResults } from './ChecklistResults';
 import type { ItemPhotos } from './Failure';
@@ -10,14 +11,14 @@ import type { ItemPhotos } from './Failure';
 /** The Checklist tab of a job. */
 export function ChecklistPanel({
   job,
-  onWrite,
-  readOnly,
+  editable,
   photos,
-}: FieldPanelProps & { photos?: ItemPhotos }): ReactNode {
+}: PanelProps & { photos?: ItemPhotos }): ReactNode {
   const { t } = useTranslation('checklists');
+  const write = useTradeWrite(job);
   if (job.checklists.length === 0)
     return <EmptyState icon={ListChecks} title={t('emptyTitle')} hint={t('emptyHint')} />;
-  if (readOnly) return <ChecklistResults job={job} showPhoto={photos?.show} />;
+  if (!editable) return <ChecklistResults job={job} showPhoto={photos?.show} />;
   return job.checklists.map((checklist) => (
     <ChecklistCard
       key={`${job.id} ${checklist.referenceCode}`}
@@ -25,7 +26,7 @@ export function ChecklistPanel({
       job={job}
       photos={photos}
       onSave={(answers) =>
-        onWrite({ kind: 'saveChecklist', input: { ...answers, interventionId: job.id } })
+        write({ kind: 'saveChecklist', input: { ...answers, interventionId: job.id } })
       }
     />
   ));

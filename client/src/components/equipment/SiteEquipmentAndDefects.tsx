@@ -4,24 +4,26 @@ import { equipmentName } from '@aplomb/domain/equipment/names';
 import Plus from 'lucide-react-native/icons/plus';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PanelProps } from '@/components/job/panel';
 import { Button } from '@/components/shared/Button';
 import { Card, Section, SectionHeading } from '@/components/shared/Card';
 import { Pill } from '@/components/shared/Pill';
 import { Toggle } from '@/components/shared/Toggle';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
 import { SectionNote } from '@/components/trades/SectionNote';
+import { useTradeWrite } from '@/controllers/field/useFieldDays';
 import { useFormats } from '@/i18n/useFormats';
 import { DefectRow } from './DefectRow';
 import { EquipmentRow } from './EquipmentRow';
 import { EquipmentSheet } from './EquipmentSheet';
 
-function EarlierDefects({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
+function EarlierDefects({ job, editable }: PanelProps): ReactNode {
+  const write = useTradeWrite(job);
   const { t } = useTranslation('equipment');
   const open = earlierDefects(job);
   const shown = [...open, ...job.closedDefects];
   if (shown.length === 0) return null;
   const resolve = (closing: DefectClosing): Promise<unknown> =>
-    onWrite({ kind: 'closeDefect', input: { ...closing, interventionId: job.id } });
+    write({ kind: 'closeDefect', input: { ...closing, interventionId: job.id } });
   return (
     <Card tight>
       <SectionHeading title={t('defects')} aside={open.length} />
@@ -30,25 +32,26 @@ function EarlierDefects({ job, onWrite, readOnly }: FieldPanelProps): ReactNode 
           key={defect.id}
           defect={defect}
           jobId={job.id}
-          onResolve={readOnly ? undefined : resolve}
+          onResolve={editable ? resolve : undefined}
         />
       ))}
     </Card>
   );
 }
 
-function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
+function JobEquipment({ job, editable }: PanelProps): ReactNode {
+  const write = useTradeWrite(job);
   const { t } = useTranslation('equipment');
   const { language } = useFormats();
   const [editing, setEditing] = useState<Equipment | 'new' | null>(null);
   const interventionId = job.id;
-  if (readOnly && job.equipment.length === 0) return null;
+  if (!editable && job.equipment.length === 0) return null;
   return (
     <Section
       flush
       title={t('title')}
       aside={
-        !readOnly && (
+        editable && (
           <Button
             round
             look="link"
@@ -59,14 +62,14 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
         )
       }
     >
-      {!readOnly && <SectionNote text={t(job.equipment.length > 0 ? 'linkHint' : 'none')} />}
+      {editable && <SectionNote text={t(job.equipment.length > 0 ? 'linkHint' : 'none')} />}
       {job.equipment.map((piece) => (
         <EquipmentRow
           key={piece.id}
           piece={piece}
-          onPress={readOnly ? undefined : () => setEditing(piece)}
+          onPress={editable ? () => setEditing(piece) : undefined}
         >
-          {readOnly ? (
+          {!editable ? (
             piece.linked && <Pill tone="blue" label={t('linked')} />
           ) : (
             <Toggle
@@ -74,7 +77,7 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
               label={t('linkNamed', { name: equipmentName(piece, language) })}
               value={piece.linked}
               onChange={(linked) =>
-                onWrite({ kind: 'linkEquipment', input: { interventionId, id: piece.id, linked } })
+                write({ kind: 'linkEquipment', input: { interventionId, id: piece.id, linked } })
               }
             />
           )}
@@ -86,7 +89,7 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
           jobId={job.id}
           onClose={() => setEditing(null)}
           onSave={(details) =>
-            onWrite({ kind: 'saveEquipment', input: { ...details, interventionId } })
+            write({ kind: 'saveEquipment', input: { ...details, interventionId } })
           }
         />
       )}
@@ -98,7 +101,7 @@ function JobEquipment({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
 export function SiteEquipmentAndDefects({
   children,
   ...panel
-}: PropsWithChildren<FieldPanelProps>): ReactNode {
+}: PropsWithChildren<PanelProps>): ReactNode {
   return (
     <>
       <EarlierDefects {...panel} />

@@ -37,7 +37,7 @@ export function SharingSwitch({
       )}
       <Column grow gap={0}>
         <Text variant="secondary" weight="semibold" color={shared ? 'success' : 'body'}>
-          {t(shared ? 'sharingOn' : 'sharingOff')}
+          {blocked ? t('positionUnavailable') : t(on ? 'sharingOn' : 'sharingOff')}
         </Text>
         <Text variant="small">{shared ? t('sharingOnHint') : whyNot}</Text>
       </Column>

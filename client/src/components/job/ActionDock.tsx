@@ -1,5 +1,4 @@
 import type { FieldJob } from '@aplomb/domain/field/days';
-import { missingForCompletion } from '@aplomb/domain/interventions/completion';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
 import { useRouter } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,8 +14,7 @@ import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { colors, radii, sizes } from '@/constants/theme';
 import { toastFailure } from '@/context/feedback';
-import { useSession } from '@/context/session';
-import { unsavedAnswers } from '@/controllers/checklists/drafts';
+import { useCompletion } from '@/controllers/field/useCompletion';
 import { useFormats } from '@/i18n/useFormats';
 import { OutcomeSheet } from './OutcomeSheet';
 import type { JobPart } from './PartTabs';
@@ -31,24 +29,24 @@ export function ActionDock({
 }): ReactNode {
   const { t } = useTranslation('field');
   const { say } = useFormats();
-  const { company, user } = useSession();
+  const { missing, obstacles, complete } = useCompletion(job);
   const router = useRouter();
   const [asking, setAsking] = useState<'outcome' | 'reason' | null>(null);
 
   const onSite = job.status === 'in_progress';
-  const missing = onSite ? missingForCompletion(job, company) : [];
-  const complete = (): void => {
+  const askOutcome = (): void => {
     Keyboard.dismiss();
-    const left = [...unsavedAnswers(user.id, job), ...missing];
+    const left = obstacles();
     if (!left[0]) return setAsking('outcome');
     toastFailure(jobProblems.incomplete(left));
     onShowPart(left[0].part);
   };
-  const sheet = { job, onClose: () => setAsking(null), onDone: () => router.dismissTo('/today') };
+  const close = (): void => setAsking(null);
+  const leave = (): void => router.dismissTo('/today');
   const WayOut = onSite ? Hand : CalendarClock;
   return (
     <Column gap={8} style={styles.dock}>
-      {missing.length > 0 && (
+      {onSite && missing.length > 0 && (
         <Text
           variant="secondary"
           weight="semibold"
@@ -73,15 +71,24 @@ export function ActionDock({
               look="success"
               icon={CheckCheck}
               label={t('complete')}
-              onPress={complete}
+              onPress={askOutcome}
             />
           ) : (
             <NextStep job={job} />
           )}
         </Column>
       </Row>
-      {asking === 'outcome' && <OutcomeSheet {...sheet} />}
-      {asking === 'reason' && <ReasonSheet {...sheet} purpose={onSite ? 'halt' : 'postpone'} />}
+      {asking === 'outcome' && (
+        <OutcomeSheet onClose={close} onComplete={(outcome) => complete(outcome).then(leave)} />
+      )}
+      {asking === 'reason' && (
+        <ReasonSheet
+          job={job}
+          purpose={onSite ? 'halt' : 'postpone'}
+          onClose={close}
+          onDone={leave}
+        />
+      )}
     </Column>
   );
 }

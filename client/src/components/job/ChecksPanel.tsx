@@ -5,12 +5,12 @@ import { CaptureImage } from '@/components/captures/CaptureImage';
 import { ChecklistPanel } from '@/components/checklists/ChecklistPanel';
 import type { ItemPhotos } from '@/components/checklists/Failure';
 import { SiteEquipmentAndDefects } from '@/components/equipment/SiteEquipmentAndDefects';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
 import { radii } from '@/constants/theme';
 import { usePhotos } from '@/controllers/captures/usePhotos';
+import type { PanelProps } from './panel';
 
 /** The checklists, with the camera lent to their not-ok items, then the site's equipment. */
-export function ChecksPanel(panel: FieldPanelProps): ReactNode {
+export function ChecksPanel(panel: PanelProps): ReactNode {
   const actions = usePhotos(panel.job);
   const [wanted, setWanted] = useState<{ caption: string; give(id?: string): void } | null>(null);
 

@@ -83,7 +83,7 @@ export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean
         accessibilityHint={t('showDetails')}
         onPress={() => setUnfolded(!open)}
       >
-        <Band gap={10} tint={job.status === 'scheduled' ? 'page' : 'sky'} style={styles.band}>
+        <Band gap={10} tint={job.status === 'scheduled' ? 'page' : 'sky'}>
           <TradeDisc type={job.type} />
           <Column grow gap={0}>
             <Text variant="heading" numberOfLines={open ? undefined : 2}>
@@ -92,9 +92,9 @@ export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean
             <Text variant="secondary" numberOfLines={1}>
               {dotted(elapsed, job.customerName)}
             </Text>
-          </Column>
-          <Column gap={4} align="flex-end" style={styles.pills}>
-            <JobStatus job={job} />
+            <Row wrap gap={4} style={styles.pills}>
+              <JobStatus job={job} />
+            </Row>
           </Column>
           <Chevron size={18} color={colors.muted} style={styles.chevron} />
         </Band>
@@ -108,10 +108,8 @@ export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean
 }
 
 const styles = StyleSheet.create({
-  // Room for “Pending sync” to come and go without moving the page.
-  band: { minHeight: 76 },
-  pills: { minWidth: 98 },
-  chevron: { marginHorizontal: -4, flexShrink: 0 },
+  pills: { marginTop: 4 },
+  chevron: { flexShrink: 0 },
   inset: { paddingHorizontal: 8 },
   details: { paddingTop: 12, paddingBottom: 8 },
   sharing: { marginTop: 6, marginBottom: -2 },

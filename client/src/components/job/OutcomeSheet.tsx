@@ -1,4 +1,3 @@
-import type { FieldJob } from '@aplomb/domain/field/days';
 import { type Outcome, outcomes } from '@aplomb/domain/interventions/intervention';
 import { outcomeNames } from '@aplomb/domain/interventions/names';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -7,28 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
 import { Options } from '@/components/shared/Options';
 import { Sheet } from '@/components/shared/Sheet';
-import { toast } from '@/context/feedback';
-import { useJobMoves } from '@/controllers/field/useJobMoves';
 import { useFormats } from '@/i18n/useFormats';
 
-export function OutcomeSheet({
-  job,
-  onClose,
-  onDone,
-}: {
-  job: FieldJob;
+interface OutcomeSheetProps {
+  onComplete(outcome: Outcome): Promise<void>;
   onClose(): void;
-  onDone(): void;
-}): ReactNode {
+}
+
+export function OutcomeSheet({ onComplete, onClose }: OutcomeSheetProps): ReactNode {
   const { t } = useTranslation('field');
   const { say } = useFormats();
-  const { move } = useJobMoves(job);
   const [outcome, setOutcome] = useState<Outcome>('resolved');
-  const complete = async (): Promise<void> => {
-    await move({ status: 'completed', outcome });
-    toast(t('completed', { number: job.number }));
-    onDone();
-  };
   return (
     <Sheet
       title={t('outcomeQuestion')}
@@ -39,7 +27,7 @@ export function OutcomeSheet({
           look="success"
           icon={CheckCheck}
           label={t('completeJob')}
-          onPress={complete}
+          onPress={() => onComplete(outcome)}
         />
       }
     >

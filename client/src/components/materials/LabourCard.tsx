@@ -1,3 +1,4 @@
+import type { FieldJob } from '@aplomb/domain/field/days';
 import { labourMinutes, typedLabour } from '@aplomb/domain/materials/material';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
@@ -10,16 +11,17 @@ import { FormSheet } from '@/components/shared/form/FormSheet';
 import { TextField } from '@/components/shared/form/TextField';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
+import { useTradeWrite } from '@/controllers/field/useFieldDays';
 import { useFormDraft } from '@/controllers/field/useFormDraft';
 import { useEntryForm } from '@/controllers/shared/useEntryForm';
 import { useFormats } from '@/i18n/useFormats';
 
-function LabourSheet({ job, onWrite, onClose }: FieldPanelProps & { onClose(): void }): ReactNode {
+function LabourSheet({ job, onClose }: { job: FieldJob; onClose(): void }): ReactNode {
+  const write = useTradeWrite(job);
   const { t } = useTranslation('materials');
   const total = labourMinutes(job);
   const save = async (minutes: number | null): Promise<void> => {
-    await onWrite({ kind: 'setLabour', input: { interventionId: job.id, minutes } });
+    await write({ kind: 'setLabour', input: { interventionId: job.id, minutes } });
     onClose();
   };
   const form = useEntryForm({
@@ -46,7 +48,7 @@ function LabourSheet({ job, onWrite, onClose }: FieldPanelProps & { onClose(): v
   );
 }
 
-export function LabourCard({ job, onWrite }: FieldPanelProps): ReactNode {
+export function LabourCard({ job }: { job: FieldJob }): ReactNode {
   const { t } = useTranslation('materials');
   const { duration } = useFormats();
   const [correcting, setCorrecting] = useState(false);
@@ -64,9 +66,7 @@ export function LabourCard({ job, onWrite }: FieldPanelProps): ReactNode {
         </Column>
         <Button look="outline" label={t('correct')} onPress={() => setCorrecting(true)} />
       </Row>
-      {correcting && (
-        <LabourSheet job={job} onWrite={onWrite} onClose={() => setCorrecting(false)} />
-      )}
+      {correcting && <LabourSheet job={job} onClose={() => setCorrecting(false)} />}
     </Section>
   );
 }

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTrades } from '@/api/trades';
+import type { PanelProps } from '@/components/job/panel';
 import { Button } from '@/components/shared/Button';
 import { Section } from '@/components/shared/Card';
 import { Chip } from '@/components/shared/Chips';
@@ -12,7 +13,6 @@ import { Options } from '@/components/shared/Options';
 import { Popover } from '@/components/shared/Popover';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
 import { useTimeOnSite } from '@/controllers/field/useTimeOnSite';
 import { useMaterials } from '@/controllers/materials/useMaterials';
 import { useFormats } from '@/i18n/useFormats';
@@ -22,16 +22,13 @@ import { LineSheet } from './LineSheet';
 import { MaterialsList } from './MaterialsList';
 
 /** The Materials tab of a job. */
-export function MaterialsPanel({ job, onWrite, readOnly }: FieldPanelProps): ReactNode {
+export function MaterialsPanel({ job, editable }: PanelProps): ReactNode {
   const { t } = useTranslation('materials');
   const { say } = useFormats();
   const { tradeName } = useTrades();
   const onSiteMin = useTimeOnSite(job);
-  const { parts, suggested, editing, edit, pick, startFreeLine, save, step } = useMaterials({
-    job,
-    onWrite,
-  });
-  if (readOnly) return <MaterialsList job={job} />;
+  const { parts, suggested, editing, edit, pick, startFreeLine, save, step } = useMaterials(job);
+  if (!editable) return <MaterialsList job={job} />;
 
   const options = parts.map(({ code, names, trade, unit }) => ({
     value: code,
@@ -88,7 +85,7 @@ export function MaterialsPanel({ job, onWrite, readOnly }: FieldPanelProps): Rea
           <Button look="outline" icon={PenLine} label={t('freeLine')} onPress={startFreeLine} />
         </Columns>
       </Section>
-      <LabourCard job={{ ...job, onSiteMin }} onWrite={onWrite} />
+      <LabourCard job={{ ...job, onSiteMin }} />
       {editing && (
         <LineSheet jobId={job.id} line={editing} onSave={save} onClose={() => edit(null)} />
       )}

@@ -1,8 +1,7 @@
-import { fileEndpoints, type Rendition } from '@aplomb/domain/files/endpoints';
+import type { Rendition } from '@aplomb/domain/files/endpoints';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { urlOf } from '@/api/http';
-import { credentialHeaders } from '@/device/credentials';
+import { storedFile } from '@/api/storedFile';
 
 /** A picture from the file store. It is cached in memory alone, so that erasure leaves no copy. */
 export function StoredImage({
@@ -10,10 +9,6 @@ export function StoredImage({
   size = 'thumb',
   ...image
 }: ImageProps & { fileKey: string; size?: Rendition; alt: string }): ReactNode {
-  const { Authorization } = credentialHeaders();
-  const source = {
-    uri: urlOf(fileEndpoints.read, { key: fileKey, size }),
-    headers: Authorization ? { Authorization } : undefined,
-  };
+  const source = storedFile(fileKey, size);
   return <Image cachePolicy="memory" accessibilityLabel={image.alt} {...image} source={source} />;
 }

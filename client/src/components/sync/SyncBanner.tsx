@@ -12,7 +12,7 @@ import { Banner } from './Banner';
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation('sync');
   const router = useRouter();
-  const { waiting, stuck, offline, expired } = useSyncStatus();
+  const { waiting, stuck, offline, held, expired } = useSyncStatus();
   const full = useCacheState((state) => state.full);
   const showList = (): void => router.navigate('/sync');
 
@@ -21,6 +21,7 @@ export function SyncBanner(): ReactNode {
   if (full) return <Notice tone="red" text={t('full')} />;
   if (stuck.length > 0)
     return <Banner tone="red" text={t('stuckCount', { count: stuck.length })} onPress={showList} />;
+  if (!offline || (!held && waiting.length === 0)) return null;
   const text = waiting.length > 0 ? t('offlineWith', { count: waiting.length }) : t('offline');
-  return offline && <Banner icon={CloudOff} text={text} onPress={showList} />;
+  return <Banner icon={CloudOff} text={text} onPress={showList} />;
 }

@@ -45,7 +45,7 @@ const stateTones = { sending: 'blue', waiting: 'amber', held: 'grey', stuck: 're
 function useActionName(action: FieldAction): string {
   const { t } = useTranslation('sync');
   const { say } = useFormats();
-  if (action.type === 'move') return say(statusNames[action.status]);
+  if (action.type === 'move') return t('move', { status: say(statusNames[action.status]) });
   if (action.type === 'trade') return t(action.write.kind);
   return action.type === 'addPhoto' ? t(`addPhoto_${action.kind}`) : t(action.type);
 }

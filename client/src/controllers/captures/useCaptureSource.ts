@@ -1,7 +1,6 @@
-import { fileEndpoints, type Rendition } from '@aplomb/domain/files/endpoints';
+import type { Rendition } from '@aplomb/domain/files/endpoints';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { urlOf } from '@/api/http';
-import { credentialHeaders } from '@/device/credentials';
+import { type FileSource, storedFile } from '@/api/storedFile';
 import { keptFileUri } from '@/device/keptFiles';
 import { useOutboxEntries } from '../field/useFieldDays';
 
@@ -10,7 +9,7 @@ export function useCaptureSource(
   captureId: string,
   fileKey: string,
   size?: Rendition,
-): { uri: string; headers?: Record<string, string> } | null {
+): FileSource | null {
   const name = useOutboxEntries().find(
     ({ action, file }) => file && 'id' in action && action.id === captureId,
   )?.file?.name;
@@ -20,10 +19,5 @@ export function useCaptureSource(
     staleTime: 'static',
   });
   if (name && uri !== null) return uri ? { uri } : null;
-
-  const { Authorization } = credentialHeaders();
-  return {
-    uri: urlOf(fileEndpoints.read, { key: fileKey, size }),
-    headers: Authorization ? { Authorization } : undefined,
-  };
+  return storedFile(fileKey, size);
 }

@@ -1,5 +1,6 @@
 import type { FieldAction } from '@aplomb/domain/field/actions';
-import type { FieldDays } from '@aplomb/domain/field/days';
+import type { FieldDays, FieldJob } from '@aplomb/domain/field/days';
+import type { TradeWrite } from '@aplomb/domain/trades/writes';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Remote } from '@/api/queries';
@@ -33,4 +34,10 @@ export function useFieldDays(): Remote<FieldDays> {
 export function useRecord(): (action: FieldAction, particulars?: Particulars) => Promise<void> {
   const { user } = useSession();
   return (action, particulars) => recordAction(user.id, action, particulars);
+}
+
+/** Records a change to a job's checklists, materials or equipment. */
+export function useTradeWrite(job: FieldJob): (write: TradeWrite) => Promise<void> {
+  const record = useRecord();
+  return (write) => record({ type: 'trade', write }, { job });
 }

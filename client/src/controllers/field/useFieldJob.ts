@@ -11,7 +11,7 @@ import { isShown, isWaiting } from '@/offline/entry';
 import { useFieldDays, useOutboxEntries } from './useFieldDays';
 import { useMarkSeen } from './useMarkSeen';
 
-interface OpenJob {
+export interface OpenJob {
   id: string;
   remote: Remote<FieldJob>;
   /** This person may work on it now. */

@@ -12,6 +12,8 @@ interface SyncStatus {
   /** Refused, or failed on again and again. */
   stuck: Entry[];
   offline: boolean;
+  /** The device holds a copy of the days. */
+  held: boolean;
   expired: boolean;
 }
 
@@ -20,11 +22,12 @@ export function useSyncStatus(): SyncStatus {
   const waiting = useOutboxEntries().filter(isWaiting);
   const stalled = useStore(outbox.state, (state) => state.stalled);
   const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  const { failureCount } = useQuery({ ...daysQuery, enabled: false });
+  const { data, failureCount } = useQuery({ ...daysQuery, enabled: false });
   return {
     waiting,
     stuck: waiting.filter(({ refusal, faults = 0 }) => refusal || faults >= FAULTS_BEFORE_YIELDING),
     offline: !online || failureCount > 0 || (stalled && waiting.length > 0),
+    held: data !== undefined,
     expired: useSessionState((state) => state.expired),
   };
 }

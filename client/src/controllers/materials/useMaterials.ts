@@ -1,3 +1,4 @@
+import type { FieldJob } from '@aplomb/domain/field/days';
 import { priceEndpoints } from '@aplomb/domain/materials/endpoints';
 import { type MaterialLine, stepQuantity } from '@aplomb/domain/materials/material';
 import type { Part } from '@aplomb/domain/materials/priceList';
@@ -6,9 +7,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
 import { useTrades } from '@/api/trades';
-import type { FieldPanelProps } from '@/components/trades/fieldPanel';
 import { toast, toastFailure } from '@/context/feedback';
 import { newId } from '@/device/ids';
+import { useTradeWrite } from '../field/useFieldDays';
 
 const MOST_USUAL = 8;
 
@@ -25,7 +26,8 @@ interface Materials {
   step(line: MaterialLine, by: 1 | -1): void;
 }
 
-export function useMaterials({ job, onWrite }: FieldPanelProps): Materials {
+export function useMaterials(job: FieldJob): Materials {
+  const write = useTradeWrite(job);
   const { t } = useTranslation(['materials', 'common']);
   const jobTypes = useTrades().jobTypesOf(job);
   const priceList = useRemote(priceEndpoints.parts, {}).data?.items ?? [];
@@ -40,13 +42,13 @@ export function useMaterials({ job, onWrite }: FieldPanelProps): Materials {
     job.materials.find(({ code }) => code === part.code);
 
   const save = ({ id, code, names, quantity, unit }: MaterialLine): Promise<unknown> =>
-    onWrite({
+    write({
       kind: 'saveMaterial',
       input: { interventionId: job.id, id, code, names, quantity, unit },
     });
 
   const remove = async (line: MaterialLine): Promise<void> => {
-    await onWrite({ kind: 'removeMaterial', input: { interventionId: job.id, id: line.id } });
+    await write({ kind: 'removeMaterial', input: { interventionId: job.id, id: line.id } });
     toast(t('removed'), { action: { label: t('common:undo'), run: () => save(line) } });
   };
 

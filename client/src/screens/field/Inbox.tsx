@@ -9,6 +9,7 @@ import { Button } from '@/components/shared/Button';
 import { ListRow } from '@/components/shared/ListRow';
 import { LongList } from '@/components/shared/LongList';
 import { Pill } from '@/components/shared/Pill';
+import { Row } from '@/components/shared/Stack';
 import { EmptyState } from '@/components/shared/States';
 import { Text } from '@/components/shared/Text';
 import { Screen } from '@/components/shell/Screen';
@@ -37,9 +38,13 @@ export function Inbox(): ReactNode {
           <IconDisc icon={Bell} />
         )
       }
-      trailing={!notice.readAt && <Pill tone="orange" label={t('unread')} />}
     >
-      <Text variant="small">{formats.ago(notice.createdAt, now)}</Text>
+      <Row>
+        <Text grow variant="small">
+          {formats.ago(notice.createdAt, now)}
+        </Text>
+        {!notice.readAt && <Pill tone="orange" label={t('unread')} />}
+      </Row>
     </ListRow>
   );
   const anyUnread = notices.data?.some((notice) => !notice.readAt);

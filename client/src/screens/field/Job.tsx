@@ -4,13 +4,13 @@ import { DefectsNotice } from '@/components/equipment/DefectsNotice';
 import { ActionDock } from '@/components/job/ActionDock';
 import { JobEnding } from '@/components/job/JobEnding';
 import { JobSummary } from '@/components/job/JobSummary';
+import { LoadedJob } from '@/components/job/LoadedJob';
 import { PartPanel } from '@/components/job/PartPanel';
 import { type JobPart, jobParts, PartTabs } from '@/components/job/PartTabs';
 import { ReportActions } from '@/components/reports/ReportActions';
 import { Columns } from '@/components/shared/Columns';
 import { Notice } from '@/components/shared/Notice';
 import { Column } from '@/components/shared/Stack';
-import { Loaded } from '@/components/shared/States';
 import { Screen } from '@/components/shell/Screen';
 import { ConflictBanners } from '@/components/sync/ConflictBanners';
 import { ConflictReview } from '@/components/sync/ConflictReview';
@@ -21,7 +21,8 @@ import { useAddressState } from '@/controllers/shared/useAddressState';
 
 export function Job(): ReactNode {
   const { t } = useTranslation('field');
-  const { remote, workable, withdrawn } = useFieldJob();
+  const opened = useFieldJob();
+  const { remote, workable, withdrawn } = opened;
   const [{ tab }, setAddress] = useAddressState<'tab'>();
   const part = jobParts.find((name) => name === tab) ?? 'photos';
   const show = (next: JobPart): void => setAddress({ tab: next });
@@ -34,7 +35,7 @@ export function Job(): ReactNode {
     >
       <SyncBanner />
       <RunningBreak />
-      <Loaded remote={remote}>
+      <LoadedJob opened={opened}>
         {(job) => (
           <Columns key={job.id} min={380}>
             <Column>
@@ -54,7 +55,7 @@ export function Job(): ReactNode {
             </Column>
           </Columns>
         )}
-      </Loaded>
+      </LoadedJob>
     </Screen>
   );
 }

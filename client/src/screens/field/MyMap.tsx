@@ -1,70 +1,75 @@
-import { planningEndpoints } from '@aplomb/domain/planning/endpoints';
+import { stopsOf } from '@aplomb/domain/field/agenda';
 import { dayOf } from '@aplomb/domain/time/calendar';
 import { useRouter } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemote } from '@/api/queries';
-import { StatusPill } from '@/components/interventions/StatusPill';
+import { JobRow } from '@/components/field/JobRow';
+import { SiteLine } from '@/components/field/SiteLine';
+import { JobBand } from '@/components/interventions/JobBand';
 import { jobMarkers } from '@/components/map/jobMarkers';
-import { JobSummary } from '@/components/map/JobSummary';
 import { MapView } from '@/components/map/MapView';
 import { MapWithList } from '@/components/map/MapWithList';
+import { Button } from '@/components/shared/Button';
 import { Card, SectionHeading } from '@/components/shared/Card';
-import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/Sheet';
 import { EmptyState, Loaded } from '@/components/shared/States';
 import { Screen } from '@/components/shell/Screen';
-import { TradeDisc } from '@/components/trades/TradeDisc';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useNow } from '@/context/useNow';
+import { useWindowSize } from '@/context/useWindowSize';
+import { useFieldDays } from '@/controllers/field/useFieldDays';
 import { useFormats } from '@/i18n/useFormats';
 
 export function MyMap(): ReactNode {
   const { t } = useTranslation('map');
-  const { language, zone, time } = useFormats();
+  const { language, zone, time, duration } = useFormats();
+  const { phone, desk } = useWindowSize();
   const router = useRouter();
-  const pins = useRemote(planningEndpoints.pins, { date: dayOf(useNow(), zone) });
+  const days = useFieldDays();
   const [selectedId, select] = useState<string>();
-  const jobs = pins.data?.items ?? [];
-  const selected = jobs.find(({ id }) => id === selectedId);
+  const stops = stopsOf(days.data?.jobs ?? [], dayOf(useNow(), zone), zone);
+  const pins = stops.map((job) => ({ ...job, lat: job.site.lat, lng: job.site.lng }));
+  const selected = stops.find(({ id }) => id === selectedId);
 
-  const open = (id: string): void => {
+  const openSelected = (): void => {
     select(undefined);
-    router.push(`/jobs/${id}`);
+    router.push(`/jobs/${selectedId}`);
   };
-  const stops = jobs.map((job) => (
-    <ListRow
-      key={job.id}
-      title={`${time(job.plannedStart ?? job.createdAt)} · ${job.title}`}
-      detail={job.siteAddress}
-      leading={<TradeDisc type={job.type} size={36} />}
-      trailing={<StatusPill status={job.status} />}
-      onPress={() => open(job.id)}
-    />
-  ));
+  const list = (): ReactNode =>
+    stops.length === 0 ? (
+      <EmptyState icon={MapIcon} title={t('noStops')} hint={t('noStopsHint')} />
+    ) : (
+      stops.map((job) => (
+        <JobRow key={job.id} job={job} detail={job.siteAddress} narrow={phone || desk} />
+      ))
+    );
   return (
     <Screen fixed title={t('myTitle')}>
+      <SyncBanner />
       <MapWithList
         map={
-          <MapView loading={!pins.data} markers={jobMarkers(jobs, language, selectedId, select)} />
+          <MapView loading={!days.data} markers={jobMarkers(pins, language, selectedId, select)} />
         }
       >
         <Card tight gap={2} style={{ flexGrow: 1 }}>
-          <SectionHeading title={t('stops')} aside={jobs.length} />
-          <Loaded remote={pins} rows={3}>
-            {() =>
-              jobs.length > 0 ? (
-                stops
-              ) : (
-                <EmptyState icon={MapIcon} title={t('noStops')} hint={t('noStopsHint')} />
-              )
-            }
+          <SectionHeading title={t('stops')} aside={days.data && stops.length} />
+          <Loaded remote={days} rows={3}>
+            {list}
           </Loaded>
         </Card>
       </MapWithList>
-      {selected && (
-        <Sheet title={selected.number} onClose={() => select(undefined)}>
-          <JobSummary job={selected} onOpen={() => open(selected.id)} />
+      {selected?.plannedStart && (
+        <Sheet
+          title={selected.number}
+          onClose={() => select(undefined)}
+          footer={<Button large label={t('openJob')} onPress={openSelected} />}
+        >
+          <JobBand
+            job={selected}
+            detail={`${time(selected.plannedStart)} · ${duration(selected.durationMin)}`}
+          />
+          <SiteLine job={selected} />
         </Sheet>
       )}
     </Screen>

@@ -48,12 +48,10 @@ export function Profile(): ReactNode {
         <Column gap={14}>
           <Card gap={16}>
             <Band tint="cream">
-              <Avatar name={user.name} size={56} />
+              <Avatar name={user.name} size={48} />
               <Column grow gap={0}>
-                <Text variant="figure">{user.name}</Text>
-                <Text variant="secondary">
-                  {t(`shell:${user.role}`)} · {company.name}
-                </Text>
+                <Text variant="heading">{user.name}</Text>
+                <Text variant="secondary">{t(`shell:${user.role}`)}</Text>
               </Column>
               <Button
                 round
@@ -63,6 +61,7 @@ export function Profile(): ReactNode {
                 onPress={() => setSheet('details')}
               />
             </Band>
+            <Fact label={t('company')} value={company.name} />
             <Fact label={t('team:email')} value={user.email} />
             <Fact label={t('team:phone')} value={user.phone && formatPhone(user.phone)} />
             <Segmented

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { Redirect, useRouter } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SigningForm } from '@/components/captures/SigningForm';
 import { Glow } from '@/components/shared/Glow';
-import { Loaded } from '@/components/shared/States';
+import { Skeleton } from '@/components/shared/States';
 import { colors, sizes } from '@/constants/theme';
 import { useFieldJob } from '@/controllers/field/useFieldJob';
 import { usePageTitle } from '@/device/Pages';
@@ -17,14 +17,17 @@ export function Sign(): ReactNode {
   const router = useRouter();
   const { id, remote } = useFieldJob();
   usePageTitle(t('customerSignature'));
-  const leave = (): void =>
-    router.canGoBack() ? router.back() : router.replace(`/jobs/${id}?tab=signature`);
+  const job = remote.data;
+  const itsTab = `/jobs/${id}?tab=signature` as const;
+  if (job ? job.status === 'completed' : remote.error) return <Redirect href={itsTab} />;
+
+  const leave = (): void => (router.canGoBack() ? router.back() : router.replace(itsTab));
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <StatusBar style="dark" />
       <Glow />
       <SafeAreaView style={styles.content}>
-        <Loaded remote={remote}>{(job) => <SigningForm job={job} onLeave={leave} />}</Loaded>
+        {job ? <SigningForm job={job} onLeave={leave} /> : <Skeleton />}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

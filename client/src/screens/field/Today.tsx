@@ -83,7 +83,7 @@ export function Today(): ReactNode {
           </Swipe>
         )}
       </Loaded>
-      <AlertsOffer />
+      {today.days.data && <AlertsOffer />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { agendaOf, expectedEnd } from '@aplomb/domain/field/agenda';
+import { agendaOf, expectedEnd, stopsOf } from '@aplomb/domain/field/agenda';
 import { addDays, atTime, dayOf } from '@aplomb/domain/time/calendar';
 import { beforeEach, expect, test } from 'vitest';
-import { arrive, drawPhoto, workJob } from '../../../../test/support/fieldWork';
+import { arrive, drawPhoto, moveTo, workJob } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
 import { handsetOf } from '../../../../test/support/handset';
 import { serverForSuite } from '../../../../test/support/suite';
@@ -31,6 +31,20 @@ test('the days hold one’s own week, with emergencies first and nothing under w
   const { toDo, overdue } = agendaOf(jobs, today, today, zone);
   expect([titles(toDo), titles(overdue)]).toEqual([['emergency', 'long', 'morning'], ['missed']]);
   expect(expectedEnd(toDo, on(0, '08:00'))).toBe(on(0, '16:00'));
+});
+
+test('an emergency on either side of midnight is today’s, and a cancelled job is no stop', async () => {
+  const technician = await firm.hire();
+  const book = (title, plannedStart, priority = 'emergency') =>
+    firm.book(technician, { title, plannedStart, priority });
+  await book('last night', on(-1, '23:50'));
+  await book('tonight', on(1, '00:00'));
+  await book('tomorrow', on(1, '08:00'));
+  await workJob(technician, await book('done', on(0, '07:00'), 'normal'));
+  await moveTo(firm.admin, await book('called off', on(0, '10:00')), 'cancelled');
+
+  const { jobs } = await technician.get('/field/days');
+  expect(titles(stopsOf(jobs, today, zone))).toEqual(['last night', 'done', 'tonight']);
 });
 
 test('a colleague’s last visit shows only once site history is shared', async () => {

@@ -3,8 +3,9 @@ import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { mayMove } from '@aplomb/domain/interventions/status';
 import type { Acting } from '../../db/tenant';
 import { admitWork } from '../captures/admission';
+import { checkOwnJob } from '../interventions/access';
 import { deviceTime } from '../interventions/events';
-import { moveJob } from '../interventions/move';
+import { applyMove } from '../interventions/move';
 import { holdJob } from '../interventions/queries';
 import { latestOwnConflict } from './conflicts';
 import { keepForOffice, type TimedMove } from './overruled';
@@ -42,7 +43,7 @@ export async function moveFromField(
   if (alreadyThere && job.technicianId === acting.user.id) return;
 
   const conflict = await overrulingConflict(acting, job, move);
-  return conflict
-    ? keepForOffice(acting, job, conflict.id, move)
-    : moveJob(acting, { ...move, id });
+  if (conflict) return keepForOffice(acting, job, conflict.id, move);
+  checkOwnJob(acting, job);
+  return applyMove(acting, job, move);
 }

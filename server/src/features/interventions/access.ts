@@ -27,9 +27,13 @@ export async function mayReadJob(acting: Acting, id: string): Promise<boolean> {
   return job !== undefined;
 }
 
-/** Holds a job for its own technician or the office. To anyone else it does not exist. */
+/** To anyone but its own technician and the office, a job does not exist. */
+export function checkOwnJob({ user }: Acting, job: Intervention): void {
+  if (job.technicianId !== user.id && !can(user, 'plan')) throw problems.notFound();
+}
+
 export async function holdOwnJob(acting: Acting, id: string): Promise<Intervention> {
   const job = await holdJob(acting, id);
-  if (job.technicianId !== acting.user.id && !can(acting.user, 'plan')) throw problems.notFound();
+  checkOwnJob(acting, job);
   return job;
 }

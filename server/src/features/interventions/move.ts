@@ -20,10 +20,18 @@ export async function moveJob(
   const before = await holdOwnJob(acting, id);
   if (before.status === move.status) return before;
   checkVersion(before, move.version);
-  checkMove(acting.user, before, move);
+  if (move.at) await admitWork(acting, before, deviceTime(acting, move.at));
+  return applyMove(acting, before, move);
+}
 
+/** Moves a job that is already held, if the rules allow it. */
+export async function applyMove(
+  acting: Acting,
+  before: Intervention,
+  move: StatusMove,
+): Promise<Intervention> {
+  checkMove(acting.user, before, move);
   const at = deviceTime(acting, move.at);
-  if (move.at) await admitWork(acting, before, at);
   const changes: Partial<JobColumns> = effectOfMove(before, move, at);
   if (move.status === 'completed') {
     const missing = missingForCompletion(await recordOf(acting, before), acting.company);
