@@ -1,11 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { found } from '@aplomb/domain/api/problem';
 import { blankChecklist } from '@aplomb/domain/checklists/checklist';
+import { rendition } from '@aplomb/domain/files/endpoints';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { Material } from '@aplomb/domain/materials/material';
 import type { Acting } from '@aplomb/server/db/tenant';
 import { answerChecklist } from '@aplomb/server/features/checklists/answer';
 import { sheetsFromCatalogue, storeSheet } from '@aplomb/server/features/checklists/sheets';
-import { storeBytes } from '@aplomb/server/features/files/storage';
+import {
+  readBytes,
+  type Shelf,
+  storeBytes,
+  storedName,
+} from '@aplomb/server/features/files/storage';
 import type { FileFacts } from '@aplomb/server/features/files/tables';
 import { recordEvent } from '@aplomb/server/features/interventions/events';
 import sharp from 'sharp';
@@ -17,21 +24,35 @@ import type { Tale } from './tales';
 
 export type Pictures = Record<'before' | 'after' | 'signature', FileFacts>;
 
-const drawings = new Map<string, Promise<Buffer>>();
+const originals = new Map<string, Promise<FileFacts>>();
+
+async function storeDrawing(shelf: Shelf, drawing: Buffer): Promise<FileFacts> {
+  const small = sharp(drawing).resize(560).flatten({ background: '#f6f6f6' });
+  return storeBytes(shelf, await small.jpeg().toBuffer());
+}
+
+/** A file belongs to one job, and copying its renditions is far quicker than making them again. */
+async function copyOf(shelf: Shelf, original: FileFacts): Promise<FileFacts> {
+  const id = randomUUID();
+  for (const size of [undefined, ...rendition.options]) {
+    const bytes = await readBytes(shelf, original.id, size);
+    await shelf.services.files.put(storedName(shelf.companyId, id, size), bytes);
+  }
+  return { ...original, id };
+}
 
 export async function storePictures(
   { services, company }: Acting,
   trade: string,
   signer: string,
 ): Promise<Pictures> {
+  const shelf = { services, companyId: company.id };
   const store = async (subject: string, draw: () => Promise<Buffer>): Promise<FileFacts> => {
-    const drawing =
-      drawings.get(subject) ??
-      draw().then((full) =>
-        sharp(full).resize(560).flatten({ background: '#f6f6f6' }).jpeg().toBuffer(),
-      );
-    drawings.set(subject, drawing);
-    return storeBytes({ services, companyId: company.id }, await drawing);
+    const known = originals.get(subject);
+    if (known) return copyOf(shelf, await known);
+    const original = draw().then((drawing) => storeDrawing(shelf, drawing));
+    originals.set(subject, original);
+    return original;
   };
   const [before, after, signature] = await Promise.all([
     store(`${trade} before`, () => drawScene(trade, 'before')),

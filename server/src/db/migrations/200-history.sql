@@ -28,12 +28,14 @@ call audit('job_notes', 'note');
 create table job_search (
   company_id uuid not null,
   intervention_id uuid not null,
+  listed_at timestamptz(3) not null,
   -- What a result may quote, the most telling first.
   passages text[] not null,
   words tsvector not null,
   primary key (company_id, intervention_id),
   foreign key (company_id, intervention_id) references interventions on delete cascade
 );
+create index on job_search (company_id, listed_at);
 -- Every search reads the pending list whole, so it is kept short.
 create index on job_search using gin (company_id, words) with (gin_pending_list_limit = 128);
 call isolate('job_search');
@@ -42,6 +44,7 @@ create function search_rows() returns setof job_search language sql stable as $$
   select
     job.company_id,
     job.id,
+    job.listed_at,
     case when customer.deleted_at is null then said.passages else '{}' end,
     search_words(concat_ws(
       ' ',
@@ -97,7 +100,7 @@ begin
   where company_id = current_company() and intervention_id = job_id for update;
   insert into job_search select * from search_rows() where intervention_id = job_id
   on conflict (company_id, intervention_id)
-  do update set passages = excluded.passages, words = excluded.words;
+  do update set listed_at = excluded.listed_at, passages = excluded.passages, words = excluded.words;
 end $$;
 
 create function index_this_job() returns trigger language plpgsql as $$
@@ -129,8 +132,8 @@ create trigger search_new after insert on interventions
 for each row execute function index_this_job();
 
 create trigger search after update on interventions for each row when (
-  (old.title, old.description, old.order_reference, old.customer_id, old.site_id)
-  <> (new.title, new.description, new.order_reference, new.customer_id, new.site_id)
+  (old.title, old.description, old.order_reference, old.customer_id, old.site_id, old.listed_at)
+  <> (new.title, new.description, new.order_reference, new.customer_id, new.site_id, new.listed_at)
 ) execute function index_this_job();
 
 create trigger search after insert or delete or update of text on report_entries

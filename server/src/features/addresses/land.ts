@@ -1,3 +1,4 @@
+import { deserialize, serialize } from 'node:v8';
 import type { BaseMap, Bounds } from '@aplomb/domain/addresses/endpoints';
 import { found } from '@aplomb/domain/api/problem';
 import { geoIdentity, geoPath, geoStream } from 'd3-geo';
@@ -6,7 +7,8 @@ import { feature } from 'topojson-client';
 import { readBundled } from './bundledData';
 
 interface Landmass extends Bounds {
-  outline: Polygon;
+  /** A Polygon, kept off the heap: the collector lets garbage grow to four times what is on it. */
+  packed: Buffer;
 }
 
 const FINE_COASTS_UNDER_DEGREES = 8;
@@ -26,7 +28,7 @@ async function readAtlas(scale: string): Promise<Landmass[]> {
     .map((coordinates) => {
       const outline: Polygon = { type: 'Polygon', coordinates: coordinates.map(unwrapped) };
       const [[west, south], [east, north]] = geoPath().bounds(outline);
-      return { outline, west, south, east, north };
+      return { packed: serialize(outline), west, south, east, north };
     });
 }
 
@@ -60,7 +62,7 @@ export async function landWithin({ west, south, east, north }: Bounds): Promise<
     });
   for (const land of await atlas) {
     if (land.west < east && land.east > west && land.south < north && land.north > south)
-      geoStream(land.outline, clipped);
+      geoStream(deserialize(land.packed), clipped);
   }
   return rings;
 }

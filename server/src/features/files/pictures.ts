@@ -7,6 +7,9 @@ export interface Renditions extends Record<Rendition, Buffer> {
   height: number;
 }
 
+// No picture is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
 const PRINT_PX = 1100;
 const THUMB_PX = 420;
 const within = (size: number) =>

@@ -29,7 +29,7 @@ const acceptedTypes: Record<string, [FileKind, string]> = {
   webm: ['audio', 'audio/webm'],
 };
 
-function storedName(companyId: string, key: string, size?: Rendition): string {
+export function storedName(companyId: string, key: string, size?: Rendition): string {
   return `${companyId}/${key.slice(0, 2)}/${key}${size ? `.${size}` : ''}`;
 }
 

@@ -150,6 +150,8 @@ test.each([
     const { id } = await firm.book(null, { title, description: `Zinc${idStart}` });
     await firm.book(null, { description: `Zinc${idStart}` });
     expect(await idsOf({ q: `${title} zinc${idStart}` })).toEqual([id]);
+    await admin.patch(`/interventions/${booked[0].id}`, { plannedStart: server.clock.now() });
+    expect(await idsOf({ q: title, limit: 2 })).toEqual([booked[0].id, id]);
   },
 );
 
