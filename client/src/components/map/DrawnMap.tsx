@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   },
   face: { borderRadius: radii.capsule },
   inert: { pointerEvents: 'none' },
-  credit: { position: 'absolute', left: 18, right: 64, bottom: 8, fontSize: 9, lineHeight: 12 },
+  credit: { position: 'absolute', left: 18, right: 12, bottom: 8, fontSize: 9, lineHeight: 12 },
 });

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   },
   inert: { pointerEvents: 'none' },
   hidden: { display: 'none' },
-  controls: { position: 'absolute', right: 14, bottom: 14 },
+  controls: { position: 'absolute', right: 14, bottom: 24 },
 });

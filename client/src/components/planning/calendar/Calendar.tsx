@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { type GestureResponderEvent, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/shared/Card';
 import { momentAt, snap } from './axis';
@@ -35,7 +35,11 @@ export function Calendar({
   const { crew, jobs, now, zone } = cell.situation;
   const [viewport, { frameRef, acrossRef, downRef, onLayout, onScrollAcross, onScrollDown }] =
     useViewport();
-  const grid = layOutGrid({ crew, jobs, zone }, days, viewport.width);
+  // The compiler leaves this unmemoised, and each step of a scroll would redraw every block.
+  const grid = useMemo(
+    () => layOutGrid({ crew, jobs, zone }, days, viewport.width),
+    [crew, jobs, zone, days, viewport.width],
+  );
   useDropZone(grid, viewport);
 
   useFraming(grid, viewport, cell.situation, proposal?.slot.plannedStart);
