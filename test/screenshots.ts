@@ -19,6 +19,7 @@ const { values } = parseArgs({
   },
 });
 const { server, people, screens } = await startDemo();
+await server.settle();
 const browser = await chromium.launch(launchOptions);
 
 const firm = await createFirm(server);

@@ -51,7 +51,13 @@ export async function bookQuietly(tenant: Tenant, job: NewIntervention): Promise
     found(job.plannedStart) < tenant.now ? found(job.plannedStart) : tenant.now,
     -2 * 24 * 60,
   );
-  const booked = await createJob({ ...tenant, now: createdAt }, job);
+  const user = await tenant.db
+    .selectFrom('users')
+    .select(['id', 'name', 'role'])
+    .where('role', '<>', 'technician')
+    .orderBy('role', 'desc')
+    .executeTakeFirstOrThrow();
+  const booked = await createJob({ ...tenant, user, now: createdAt }, job);
   await announce(tenant, booked, 'technician');
   await announce(tenant, booked, 'customer');
   await tenant.db
