@@ -25,14 +25,18 @@ types.setTypeParser(builtins.TIMESTAMPTZ, isoInstant);
 types.setTypeParser(builtins.INT8, Number);
 
 function openPool(url: string, log: Logger, role?: string): pg.Pool {
-  const options = `-c timezone=UTC -c jit=off ${role ? `-c role=${role}` : ''}`;
+  // pg would let the address's own options replace ours, and with them the role.
+  const [given = ''] = /(?<=[?&])options=[^&]*/.exec(url) ?? [];
+  const theirs = new URLSearchParams(given).get('options') ?? '';
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString: url.replace(given, ''),
     types,
-    options,
+    options: `${theirs} -c timezone=UTC -c datestyle=ISO -c jit=off ${role ? `-c role=${role}` : ''}`,
     connectionTimeoutMillis: 20_000,
     // A connection's plans end with it, so it outlasts the pauses of a small office.
     idleTimeoutMillis: IDLE_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
   });
   // An unheard error event would end the process; the query that was running fails by itself.
   const report = (error: Error): void =>

@@ -3,6 +3,7 @@ import { entityNames } from '@aplomb/domain/audit/names';
 import { expect, test } from 'vitest';
 import { createFirm } from '../../../test/support/firm';
 import { serverForSuite } from '../../../test/support/suite';
+import { openDatabase } from './database';
 
 const server = await serverForSuite();
 const { shared, tenants } = server.services.database;
@@ -38,6 +39,28 @@ test('outside a company’s transaction, a request’s connection sees nothing',
   expect((await tenants.query('select from users')).rowCount).toBe(0);
   await expect(tenants.query('select from rate_limits')).rejects.toThrow('permission denied');
 });
+
+test('options in the database’s address add to ours, and leave the companies guarded', async () => {
+  await createFirm(server);
+  const address = new URL(server.services.settings.DATABASE_URL);
+  address.searchParams.set('options', '-c lock_timeout=9s -c timezone=Asia/Tokyo -c datestyle=SQL');
+  const database = await openDatabase(address.href, server.services.log);
+  const { rows } = await database.tenants.query(
+    `select current_setting('lock_timeout') as given, count(*) as users, timestamptz '2031-03-10 09:00Z' as at from users`,
+  );
+  await database.close();
+  expect(rows).toEqual([{ given: '9s', users: 0, at: '2031-03-10T09:00:00.000Z' }]);
+});
+
+test.each(['00', '00.1', '00.12', '59.999', '59.123456'])(
+  '%s seconds are read as a Date reads them',
+  async (seconds) => {
+    const instant = `2031-03-10T09:00:${seconds}+02:00`;
+    expect(await rowsOf(`select timestamptz '${instant}' as at`)).toEqual([
+      { at: new Date(instant).toISOString() },
+    ]);
+  },
+);
 
 test('every table is audited, but for logs, bookkeeping and positions', () => {
   expect(namesOf(({ ofCompany, audit }) => ofCompany && !audit)).toEqual([

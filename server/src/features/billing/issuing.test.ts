@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { draft, issued, line, pdfOf } from '../../../../test/support/billing';
@@ -75,6 +76,13 @@ test('a PDF that was being drawn when its customer was erased is not kept', asyn
   expect((await firm.admin.send('get', `/files/${invoice.pdfKey}`)).status).toBe(404);
   await expect(storedBytes(firm, invoice)).rejects.toThrow('ENOENT');
   expect((await pdfOf(firm, invoice)).text).toContain('Erased customer');
+});
+
+test('a customer’s export holds the PDF of an invoice that was only just issued', async () => {
+  const firm = await createFirm(server);
+  const { customerId, number } = await issued(firm);
+  const zip = unzipSync(await firm.admin.get(`/customers/${customerId}/export`));
+  expect(Object.keys(zip)).toContain(`billing/${number}.pdf`);
 });
 
 test('the year turns at the company’s midnight', async () => {

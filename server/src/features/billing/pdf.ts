@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { type Expression, type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import type { Tables } from '../../db/tables';
 import { inCompany, type Tenant } from '../../db/tenant';
 import { enqueue, type Task } from '../../queue/task';
 import { type Shelf, storeBytes } from '../files/storage';
@@ -29,16 +31,27 @@ export function ensurePdf(shelf: Shelf, pdfKey: string): Promise<void> {
   return work;
 }
 
+/** Likewise for several documents, before they are exported. */
+export async function ensurePdfs(shelf: Shelf, which: Expression<unknown>): Promise<void> {
+  const { services, companyId } = shelf;
+  const owed = await inCompany(services, { companyId }, (tenant) =>
+    selectOwed(tenant)
+      .where(sql<boolean>`(${which})`)
+      .execute(),
+  );
+  for (const { pdfKey } of owed) await ensurePdf(shelf, pdfKey);
+}
+
 async function build(shelf: Shelf, pdfKey: string): Promise<void> {
   const { services, companyId } = shelf;
-  const edition = await inCompany(services, { companyId }, (tenant) => owed(tenant, pdfKey));
+  const edition = await inCompany(services, { companyId }, (tenant) => owedEdition(tenant, pdfKey));
   if (!edition) return;
   const pdf = await services.renderer.pdf(await printoutOf(shelf, edition));
 
   await inCompany(services, { companyId }, async (tenant) => {
     const { customerId } = await holdDocument(tenant, edition.document.id);
     // Meanwhile another copy may have stored it, or an erasure have given the document a new key.
-    if (!(await owed(tenant, pdfKey))) return;
+    if (!(await owedEdition(tenant, pdfKey))) return;
     const file = await storeBytes(shelf, pdf, pdfKey);
     await tenant.db
       .insertInto('files')
@@ -47,13 +60,17 @@ async function build(shelf: Shelf, pdfKey: string): Promise<void> {
   });
 }
 
-async function owed(tenant: Tenant, pdfKey: string): Promise<Edition | undefined> {
-  const stored = tenant.db.selectFrom('files').select('id').where('id', '=', pdfKey);
-  const document = await tenant.db
+function selectOwed({
+  db,
+}: Tenant): SelectQueryBuilder<Tables, 'documents', { id: string; pdfKey: string }> {
+  return db
     .selectFrom('documents')
-    .select('id')
-    .where('pdfKey', '=', pdfKey)
-    .where((eb) => eb.not(eb.exists(stored)))
-    .executeTakeFirst();
+    .select(['id', 'pdfKey'])
+    .where(sql<boolean>`pdf_key is not null and not exists (select from files where id = pdf_key)`)
+    .$narrowType<{ pdfKey: NotNull }>();
+}
+
+async function owedEdition(tenant: Tenant, pdfKey: string): Promise<Edition | undefined> {
+  const document = await selectOwed(tenant).where('pdfKey', '=', pdfKey).executeTakeFirst();
   return document && issuedEdition(tenant, await readDocument(tenant, document));
 }

@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { extension } from 'mime-types';
 import type { Tenant } from '../../db/tenant';
 import type { Visit } from '../../http/route';
+import { ensurePdfs } from '../billing/pdf';
 import { readBytes } from '../files/storage';
 
 export interface Table {
@@ -94,6 +95,7 @@ async function* entries(visit: Visit, choose: RowChoice): AsyncIterable<Entry> {
   for (const table of await visit.transact(companyTables)) {
     const chosen = choose(table);
     if (!chosen) continue;
+    if (table.name === 'documents') await ensurePdfs(visit, chosen);
     yield { name: `data/${table.name}.json`, input: asJsonArray(rowsOf(visit, table, chosen)) };
     if (table.name !== 'files') continue;
 
