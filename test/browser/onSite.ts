@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { drawPhoto } from '../support/fieldWork';
 import { button, expect } from './fixtures';
 
+export const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const shown = (page: Page, text) => expect(page.getByText(text).first()).toBeVisible();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 /** Takes the next job from Today to its own screen, in progress. */
@@ -18,11 +20,12 @@ export async function pickPhoto(page: Page, kind: 'before' | 'after', buffer?: B
   await (
     await chooser
   ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: buffer ?? (await drawPhoto()) });
+  await expect(button(page, new RegExp(`^${kind} photo`, 'i')).first()).toBeVisible();
 }
 
 export async function typeReport(page: Page, text: string) {
   await openTab(page, 'Report');
-  await page.getByRole('textbox', { name: 'What was done' }).pressSequentially(text);
+  await box(page, 'What was done').pressSequentially(text);
 }
 
 export async function openPad(page: Page) {

@@ -2,10 +2,8 @@ import type { Page } from '@playwright/test';
 import { phone } from '../support/chromium';
 import { addPhoto, addReport, arrive, sign } from '../support/fieldWork';
 import { button, expect, test } from './fixtures';
-import { completeJob, openTab } from './onSite';
+import { box, completeJob, openTab, shown } from './onSite';
 
-const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shown = (page: Page, text) => expect(page.getByText(text).first()).toBeVisible();
 const pressKey = (page: Page, item: string, name: string) =>
   page.getByRole('radiogroup', { name: item }).getByRole('radio', { name, exact: true }).click();
 
