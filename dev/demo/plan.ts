@@ -3,11 +3,12 @@ import type { NewIntervention } from '@aplomb/domain/interventions/intervention'
 import { nextQuarterHour } from '@aplomb/domain/planning/freeSlots';
 import type { CrewMember } from '@aplomb/domain/planning/plan';
 import { addDays, addMinutes, atTime, dayOf, daySpan } from '@aplomb/domain/time/calendar';
-import type { Tenant } from '@aplomb/server/db/tenant';
+import { inCompany, type Tenant } from '@aplomb/server/db/tenant';
 import { createJob } from '@aplomb/server/features/interventions/create';
 import { announce } from '@aplomb/server/features/planning/announcements';
 import { readSituation } from '@aplomb/server/features/planning/queries';
 import { isOffered, readCatalogue } from '@aplomb/server/features/trades/catalogue';
+import type { Services } from '@aplomb/server/services/services';
 import { between, pick } from './chance';
 import { requestFor } from './requests';
 
@@ -45,19 +46,30 @@ export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
   };
 }
 
+/** Acts as the firm's planner, or as its admin if it has none. */
+export async function asPlanner(
+  services: Services,
+  companyId: string,
+  work: (tenant: Tenant) => Promise<void>,
+): Promise<void> {
+  const { id: userId } = await inCompany(services, { companyId }, ({ db }) =>
+    db
+      .selectFrom('users')
+      .select('id')
+      .where('role', '<>', 'technician')
+      .orderBy('role', 'desc')
+      .executeTakeFirstOrThrow(),
+  );
+  await inCompany(services, { companyId, userId }, work);
+}
+
 /** Books a job as if it had been agreed two days before, so that nobody is told of it now. */
 export async function bookQuietly(tenant: Tenant, job: NewIntervention): Promise<void> {
   const createdAt = addMinutes(
     found(job.plannedStart) < tenant.now ? found(job.plannedStart) : tenant.now,
     -2 * 24 * 60,
   );
-  const user = await tenant.db
-    .selectFrom('users')
-    .select(['id', 'name', 'role'])
-    .where('role', '<>', 'technician')
-    .orderBy('role', 'desc')
-    .executeTakeFirstOrThrow();
-  const booked = await createJob({ ...tenant, user, now: createdAt }, job);
+  const booked = await createJob({ ...tenant, now: createdAt }, job);
   await announce(tenant, booked, 'technician');
   await announce(tenant, booked, 'customer');
   await tenant.db

@@ -10,7 +10,7 @@ import { type DemoFirm, demoFirms } from './firms';
 import { seedHistory } from './history';
 import { actAs } from './history/replay';
 import { seedMaintenance } from './maintenance';
-import { fillPlan } from './plan';
+import { asPlanner, fillPlan } from './plan';
 import { seedRegisters } from './registers';
 import { seedStaff } from './staff';
 import { seedWaiting } from './waiting';
@@ -42,7 +42,7 @@ export async function seedDemo(services: Services): Promise<void> {
   await seedAddressBook(services);
   for (const firm of demoFirms) {
     await seedOnce(services, firm);
-    await inCompany(services, { companyId: firm.id }, fillPlan);
+    await asPlanner(services, firm.id, fillPlan);
     await playWorkday(services, firm.id);
   }
 }

@@ -12,7 +12,7 @@ import { readSituation } from '@aplomb/server/features/planning/queries';
 import type { Services } from '@aplomb/server/services/services';
 import { between } from './chance';
 import { doTheWork } from './fieldWork';
-import { bookQuietly, jobMaker } from './plan';
+import { asPlanner, bookQuietly, jobMaker } from './plan';
 import { isDemoRequest } from './requests';
 
 const TRAVEL_MIN = 30;
@@ -99,6 +99,6 @@ export async function playWorkday(services: Services, companyId: string): Promis
       await advance(services, job);
   };
   await catchUp();
-  await inCompany(services, { companyId }, callOut);
+  await asPlanner(services, companyId, callOut);
   await catchUp();
 }
