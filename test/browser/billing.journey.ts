@@ -50,6 +50,10 @@ test('a completed job becomes an emailed, paid invoice', async ({ server, open }
   await button(page, 'Save draft').click();
   await expect(lineOf(page, 4).getByText('The limit is 100.')).toBeVisible();
   await box(lineOf(page, 4), 'VAT').fill('10');
+  // A detour by the settings loses neither the way back nor the unsaved lines.
+  await button(page, 'Open settings').click();
+  await expect(box(page, 'IBAN')).toBeVisible();
+  await button(page, 'Back').click();
   await expect(page.getByText('€188.10')).toBeVisible();
   expect(
     (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,

@@ -96,6 +96,10 @@ test('an absence lists the jobs to move, and sends them to be planned', async ({
   await block(page, 'Inès Carré').click();
   await button(page, 'Record an absence').click();
   await button(page, 'Save').click();
+  // Each job opens on its suggestions, and leads back to the list.
+  await button(page.getByRole('dialog'), /^Burst pipe/).click();
+  await expect(suggestions(page)).toContainText('Inès Carré (absent)');
+  await button(page, 'Cancel').click();
   await expect(page.getByText('1 job to move')).toBeVisible();
   await button(page, 'Give to free colleagues').click();
   await expect(page.getByText('No colleague with the skills is free')).toBeVisible();
@@ -104,8 +108,7 @@ test('an absence lists the jobs to move, and sends them to be planned', async ({
   await page.keyboard.press('Escape');
   await expect(block(page, 'Burst pipe')).toBeHidden();
 
-  await page.getByText('Burst pipe').click();
-  await expect(suggestions(page)).toContainText('Inès Carré (absent)');
+  await button(page, /^Burst pipe.*, 09:00$/).click();
   await expect(suggestions(page)).toContainText('Next free slots');
 });
 

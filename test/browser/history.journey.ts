@@ -88,7 +88,16 @@ test('a job postponed twice, reassigned, completed, reopened and completed again
   await button(page, 'Reopen').click();
   const timeline = page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
   await expect(timeline.filter({ hasText: 'reopened' })).toBeVisible();
+  const action = { type: 'halt', interventionId: job.id, reason: 'No water' };
+  await malik.post('/field/actions', {
+    id: crypto.randomUUID(),
+    authorId: malik.id,
+    at: inDays(0),
+    action,
+  });
+  await expect(page.getByText('Malik Sorel cannot go on: No water')).toBeVisible();
   await moveTo(malik, job, 'completed');
+  await expect(page.getByText('Malik Sorel cannot go on: No water')).toBeHidden();
 
   await expect(timeline).toContainText([
     /Claire Roux logged the job.*Assigned to Inès Carré/,

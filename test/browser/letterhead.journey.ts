@@ -21,7 +21,7 @@ test('an admin changes the letterhead, and the preview follows before it is save
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a colour code')).toBeVisible();
   await page.getByRole('radio', { name: 'Teal' }).click();
-  await page.getByRole('switch', { name: 'Materials' }).click();
+  await page.getByRole('switch', { name: 'Materials' }).press('Space');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();

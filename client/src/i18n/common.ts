@@ -53,6 +53,7 @@ export const common = {
   unexpected: ['Something went wrong. Try again.', 'Un problème est survenu. Réessayez.'],
   checkFields: ['Check the fields marked in red.', 'Vérifiez les champs signalés en rouge.'],
   discardTitle: ['Discard your changes?', 'Abandonner vos modifications ?'],
+  notSavedYet: ['Your changes are not saved yet', 'Vos modifications ne sont pas enregistrées'],
   discardBody: ['What you typed has not been saved.', 'Votre saisie n’a pas été enregistrée.'],
   discard: ['Discard', 'Abandonner'],
   keepEditing: ['Keep editing', 'Continuer la saisie'],

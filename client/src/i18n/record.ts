@@ -10,6 +10,11 @@ export const record = {
     'Le rapport est en préparation. Il ne sera pas envoyé par e-mail.',
   ],
   followUp: ['Plan a follow-up', 'Planifier une suite'],
+  halted: ['{{name}} cannot go on: {{reason}}', '{{name}} ne peut pas poursuivre : {{reason}}'],
+  haltedHint: [
+    'It holds their time until it is completed, reassigned or cancelled. If work remains, plan a follow-up.',
+    'Elle l’occupe tant qu’elle n’est pas terminée, réattribuée ou annulée. S’il reste des travaux, planifiez une suite.',
+  ],
   planFollowUp: ['Book its follow-up', 'Planifier sa suite'],
   follows: ['Follows {{number}}.', 'Suite de {{number}}.'],
   duplicate: ['Duplicate', 'Dupliquer'],

@@ -29,7 +29,7 @@ export function phoneIn(country: string): CellReader<string> {
 
 export function postcodeIn(inFrance: boolean): CellReader<string> {
   return (cell) => {
-    if (rounded.test(cell)) return null;
+    if (rounded.test(cell) || !/\d/.test(cell)) return null;
     // A spreadsheet takes 01000 for a number, and may write it as 1000, 1 000 or 1000.0.
     const digits = cell.replace(/[.,]0{1,2}$|[ .,']/g, '');
     return inFrance && /^\d{4,5}$/.test(digits) ? digits.padStart(5, '0') : cell;

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { documentEndpoints } from '@aplomb/domain/billing/endpoints';
 import { waitsToBePlanned } from '@aplomb/domain/interventions/status';
 import { useRemote } from '@/api/queries';
+import { HaltNotice } from '@/components/interventions/HaltNotice';
 import { Button } from '@/components/shared/Button';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
@@ -57,8 +58,13 @@ export function JobBackground({ job }: { job: JobRecord }): ReactNode {
   const router = useRouter();
   const { conflicts } = useConflictReview(job);
   const { id, status, description, postponeReason, followsId } = job;
+  const timeline = useRemote(
+    interventionEndpoints.timeline,
+    status === 'in_progress' ? { id } : null,
+  );
   return (
     <>
+      <HaltNotice job={job} timeline={timeline.data?.items ?? []} />
       {conflicts.map((conflict) => (
         <Notice key={conflict.id} text={t('sync:reviewBody', { name: conflict.technicianName })}>
           <Button look="white" label={t('review')} onPress={() => router.push(`/history/${id}`)} />

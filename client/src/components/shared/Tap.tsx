@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { pressedBySpace } from '@/device/spaceKey';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   /** Needed whenever the content holds no words. */
@@ -29,7 +30,8 @@ export function Tap({ label, style, role = 'button', ...rest }: TapProps): React
     pressed && styles.pressed,
     rest.disabled && styles.disabled,
   ];
-  return <Pressable role={role} aria-label={label} {...rest} style={look} />;
+  const keys = 'aria-checked' in rest && pressedBySpace;
+  return <Pressable role={role} aria-label={label} {...keys} {...rest} style={look} />;
 }
 
 const styles = StyleSheet.create({

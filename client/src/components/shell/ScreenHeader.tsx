@@ -8,6 +8,7 @@ import { Button } from '@/components/shared/Button';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { useWindowSize } from '@/context/useWindowSize';
+import { useGoBack } from '@/device/leaving';
 import { Bell } from './Bell';
 
 export interface HeaderProps {
@@ -25,6 +26,7 @@ export interface HeaderProps {
 export function ScreenHeader({ title, back, heading, tools, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const goBack = useGoBack();
   const { desk } = useWindowSize();
   const centred = Boolean(back) && !desk;
   return (
@@ -36,7 +38,7 @@ export function ScreenHeader({ title, back, heading, tools, actions }: HeaderPro
             look="white"
             icon={ChevronLeft}
             label={t('back')}
-            onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
+            onPress={() => (router.canGoBack() ? goBack() : router.replace(back))}
           />
         )}
         {heading ?? (

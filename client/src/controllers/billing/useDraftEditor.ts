@@ -92,7 +92,7 @@ export function useDraftEditor({ seed, terms, prices }: DraftSources): DraftEdit
     toInput: withoutTrailingBlanks,
     save: (input) => store(input).then(() => toast(t('draftSaved'))),
   });
-  useLeaveGuard(form);
+  useLeaveGuard(form, initial, '/billing/[id]');
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const customer = useRemote(customerEndpoints.read, customerId ? { id: customerId } : null).data;
 

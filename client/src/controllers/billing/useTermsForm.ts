@@ -32,6 +32,6 @@ export function useTermsForm(terms: Terms): EntryForm<TermsValues> {
       await updateCompany({ address, vatNumber });
     },
   });
-  useLeaveGuard(form);
+  useLeaveGuard(form, initial, '/settings/billing');
   return form;
 }

@@ -7,6 +7,7 @@ import { toast } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { i18n } from '@/i18n';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 export async function updateCompany(changes: Sent<typeof companyEndpoints.update>): Promise<void> {
   await change(companyEndpoints.update, changes);
@@ -16,5 +17,8 @@ export async function updateCompany(changes: Sent<typeof companyEndpoints.update
 
 export function useCompanyForm(): EntryForm<Company> {
   const schema = companyChanges.omit({ requireSignature: true, shareSiteHistory: true });
-  return useEntryForm({ schema, initial: useSession().company, save: updateCompany });
+  const { company } = useSession();
+  const form = useEntryForm({ schema, initial: company, save: updateCompany });
+  useLeaveGuard(form, company, '/settings');
+  return form;
 }

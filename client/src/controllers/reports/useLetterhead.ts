@@ -27,7 +27,7 @@ export function useLetterheadForm(saved: Letterhead): EntryForm<Letterhead> {
       toast(i18n.t('saved'));
     },
   });
-  useLeaveGuard(form);
+  useLeaveGuard(form, saved, '/settings/report');
   return form;
 }
 

@@ -66,7 +66,7 @@ export function DraftEditor(sources: DraftSources): ReactNode {
           <Button look="white" label={t('keepMine')} onPress={() => editor.keep('mine')} />
         </Notice>
       )}
-      <MissingDetails terms={editor.terms} customer={editor.customer} dirty={form.dirty} />
+      <MissingDetails terms={editor.terms} customer={editor.customer} />
       <DraftHeading {...editor} />
       <LinesEditor {...editor} />
       <DraftClosing {...editor} />

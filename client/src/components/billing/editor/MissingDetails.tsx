@@ -1,22 +1,19 @@
 import { missingDetails, type Terms } from '@aplomb/domain/billing/terms';
 import type { Customer } from '@aplomb/domain/customers/customer';
 import { dotted } from '@aplomb/domain/text/dotted';
-import { type Href, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/Button';
-import { mayDiscard } from '@/components/shared/form/FormSheet';
 import { Notice } from '@/components/shared/Notice';
 import { useCan, useSession } from '@/context/session';
 
 export function MissingDetails({
   terms,
   customer,
-  dirty,
 }: {
   terms: Terms;
   customer?: Customer;
-  dirty: boolean;
 }): ReactNode {
   const { t } = useTranslation('billing');
   const { company } = useSession();
@@ -26,15 +23,13 @@ export function MissingDetails({
   const missing = missingDetails(company, terms, customer);
   if (missing.length === 0) return null;
 
-  const leaveFor = async (page: Href): Promise<unknown> =>
-    (await mayDiscard({ dirty })) && router.push(page);
   const remedies = [
     isAdmin && own.length > 0 && (
       <Button
         key="own"
         look="white"
         label={t('openSettings')}
-        onPress={() => leaveFor('/settings/billing')}
+        onPress={() => router.push('/settings/billing')}
       />
     ),
     customer && missing.length > own.length && (
@@ -42,7 +37,7 @@ export function MissingDetails({
         key="theirs"
         look="white"
         label={t('openCustomer')}
-        onPress={() => leaveFor(`/customers/${customer.id}`)}
+        onPress={() => router.push(`/customers/${customer.id}`)}
       />
     ),
   ];

@@ -6,6 +6,7 @@ import { minutesBetween } from '@aplomb/domain/time/calendar';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudioPlayer } from '@/components/captures/AudioPlayer';
+import { HaltNotice } from '@/components/interventions/HaltNotice';
 import { JobBand } from '@/components/interventions/JobBand';
 import { EmergencyPill, StatusPill, statusTones } from '@/components/interventions/StatusPill';
 import { Card } from '@/components/shared/Card';
@@ -89,6 +90,7 @@ export function RecordSummary({ story, terms }: { story: Story; terms: string[] 
           text={reason || t('noReason')}
         />
       )}
+      <HaltNotice job={job} timeline={story.timeline} />
       <StatusTrack job={job} />
       <Durations job={job} />
       <Gallery photos={job.photos} signature={job.signature} />

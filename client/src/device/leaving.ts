@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+export function useGoBack(): () => void {
+  return router.back;
+}
+
+/** A phone has no tab to close or reload. */
+export function useAskBeforeClosing(_unsaved: boolean): void {}
