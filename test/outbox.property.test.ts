@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { daysWith } from '../client/src/offline/entry';
-import { drawPhoto } from './support/fieldWork';
+import { aacFrames, drawPhoto } from './support/fieldWork';
 import { createFirm } from './support/firm';
 import { handsetOf, mishaps } from './support/handset';
 import { serverForSuite } from './support/suite';
@@ -28,13 +28,14 @@ async function beginVisit() {
   const kept = {
     photos: new Map(),
     text: '',
+    dictatedSec: 0,
     quantity: null,
     signatures: 0,
     moves: [],
     breaks: [],
     plan: {},
   };
-  const [reportId, materialId] = [randomUUID(), randomUUID()];
+  const [reportId, takeId, materialId] = [randomUUID(), randomUUID(), randomUUID()];
   let held = { jobs: [await technician.get(path)], breaks: [], conflicts: [], includes: [] };
   let openBreak = null;
   let count = 0;
@@ -58,6 +59,10 @@ async function beginVisit() {
     photo: whileOpen(photo),
     type: whileOpen(() => write(`${kept.text}word${++count}`)),
     eraseText: whileOpen(() => write('')),
+    dictate: whileOpen(() => {
+      const take = { type: 'addRecording', id: takeId, text: '', durationSec: ++kept.dictatedSec };
+      return phone.record(shown(), take, { file: aacFrames(take.durationSec) });
+    }),
     caption: whileOpen(async () => {
       if (!latestPhoto()) return;
       kept.photos.set(latestPhoto(), `Caption ${++count}`);
@@ -133,7 +138,11 @@ async function expectAllKeptOnce({ id, path, kept }) {
   );
   for (const { fileKey } of job.photos)
     expect(await firm.admin.get(`/files/${fileKey}`)).toEqual(file);
-  expect(job.reportEntries.map(({ text }) => text).join('|')).toBe(kept.text);
+  expect(job.reportEntries.flatMap(({ text }) => text ?? []).join('|')).toBe(kept.text);
+  const sounds = job.reportEntries.flatMap(({ audioKey }) =>
+    audioKey ? firm.admin.get(`/files/${audioKey}`) : [],
+  );
+  expect(await Promise.all(sounds)).toEqual(kept.dictatedSec ? [aacFrames(kept.dictatedSec)] : []);
   expect(job.materials.map(({ quantity }) => Number(quantity))).toEqual(
     kept.quantity ? [kept.quantity] : [],
   );
@@ -159,7 +168,7 @@ const among = (weight: number, ...names: string[]) => ({
   arbitrary: fc.constantFrom(...names),
 });
 const step = fc.oneof(
-  among(8, 'photo', 'type', 'eraseText', 'caption', 'removePhoto', 'material', 'pause'),
+  among(8, 'photo', 'type', 'eraseText', 'dictate', 'caption', 'removePhoto', 'material', 'pause'),
   among(3, 'advance'),
   among(6, 'sync'),
   among(3, 'restart', 'retry', 'refresh'),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
-import { arrive, drawPhoto } from './support/fieldWork';
+import { aacFrames, arrive, drawPhoto } from './support/fieldWork';
 import { createFirm } from './support/firm';
 import { handsetOf } from './support/handset';
 import { serverForSuite } from './support/suite';
@@ -28,7 +28,11 @@ test('a refused photo stays, says why, and holds up its job’s completion alone
   expect(refused.refusal).toMatch(/JPEG/);
   expect(phone.files.has(refused.file.name)).toBe(true);
   expect(held.map(({ action }) => action.status)).toEqual(['completed']);
-  expect(await read(job)).toMatchObject({ status: 'in_progress', photos: [{}], signature: {} });
+  expect(await read(job)).toMatchObject({
+    status: 'in_progress',
+    photos: [{ kind: 'after' }],
+    signature: { signerName: 'Anne Morel' },
+  });
   expect((await read(next)).status).toBe('en_route');
 
   await phone.outbox().remove(({ id }) => id === refused.id);
@@ -97,12 +101,11 @@ test('a dictation is sent once it stops growing, and a longer copy still replace
   const job = await startedJob();
   const phone = handsetOf(technician);
   const id = randomUUID();
-  const frames = (count) => Buffer.from('fff15040011ffc00'.repeat(count), 'hex');
   const keep = (durationSec, text, more = {}) =>
     phone.record(
       job,
       { type: 'addRecording', id, text, durationSec },
-      { file: frames(durationSec), ...more },
+      { file: aacFrames(durationSec), ...more },
     );
   const entries = () => phone.sync().then(async () => (await read(job)).reportEntries);
 
@@ -118,7 +121,7 @@ test('a dictation is sent once it stops growing, and a longer copy still replace
   await keep(9, 'Joint replaced. No leak.');
   const whole = await entries();
   expect(whole).toMatchObject([{ text: 'Joint replaced. No leak.', durationSec: 9 }]);
-  expect(await firm.admin.get(`/files/${whole[0].audioKey}`)).toEqual(frames(9));
+  expect(await firm.admin.get(`/files/${whole[0].audioKey}`)).toEqual(aacFrames(9));
   expect((await firm.admin.send('GET', `/files/${cutShort.audioKey}`)).status).toBe(404);
 });
 

@@ -27,6 +27,9 @@ export const drawSignature = () =>
     .png()
     .toBuffer();
 
+/** Empty frames of the bare AAC that Android records. */
+export const aacFrames = (count: number) => Buffer.from('fff15040011ffc00'.repeat(count), 'hex');
+
 export const moveTo = (person: Caller, job: { id: string }, status: string, details = {}) =>
   person.post(`/interventions/${job.id}/status`, { status, ...details });
 

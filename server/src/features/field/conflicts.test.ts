@@ -41,9 +41,9 @@ test('work on a cancelled job is kept, shown to both sides, and can be accepted'
 
   expect(await read(job)).toMatchObject({
     status: 'cancelled',
-    photos: [{}],
-    reportEntries: [{}],
-    signature: {},
+    photos: [{ kind: 'after' }],
+    reportEntries: [{ text: 'Joint replaced.' }],
+    signature: { signerName: 'Léa Petit' },
   });
   const [conflict] = await conflictsOf(job);
   expect(conflict).toMatchObject({
@@ -87,7 +87,7 @@ test('late work never overwrites that of the colleague who took the job', async 
     completedAt: done.completedAt,
     outcome: 'resolved',
     photos: [theirs, { authorId: ines.id }],
-    reportEntries: [{}, {}],
+    reportEntries: [{ authorId: malik.id }, { authorId: ines.id }],
     signature: { signerName: 'Anne Morel' },
   });
   const [{ differences }] = await shownTo(ines, job);
