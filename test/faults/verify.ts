@@ -58,7 +58,11 @@ export async function verifyNothingLost(admin, done, emails) {
     numbers,
     done.map((_, index) => index + 1),
   );
-  console.log(`Invoices are numbered 1 to ${numbers.length}, with no gap or repeat.`);
+  for (const { invoice } of done)
+    assert.ok((await admin.get(`/files/${invoice.pdfKey}`)).includes('%%EOF'));
+  console.log(
+    `Invoices are numbered 1 to ${numbers.length}, with no gap or repeat, and each has its PDF.`,
+  );
 
   await until('no message waits', drained);
   const failed = await everyItem(admin, '/notifications?status=failed');

@@ -6,12 +6,14 @@ import type { Db } from './connection';
 interface WordIndex {
   table: string;
   key: string;
+  /** The column that ids come back by, highest first. */
+  rank?: string;
 }
 
-/** Both in PostgreSQL's own spelling: a tsquery, and the matching ids if they are few. */
+/** A tsquery, and the matching ids if they are few. */
 interface Findings {
   wanted: string;
-  ids: string | null;
+  ids: string[] | null;
 }
 
 /**
@@ -21,14 +23,14 @@ interface Findings {
  */
 export async function lookUpWords(
   db: Db,
-  { table, key }: WordIndex,
+  { table, key, rank = key }: WordIndex,
   readings: string[][],
   exact?: string,
 ): Promise<Findings> {
   const phrases = readings.map((words) => words.join(' '));
   const { rows } = await sql<Findings>`
-    select wanted::text, ids::text
-    from look_up_words(${table}, ${key}, ${phrases}, ${exact ?? null})`.execute(db);
+    select wanted::text, to_json(ids) as ids
+    from look_up_words(${table}, ${key}, ${rank}, ${phrases}, ${exact ?? null})`.execute(db);
   return found(rows[0]);
 }
 

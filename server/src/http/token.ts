@@ -10,6 +10,15 @@ export interface Claims {
   sessionId: string;
 }
 
+interface Verified {
+  claims: Claims;
+  signedWith: Services['secrets'];
+  expiresAt: string;
+}
+
+const MOST_REMEMBERED = 5000;
+const verified = new Map<string, Verified>();
+
 const COOKIE = 'aplomb_session';
 export const SESSION_MIN = 30 * 24 * 60;
 
@@ -34,17 +43,27 @@ function presentedToken(request: Request): string | undefined {
   return fromOurApp ? parseCookies(request.get('cookie') ?? '')[COOKIE] : undefined;
 }
 
-export async function readToken({ secrets, clock }: Services, request: Request): Promise<Claims> {
-  try {
-    const { payload } = await jwtVerify<{ companyId: string; sub: string; jti: string }>(
-      presentedToken(request) ?? '',
-      secrets.signingKey,
-      { algorithms: ['HS256'], currentDate: new Date(clock.now()) },
-    );
-    return { companyId: payload.companyId, userId: payload.sub, sessionId: payload.jti };
-  } catch {
-    throw problems.signedOut();
-  }
+async function verify({ secrets, clock }: Services, token: string): Promise<Verified> {
+  const { payload } = await jwtVerify<{ companyId: string; sub: string; jti: string; exp: number }>(
+    token,
+    secrets.signingKey,
+    { algorithms: ['HS256'], currentDate: new Date(clock.now()) },
+  ).catch(() => Promise.reject(problems.signedOut()));
+  const claims = { companyId: payload.companyId, userId: payload.sub, sessionId: payload.jti };
+  return { claims, signedWith: secrets, expiresAt: new Date(payload.exp * 1000).toISOString() };
+}
+
+/** A signature is checked once. Its session is looked up by every transaction all the same. */
+export async function readToken(services: Services, request: Request): Promise<Claims> {
+  const token = presentedToken(request) ?? '';
+  const known = verified.get(token);
+  if (known?.signedWith === services.secrets && services.clock.now() < known.expiresAt)
+    return known.claims;
+
+  const fresh = await verify(services, token);
+  if (verified.size >= MOST_REMEMBERED) verified.clear();
+  verified.set(token, fresh);
+  return fresh.claims;
 }
 
 function cookieOptions({ settings }: Services): CookieOptions {

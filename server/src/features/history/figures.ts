@@ -28,7 +28,7 @@ export async function readFigures(acting: Acting, selection: Selection): Promise
       )
     ), review as (
       select count(rating), avg(rating)::float as rating
-      from reviews where intervention_id in (select id from job)
+      from job join reviews on intervention_id = job.id where submitted_at is not null
     ), bar as (
       select date_trunc('month', listed_at at time zone ${acting.company.timeZone})::date as month,
         type, count(*)

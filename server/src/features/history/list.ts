@@ -7,6 +7,7 @@ import type { Db } from '../../db/connection';
 import { readPage } from '../../db/paging';
 import type { Acting } from '../../db/tenant';
 import { type JobQuery, selectJobs } from '../interventions/queries';
+import { matching } from './search';
 import { type Condition, selected } from './selection';
 
 const passages = sql<
@@ -26,13 +27,15 @@ export function newestFirst<Item extends ListedJob>(
 
 export async function listJobs(
   acting: Acting,
-  input: Selection & Paging,
+  { q, ...input }: Selection & Paging,
 ): Promise<Page<ListedJob>> {
-  const terms = readingsOf(input.q ?? '', acting.company.country).flat();
+  const terms = readingsOf(q ?? '', acting.company.country).flat();
   const jobs = listedJobs(acting.db, await selected(acting, input)).$if(terms.length > 0, (query) =>
     query.select(passages.as('passages')),
   );
-  const page = await newestFirst(jobs, input);
+  const { newest, all } = await matching(acting, q);
+  let page = newest && (await newestFirst(jobs.where(newest), input));
+  if (!page?.nextCursor) page = await newestFirst(jobs.where(all), input);
   for (const job of page.items) {
     if (job.passages) job.excerpt = excerptOf(job.passages, terms);
     if (!can(acting.user, 'bill')) job.invoiced = undefined;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { addReport, arrive } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
@@ -154,6 +155,27 @@ test.each([
     expect(await idsOf({ q: title, limit: 2 })).toEqual([booked[0].id, id]);
   },
 );
+
+test('over a hundred matches come newest first, and a filter reaches the oldest', async () => {
+  const oldest = await firm.book(null, {
+    title: 'Soupirail',
+    priority: 'emergency',
+    plannedStart: '2020-01-01T08:00:00Z',
+  });
+  await inCompany(server.services, { companyId: firm.id }, ({ db }) =>
+    sql`
+      insert into interventions (number, title, customer_id, site_id, type, status, planned_start)
+      select 'INT-2020-' || day, title, customer_id, site_id, type, status, planned_start + day * interval '1 day'
+      from interventions, generate_series(1, 130) as day where id = ${oldest.id}`.execute(db),
+  );
+  const first = await list({ q: 'soupirail', limit: 70 });
+  const second = await list({ q: 'soupirail', limit: 70, cursor: first.nextCursor });
+  expect([...first.items, ...second.items].map(({ number }) => number)).toEqual([
+    ...Array.from({ length: 130 }, (_, index) => `INT-2020-${130 - index}`),
+    oldest.number,
+  ]);
+  expect(await idsOf({ q: 'soupirail', priority: 'emergency' })).toEqual([oldest.id]);
+});
 
 test('search follows an edit, a rename, a new address and an erasure', async () => {
   const customer = await firm.addCustomer({ name: 'Garage Dumas', phone: null });

@@ -5,21 +5,30 @@ import type { Tenant } from '../../db/tenant';
 import { isFound, lookUpWords } from '../../db/wordSearch';
 
 const WEEK_MIN = 7 * 24 * 60;
-const jobWords = { table: 'job_search', key: 'intervention_id' };
+const NEWEST = 100;
+const jobWords = { table: 'job_search', key: 'intervention_id', rank: 'listed_at' };
 
-/** The condition on `interventions` for what was typed. */
-export async function matching(
-  { db, company, now }: Tenant,
-  typed: string,
-): Promise<RawBuilder<boolean>> {
-  const findings = await lookUpWords(db, jobWords, readingsOf(typed, company.country));
-  const byId = isFound('interventions.id', jobWords, findings);
-  if (findings.ids) return byId;
+/** Conditions on `interventions`. */
+interface Matches {
+  all: RawBuilder<boolean>;
+  /** The newest of many matches, which often fill a page without the others being read. */
+  newest?: RawBuilder<boolean>;
+}
+
+export async function matching({ db, company, now }: Tenant, typed?: string): Promise<Matches> {
+  if (!typed) return { all: sql`true` };
+  const { wanted, ids } = await lookUpWords(db, jobWords, readingsOf(typed, company.country));
+  const all = isFound('interventions.id', jobWords, { wanted, ids });
+  if (ids && ids.length <= NEWEST) return { all };
+  if (ids)
+    return {
+      all,
+      newest: isFound('interventions.id', jobWords, { wanted, ids: ids.slice(0, NEWEST) }),
+    };
 
   // The jobs to come head the list and have no report yet, so most searches must pass them all.
   // They are tested in one sweep, rather than looked up one by one.
   const current = sql`listed_at between ${addMinutes(now, -WEEK_MIN)} and ${addMinutes(now, 8 * WEEK_MIN)}`;
-  return sql`case when ${current} then id in (
-    select intervention_id from job_search where ${current} and words @@ ${findings.wanted}::tsquery
-  ) else ${byId} end`;
+  const swept = sql`select intervention_id from job_search where ${current} and words @@ ${wanted}::tsquery`;
+  return { all: sql`case when ${current} then id in (${swept}) else ${all} end` };
 }

@@ -51,6 +51,6 @@ export async function selected(acting: Acting, selection: Selection): Promise<Co
       .where('equipmentId', '=', equipmentId);
     conditions.push(job('interventions.id', 'in', links));
   }
-  if (q) conditions.push(await matching(acting, q));
+  if (q) conditions.push((await matching(acting, q)).all);
   return job.and(conditions);
 }

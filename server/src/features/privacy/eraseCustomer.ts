@@ -150,7 +150,7 @@ async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach)
   await db
     .updateTable('storedReplies')
     .set({ body: null })
-    .where(sql<boolean>`regexp_split_to_array(body::text, '"') && ${[id, ...everTheirs]}`)
+    .where(sql<boolean>`string_to_array(body::text, '"') && ${[id, ...everTheirs]}`)
     .execute();
   await db.deleteFrom('auditValues').where(about(id, everTheirs)).execute();
 }
