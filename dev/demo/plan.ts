@@ -9,6 +9,7 @@ import { announce } from '@aplomb/server/features/planning/announcements';
 import { readSituation } from '@aplomb/server/features/planning/queries';
 import { isOffered, readCatalogue } from '@aplomb/server/features/trades/catalogue';
 import type { Services } from '@aplomb/server/services/services';
+import { sql } from 'kysely';
 import { between, pick } from './chance';
 import { requestFor } from './requests';
 
@@ -63,18 +64,24 @@ export async function asPlanner(
   await inCompany(services, { companyId, userId }, work);
 }
 
+async function setClock({ db }: Tenant, at: string): Promise<void> {
+  await sql`select set_config('app.now', ${at}, true)`.execute(db);
+}
+
 /** Books a job as if it had been agreed two days before, so that nobody is told of it now. */
 export async function bookQuietly(tenant: Tenant, job: NewIntervention): Promise<void> {
   const createdAt = addMinutes(
     found(job.plannedStart) < tenant.now ? found(job.plannedStart) : tenant.now,
     -2 * 24 * 60,
   );
+  await setClock(tenant, createdAt);
   const booked = await createJob({ ...tenant, now: createdAt }, job);
+  await setClock(tenant, tenant.now);
   await announce(tenant, booked, 'technician');
   await announce(tenant, booked, 'customer');
   await tenant.db
     .updateTable('interventions')
-    .set({ createdAt, seenAt: addMinutes(createdAt, 9) })
+    .set({ seenAt: addMinutes(createdAt, 9) })
     .where('id', '=', booked.id)
     .execute();
 }

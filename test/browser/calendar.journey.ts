@@ -119,3 +119,16 @@ test('a browser in New York shows a Paris company the same plan, on a 25-hour da
   await expect(page.getByLabel('Start')).toHaveValue('11:30');
   await expect(button(page, 'Technician: Inès Carré')).toBeVisible();
 });
+
+test('a calendar that loses the server says so, then catches up', async ({ firm, open }) => {
+  const { malik } = await twoColumns(firm);
+  const page = await open(firm.admin, '/more');
+  await page.route('**/api/live', (route) => route.abort());
+  await page.goto(`/planning?day=${day}`);
+  await expect(page.getByText('This may be out of date')).toBeVisible();
+
+  await firm.book(malik, { title: 'Cellar door', plannedStart: at('10:00') });
+  await page.unrouteAll();
+  await expect(block(page, 'Cellar door')).toBeVisible();
+  await expect(page.getByText('This may be out of date')).toBeHidden();
+});

@@ -118,6 +118,7 @@ test('a job postponed twice, reassigned, completed, reopened and completed again
   await page.getByRole('textbox', { name: 'Note' }).fill('No charge for the second visit.');
   await button(page, 'Add the note').click();
   await expect(timeline.filter({ hasText: 'Claire Roux added an internal note' })).toBeVisible();
+  await button(page, 'More actions').first().click();
   await button(page, 'Plan a follow-up').click();
   await expect(page.getByText('1 visit here in the last 30 days')).toBeVisible();
   await button(page, /^Save/).click();

@@ -23,6 +23,7 @@ export function useFormats(): ScreenFormats {
   return {
     ...formats,
     date: (at) => unbroken(formats.date(at)),
+    dateTime: (at) => unbroken(formats.dateTime(at)),
     shortDay: (at) => unbroken(formats.shortDay(at)),
     language,
     zone,

@@ -77,7 +77,7 @@ export function InstrumentForm({ entry, ...sheet }: EntryFormProps<Instrument>):
   const form = useRegisterForm(instrumentEndpoints, entry, blank, sheet.onClose);
   return (
     <FormSheet {...sheet} form={form}>
-      <TextField form={form} name="name" label={t('name')} />
+      <TextField autoFocus form={form} name="name" label={t('name')} />
       <TextField form={form} name="serial" label={t('serial')} />
       <Columns min={170}>
         <MomentField

@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { change } from '@/api/queries';
 import type { MenuAction } from '@/components/shared/ActionMenu';
 import { toast } from '@/context/feedback';
-import { startDocument } from './documents';
+import { invoiceJob, startDocument } from './documents';
 
 /** A quote is for the work still to do: this job's or, once it is over, its follow-up's. */
 export function useJobBillingActions(
   job: Intervention,
   followUp: Intervention | undefined,
-): (MenuAction | false)[] {
+): Record<'invoice' | 'quote' | 'charging', MenuAction | false> {
   const { t } = useTranslation(['billing', 'common']);
   const { id, number, status, invoiced, noCharge } = job;
   const toQuote = isClosed(status) ? followUp : job;
@@ -27,12 +27,15 @@ export function useJobBillingActions(
   const charging = noCharge
     ? { label: t('charge'), icon: ReceiptEuro, run: charge }
     : { label: t('waive'), icon: Gift, run: waive };
-  return [
-    toQuote !== undefined && {
+  const unbilled = status === 'completed' && !invoiced;
+  return {
+    invoice: unbilled &&
+      !noCharge && { label: t('invoiceJob'), icon: ReceiptEuro, run: () => invoiceJob(job) },
+    quote: toQuote !== undefined && {
       label: t('writeQuote'),
       icon: FilePenLine,
       run: () => startDocument('quote', { jobId: toQuote.id }),
     },
-    status === 'completed' && !invoiced && charging,
-  ];
+    charging: unbilled && charging,
+  };
 }

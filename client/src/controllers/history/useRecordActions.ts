@@ -16,7 +16,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { change } from '@/api/queries';
-import type { MenuAction } from '@/components/shared/ActionMenu';
+import type { Actions, MenuAction } from '@/components/shared/ActionMenu';
 import { confirm, toast } from '@/context/feedback';
 import { useSession } from '@/context/session';
 import { useJobBillingActions } from '@/controllers/billing/useJobBillingActions';
@@ -27,9 +27,8 @@ type Dialog = 'postpone' | 'cancel' | JobSeed | undefined;
 
 interface RecordActions {
   /** What the job's state calls for first. */
-  main: MenuAction | null;
-  followUp: MenuAction;
-  others: (MenuAction | false)[];
+  first: Actions;
+  others: Actions;
   dialog: Dialog;
   closeDialog(): void;
 }
@@ -77,18 +76,23 @@ export function useRecordActions({ job, hasReport, related }: Story): RecordActi
     return hasReport ? null : { label: t('buildReport'), icon: FilePlus, run: buildReport };
   };
 
+  const followUp = {
+    label: t(waiting ? 'planFollowUp' : 'followUp'),
+    icon: CornerDownRight,
+    run: () =>
+      waiting
+        ? router.push(`/planning?job=${waiting.id}`)
+        : setDialog({ ...copy, followsId: id, description: t('follows', { number }) }),
+  };
+  const [next, later] =
+    waiting || !billing.invoice ? [followUp, billing.invoice] : [billing.invoice, followUp];
+
   return {
-    main: main(),
-    followUp: {
-      label: t(waiting ? 'planFollowUp' : 'followUp'),
-      icon: CornerDownRight,
-      run: () =>
-        waiting
-          ? router.push(`/planning?job=${waiting.id}`)
-          : setDialog({ ...copy, followsId: id, description: t('follows', { number }) }),
-    },
+    first: [main(), next],
     others: [
-      ...billing,
+      later,
+      billing.quote,
+      billing.charging,
       { label: t('duplicate'), icon: Copy, run: () => setDialog(copy) },
       status === 'completed' &&
         mayMove(user, status, 'in_progress') && {
