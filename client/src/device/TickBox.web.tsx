@@ -1,10 +1,11 @@
-import { Checkbox, type CheckboxProps } from 'expo-checkbox';
+import { Checkbox } from 'expo-checkbox';
 import type { ReactNode } from 'react';
+import type { TickBoxProps } from './TickBox';
 
 /** expo-checkbox hands no name to its input, so a label around it does. */
-export function TickBox({ label, ...box }: CheckboxProps & { label: string }): ReactNode {
+export function TickBox({ label, reach, ...box }: TickBoxProps): ReactNode {
   return (
-    <label aria-label={label}>
+    <label aria-label={label} style={{ padding: reach, cursor: 'pointer' }}>
       <Checkbox {...box} />
     </label>
   );

@@ -60,15 +60,14 @@ export function ItemRow({
         </Column>
         {item.kind === 'reading' && <ReadingBox control={control} />}
         {item.kind === 'tick' && (
-          <Column align="center" justify="center" style={styles.tickFrame}>
-            <TickBox
-              label={label}
-              value={ticked}
-              color={ticked ? colors.success : colors.inputOutline}
-              onValueChange={(on) => settle({ result: on ? 'ok' : null })}
-              style={styles.tick}
-            />
-          </Column>
+          <TickBox
+            label={label}
+            value={ticked}
+            color={ticked ? colors.success : colors.inputOutline}
+            onValueChange={(on) => settle({ result: on ? 'ok' : null })}
+            reach={10}
+            style={styles.tick}
+          />
         )}
         {item.kind !== 'text' && (
           <Keys control={control} results={item.kind === 'check' ? ['nok', 'ok', 'na'] : ['na']} />
@@ -87,14 +86,5 @@ export function ItemRow({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: 12, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  // Larger than its frame, which so hides the box's own square corners.
-  tick: { width: 48, height: 48 },
-  tickFrame: {
-    width: 44,
-    height: 44,
-    borderRadius: 11,
-    borderWidth: 1,
-    borderColor: colors.inputOutline,
-    overflow: 'hidden',
-  },
+  tick: { width: 24, height: 24 },
 });

@@ -15,9 +15,9 @@ import { Text } from '@/components/shared/Text';
 import { colors, radii, sizes } from '@/constants/theme';
 import { toastFailure } from '@/context/feedback';
 import { useCompletion } from '@/controllers/field/useCompletion';
+import type { JobPart } from '@/controllers/field/useJobParts';
 import { useFormats } from '@/i18n/useFormats';
 import { OutcomeSheet } from './OutcomeSheet';
-import type { JobPart } from './PartTabs';
 import { ReasonSheet } from './ReasonSheet';
 
 export function ActionDock({

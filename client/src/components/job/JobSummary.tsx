@@ -18,7 +18,6 @@ import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { colors } from '@/constants/theme';
-import { useWindowSize } from '@/context/useWindowSize';
 import { useTimeOnSite } from '@/controllers/field/useTimeOnSite';
 import { useFormats } from '@/i18n/useFormats';
 import { usePhoneFormat } from '@/i18n/usePhoneFormat';
@@ -66,14 +65,20 @@ function Details({ job }: { job: FieldJob }): ReactNode {
   );
 }
 
+interface JobSummaryProps {
+  job: FieldJob;
+  workable: boolean;
+  /** It stands above the tabs rather than beside them. */
+  stacked: boolean;
+}
+
 /** Once on site, the address and notes fold away to leave the screen to the work. */
-export function JobSummary({ job, workable }: { job: FieldJob; workable: boolean }): ReactNode {
+export function JobSummary({ job, workable, stacked }: JobSummaryProps): ReactNode {
   const { t } = useTranslation('field');
   const { duration } = useFormats();
-  const { desk } = useWindowSize();
   const onSiteMin = useTimeOnSite(job);
   const [unfolded, setUnfolded] = useState<boolean | null>(null);
-  const open = unfolded ?? (desk || !job.arrivedAt);
+  const open = unfolded ?? (!stacked || !job.arrivedAt);
   const Chevron = open ? ChevronUp : ChevronDown;
   const elapsed = job.status === 'in_progress' ? duration(onSiteMin) : '';
   return (

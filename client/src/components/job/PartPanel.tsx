@@ -3,9 +3,9 @@ import { PhotosPanel } from '@/components/captures/PhotosPanel';
 import { ReportPanel } from '@/components/captures/ReportPanel';
 import { SignaturePanel } from '@/components/captures/SignaturePanel';
 import { MaterialsPanel } from '@/components/materials/MaterialsPanel';
+import type { JobPart } from '@/controllers/field/useJobParts';
 import { ChecksPanel } from './ChecksPanel';
 import type { PanelProps } from './panel';
-import type { JobPart } from './PartTabs';
 
 const panels = {
   photos: PhotosPanel,

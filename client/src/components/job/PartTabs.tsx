@@ -14,9 +14,7 @@ import { Row } from '@/components/shared/Stack';
 import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { colors, radii } from '@/constants/theme';
-
-export const jobParts = ['photos', 'report', 'checklist', 'materials', 'signature'] as const;
-export type JobPart = (typeof jobParts)[number];
+import { type JobPart, jobParts } from '@/controllers/field/useJobParts';
 
 const icons = {
   photos: Camera,

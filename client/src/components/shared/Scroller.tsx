@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** A scrolling column, or row, in which the first tap counts even with the keyboard open. */
@@ -7,7 +7,7 @@ export function Scroller({
   contentContainerStyle,
   style,
   ...rest
-}: ScrollViewProps & { gap?: number }): ReactNode {
+}: ScrollViewProps & { gap?: number; ref?: Ref<ScrollView> }): ReactNode {
   const fit = rest.horizontal && { flexGrow: 0, flexShrink: 0 };
   return (
     <ScrollView

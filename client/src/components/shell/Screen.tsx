@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, type Ref, useState } from 'react';
+import { KeyboardAvoidingView, type ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glow } from '@/components/shared/Glow';
 import { Scroller } from '@/components/shared/Scroller';
@@ -19,6 +19,7 @@ interface ScreenProps extends HeaderProps {
   maxWidth?: number;
   /** Floats at the foot of the screen, in place of the capsule. */
   dock?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Every signed-in screen: glow, navigation, header, safe areas and the keyboard, solved once. */
@@ -26,6 +27,7 @@ export function Screen({
   fixed,
   maxWidth,
   dock,
+  scrollRef,
   children,
   ...header
 }: PropsWithChildren<ScreenProps>): ReactNode {
@@ -52,7 +54,9 @@ export function Screen({
             {children}
           </Column>
         ) : (
-          <Scroller contentContainerStyle={content}>{children}</Scroller>
+          <Scroller ref={scrollRef} contentContainerStyle={content}>
+            {children}
+          </Scroller>
         )}
         {foot && (
           <View

@@ -9,7 +9,7 @@ import { useCacheState } from '@/offline/cache';
 import { Banner } from './Banner';
 
 /** Silent while all is well, so that ordinary sending never shifts a button under the thumb. */
-export function SyncBanner(): ReactNode {
+export function SyncBanner({ aboveList }: { aboveList?: boolean }): ReactNode {
   const { t } = useTranslation('sync');
   const router = useRouter();
   const { waiting, stuck, offline, held, expired } = useSyncStatus();
@@ -19,7 +19,7 @@ export function SyncBanner(): ReactNode {
   if (expired)
     return <Banner icon={LogIn} text={t('expired')} onPress={() => router.push('/sign-in')} />;
   if (full) return <Notice tone="red" text={t('full')} />;
-  if (stuck.length > 0)
+  if (stuck.length > 0 && !aboveList)
     return <Banner tone="red" text={t('stuckCount', { count: stuck.length })} onPress={showList} />;
   if (!offline || (!held && waiting.length === 0)) return null;
   const text = waiting.length > 0 ? t('offlineWith', { count: waiting.length }) : t('offline');

@@ -21,12 +21,10 @@ import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
 import { colors } from '@/constants/theme';
 import { useWindowSize } from '@/context/useWindowSize';
+import { SHORT_WINDOW } from '@/controllers/field/useJobParts';
 import { useFormats } from '@/i18n/useFormats';
 
-/** Below this height the action comes before the address, to stay on the first screen. */
-const SHORT_WINDOW = 760;
-
-/** A job that is up next, with its action. */
+/** A job that is up next, with its action. On a short phone, that comes before the address. */
 export function JobCard({ job }: { job: FieldJob }): ReactNode {
   const { t } = useTranslation('field');
   const router = useRouter();

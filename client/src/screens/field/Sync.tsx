@@ -15,7 +15,7 @@ export function Sync(): ReactNode {
   const { items, sendNow } = useWaitingList();
   return (
     <Screen title={t('title')} back="/today" maxWidth={760}>
-      <SyncBanner />
+      <SyncBanner aboveList />
       {items.length === 0 ? (
         <EmptyState icon={CloudCheck} title={t('allSent')} hint={t('allSentHint')} />
       ) : (
