@@ -85,6 +85,8 @@ export type ListedDocument = z.infer<typeof listedDocument>;
 
 export const billingDocument = listedDocument.extend({
   customerEmail: z.string().nullable(),
+  /** If so, it can no longer be emailed or copied. */
+  customerErased: z.boolean(),
   /** The language in which it is printed and emailed. */
   language,
   interventionNumber: z.string().nullable(),

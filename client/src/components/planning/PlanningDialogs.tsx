@@ -1,6 +1,7 @@
 import { interventionEndpoints } from '@aplomb/domain/interventions/endpoints';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { dayOf } from '@aplomb/domain/time/calendar';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemote } from '@/api/queries';
@@ -23,6 +24,7 @@ export function PlanningDialogs({ planning }: { planning: Planning }): ReactNode
   const { dialog, show, address, setAddress } = planning;
   const { timeZone } = useSession().company;
   const { desk } = useWindowSize();
+  const inFront = useIsFocused();
   const menuOf = useJobMenu(show);
   const edited = useRemote(
     interventionEndpoints.read,
@@ -33,6 +35,8 @@ export function PlanningDialogs({ planning }: { planning: Planning }): ReactNode
   const follow = ({ plannedStart }: Intervention): unknown =>
     plannedStart && setAddress({ day: dayOf(plannedStart, timeZone) });
 
+  // A phone keeps this screen mounted under the next, which its sheets would cover.
+  if (!inFront) return null;
   switch (dialog?.kind) {
     case 'new':
       return <JobEditor seed={dialog.seed} onClose={close} onSaved={follow} />;

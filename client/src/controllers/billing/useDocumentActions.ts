@@ -25,6 +25,8 @@ import { useCurrentDay } from './useCurrentDay';
 
 type Dialog = Extract<DocumentAction, 'send' | 'remind' | 'pay' | 'plan' | 'void'>;
 
+const needCustomer: DocumentAction[] = ['send', 'remind', 'copy'];
+
 interface DocumentActions {
   /** The likeliest next step comes first. */
   actions: MenuAction[];
@@ -38,7 +40,8 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
   const standing = standingOf(document, useCurrentDay());
   const { id, kind, status, pdfKey, number, related, interventionId } = document;
   const isBilled = kind === 'quote' && related.some((invoice) => invoice.status !== 'void');
-  const may = (action: DocumentAction): boolean => allows(document, action);
+  const may = (action: DocumentAction): boolean =>
+    allows(document, action) && !(document.customerErased && needCustomer.includes(action));
   const step = (
     action: 'accept' | 'convert' | 'copy' | 'unpay' | 'void',
   ): Promise<BillingDocument> => changeDocument(documentEndpoints[action], { id });
@@ -74,11 +77,12 @@ export function useDocumentActions(document: BillingDocument): DocumentActions {
       icon: Pencil,
       run: () => openDocument(document),
     },
-    standing === 'overdue' && {
-      label: t('remind'),
-      icon: BellRing,
-      run: () => setDialog('remind'),
-    },
+    standing === 'overdue' &&
+      may('remind') && {
+        label: t('remind'),
+        icon: BellRing,
+        run: () => setDialog('remind'),
+      },
     standing === 'issued' && send,
     status === 'void' && copy,
     may('pay') && { label: t('pay'), icon: Banknote, run: () => setDialog('pay') },

@@ -68,12 +68,14 @@ test('a job marked as no charge, or whose customer is erased, no longer waits fo
   await admin.patch(`${path}/billing`, { noCharge: false });
   expect([await waits(job), await count()]).toEqual([true, before]);
 
-  await issued(firm, { customerId: job.customerId });
+  const invoice = await issued(firm, { customerId: job.customerId });
   expect(await admin.get(`/customers/${job.customerId}/holdings`)).toMatchObject({
     unbilledJobs: 1,
     unpaidInvoices: 1,
   });
   await admin.delete(`/customers/${job.customerId}`);
+  expect(await admin.get(`/documents/${invoice.id}`)).toMatchObject({ customerErased: true });
+  await expect(act(invoice, 'copy')).rejects.toThrow('"code":"erased"');
   expect([await waits(job), await count()]).toEqual([false, before - 1]);
 });
 

@@ -62,6 +62,7 @@ const words = [
 
 const surroundings = [
   sql<string | null>`(select email ${ofCustomer})`.as('customerEmail'),
+  sql<boolean>`(select deleted_at is not null ${ofCustomer})`.as('customerErased'),
   sql<Language | null>`coalesce(imprint ->> 'language', (select language ${ofCustomer}))`.as(
     'language',
   ),
@@ -112,11 +113,12 @@ export async function readDocument(
   const row = found(
     await selectDocuments(tenant).select(surroundings).where('id', '=', id).executeTakeFirst(),
   );
-  const { customerEmail, interventionNumber, related, delivery } = row;
+  const { customerEmail, customerErased, interventionNumber, related, delivery } = row;
   const language = row.language ?? tenant.company.language;
   return {
     ...toDocument(row, language),
     customerEmail,
+    customerErased,
     interventionNumber,
     related,
     delivery,
