@@ -39,6 +39,7 @@ export function PinSheet({ site, onClose }: { site: Site; onClose(): void }): Re
           : t(notFound ? 'noSuchPlace' : 'orMoveMap')}
       </Text>
       <MapView
+        closeUp
         key={destination}
         frame={frame}
         loading={!frame}

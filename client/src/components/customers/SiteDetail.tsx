@@ -52,7 +52,12 @@ export function SiteDetail({ site }: { site: Site }): ReactNode {
   return (
     <Column gap={12} style={styles.detail}>
       {pin ? (
-        <MapView still markers={[siteMarker(site, pin)]} style={styles.map} />
+        <MapView
+          still
+          closeUp={site.precision !== 'town' && site.precision !== 'postcode'}
+          markers={[siteMarker(site, pin)]}
+          style={styles.map}
+        />
       ) : (
         <Notice text={t('unplacedHint')} />
       )}

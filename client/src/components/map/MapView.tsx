@@ -16,10 +16,14 @@ import { DrawnMap } from './DrawnMap';
 
 const GoogleMap = lazy(() => import('@/device/GoogleMap'));
 
+const STREET_ZOOM = 14;
+
 interface MapViewProps {
   markers: Marker[];
   /** What the view holds until it is moved. The markers, if left out. */
   frame?: Point[];
+  /** Whether a lone point is exact enough to be shown among its streets. */
+  closeUp?: boolean;
   loading?: boolean;
   /** A picture only, which a page can scroll past. */
   still?: boolean;
@@ -30,6 +34,7 @@ interface MapViewProps {
 function Surface({
   markers,
   frame = markers,
+  closeUp,
   onPressAt,
   still,
   size,
@@ -37,7 +42,7 @@ function Surface({
   const { t } = useTranslation('map');
   const apiKey = googleMapsKey(useSession().server);
   const [moved, setMoved] = useState<Camera | null>(null);
-  const camera = moved ?? cameraFitting(frame, size);
+  const camera = moved ?? cameraFitting(frame, size, closeUp ? STREET_ZOOM : undefined);
 
   const surface = {
     size,

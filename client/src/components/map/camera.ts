@@ -57,11 +57,12 @@ export function toPoint(projection: GeoProjection, x: number, y: number): Point 
   return { lat: Math.max(-80, Math.min(80, lat)), lng };
 }
 
-export function cameraFitting(points: Point[], size: Size): Camera {
+/** A lone point is shown at `loneZoom`: by default, far enough out to see the towns around it. */
+export function cameraFitting(points: Point[], size: Size, loneZoom = 11): Camera {
   const [first] = points;
   if (!first) return europe;
   if (points.every(({ lat, lng }) => lat === first.lat && lng === first.lng))
-    return { lat: first.lat, lng: first.lng, zoom: 14 };
+    return { lat: first.lat, lng: first.lng, zoom: loneZoom };
 
   const margin = Math.min(FIT_MARGIN, size.width / 6, size.height / 6);
   const coordinates = points.map(({ lat, lng }) => [lng, lat]);

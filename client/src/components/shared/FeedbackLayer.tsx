@@ -7,6 +7,8 @@ import { QuestionDialog } from './QuestionDialog';
 import { Column } from './Stack';
 import { ToastCard } from './ToastCard';
 
+const CLEAR_OF_DOCK = 92;
+
 /** Shows toasts and questions above whichever modal is open, since a phone draws modals last. */
 export function FeedbackLayer(): ReactNode {
   const id = useId();
@@ -27,7 +29,7 @@ export function FeedbackLayer(): ReactNode {
         aria-live="polite"
         gap={8}
         align="center"
-        style={[styles.toasts, desk ? { bottom: 28 } : { top: insets.top + 12 }]}
+        style={[styles.toasts, desk ? { bottom: CLEAR_OF_DOCK } : { top: insets.top + 12 }]}
       >
         {toasts.map((toast) => (
           <ToastCard key={toast.id} toast={toast} />

@@ -32,7 +32,12 @@ export function Picker({ chosen, placeholder, bare, children, ...frame }: Picker
     <Tap label={`${frame.label}: ${shown}`} onPress={open} style={{ borderRadius: radii.input }}>
       <FieldBox error={frame.error}>
         {chosen?.leading}
-        <Text grow numberOfLines={2} color={chosen ? ink : faint} style={{ fontSize: 15 }}>
+        <Text
+          grow
+          numberOfLines={2}
+          color={chosen ? ink : faint}
+          style={{ fontSize: 15, marginVertical: 8 }}
+        >
           {shown}
         </Text>
         <ChevronDown size={18} color={colors[faint]} />
