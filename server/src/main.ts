@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { assembleServices } from './assemble';
+import { withoutValues } from './http/requestLog';
 import { builtWebApp } from './http/webApp';
 import { serve } from './serve';
 import { readSettings } from './settings';
@@ -9,6 +10,11 @@ try {
   const webApp = builtWebApp(
     fileURLToPath(new URL('../../client/dist', import.meta.url)),
     services.settings,
+  );
+  // The queue does not await its record of a task's end, so a connection lost just then
+  // would end the process.
+  process.on('unhandledRejection', (error) =>
+    services.log.error({ fault: withoutValues(error) }, 'Unawaited work failed'),
   );
   const running = await serve(services, { webApp });
   services.log.info(`Aplomb is at ${services.settings.PUBLIC_URL}`);
