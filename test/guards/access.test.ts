@@ -54,9 +54,9 @@ describe.each(walked)('$name', (endpoint) => {
     }
   });
 
-  test.each([undefined, ...idFieldsOf(endpoint)])(
+  test.each([['every id', undefined], ...idFieldsOf(endpoint).map((field) => [field, field])])(
     'tells nothing of another company, given its %s',
-    async (field) => {
+    async (_name, field) => {
       const logBefore = await theirLog();
       const ask = (idOf) =>
         send(

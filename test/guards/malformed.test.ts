@@ -1,3 +1,4 @@
+import { pathParameters } from '@aplomb/domain/api/endpoint';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { serverForSuite } from '../support/suite';
@@ -44,6 +45,15 @@ test.each(endpoints.filter(({ path }) => path !== '/auth/logout' && path !== '/l
         field,
       ).toEqual([]);
     }
+  },
+);
+
+test.each(endpoints.filter(({ path }) => /:(id|key|interventionId)\b/.test(path)))(
+  '$name knows no record by a malformed id',
+  async (endpoint) => {
+    const malformed = Object.fromEntries(pathParameters(endpoint).map((name) => [name, '123']));
+    const input = { ...sampleInput(endpoint, (kind) => ids[kind]), ...malformed };
+    expect((await send(admin, endpoint, input)).body.code).toBe('not_found');
   },
 );
 

@@ -23,7 +23,13 @@ export const profileEndpoints = {
   update: endpoint('patch', '/me', {
     summary: 'Change one’s own name, phone or language',
     permission,
-    input: z.object({ name: requiredText(120), phone: userFields.shape.phone, language }).partial(),
+    input: z
+      .object({
+        name: requiredText(120),
+        phone: userFields.shape.phone,
+        language: language.nullable(),
+      })
+      .partial(),
     output: user,
   }),
   changePassword: endpoint('put', '/me/password', {

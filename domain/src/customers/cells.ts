@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import { precision } from '../addresses/place';
-import { day, email, instant, latitude, longitude } from '../api/fields';
+import { email, instant, latitude, longitude } from '../api/fields';
 import { fold } from '../text/fold';
 import type { Language } from '../text/localized';
+import { onlyDayIn } from './cellDates';
 import type { Customer } from './customer';
 import { readPhone } from './phone';
 
@@ -38,14 +39,6 @@ export function postcodeIn(inFrance: boolean): CellReader<string> {
 
 export function codeBy<Value>(schema: z.ZodType<Value>): CellReader<Value> {
   return (cell) => (rounded.test(cell) ? null : schema.safeParse(cell).data);
-}
-
-/** Nothing for 01/02/2027, which names two days. */
-function onlyDayIn(cell: string): string | undefined {
-  const [a, b, c] = cell.split(/[ /.-]/).map((part) => part.padStart(2, '0'));
-  const orders = new Set([`${a}-${b}-${c}`, `${c}-${b}-${a}`, `${c}-${a}-${b}`]);
-  const days = [...orders].filter((reading) => day.safeParse(reading).success);
-  return days.length === 1 ? days[0] : undefined;
 }
 
 export const cellReaders = {

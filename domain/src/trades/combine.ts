@@ -1,5 +1,5 @@
 import { MAX_DURATION_MIN } from '../interventions/intervention';
-import type { Language } from '../text/localized';
+import { type Language, languages } from '../text/localized';
 import type { JobTypeEntry, TradeEntry } from './trade';
 
 const USUAL_DURATION_MIN = 60;
@@ -35,4 +35,20 @@ export function combineJobTypes(
     requiredSkills: [...new Set(parts.flatMap(({ skills }) => skills))],
     durationMin: Math.min(minutes, MAX_DURATION_MIN),
   };
+}
+
+export function isUsualTitle(title: string, trade: TradeEntry, jobTypes: JobTypeEntry[]): boolean {
+  return languages.some((language) => combineJobTypes(trade, jobTypes, language).title === title);
+}
+
+/** A title that the catalogue gave has a translation. One that someone typed stays as it is. */
+export function translatedTitle(
+  title: string,
+  trade: TradeEntry,
+  jobTypes: JobTypeEntry[],
+  language: Language,
+): string {
+  return isUsualTitle(title, trade, jobTypes)
+    ? combineJobTypes(trade, jobTypes, language).title
+    : title;
 }

@@ -11,6 +11,8 @@ import { createJob } from '../interventions/create';
 import { holdJob } from '../interventions/queries';
 import { recordOf } from '../interventions/record';
 import { readPrices } from '../materials/priceList';
+import { readCatalogue } from '../trades/catalogue';
+import { titleIn } from '../trades/jobDefaults';
 import { insertDraft } from './drafts';
 import { standingDocuments, tellJob } from './jobLink';
 import { readDocument, saveDocument } from './queries';
@@ -103,15 +105,13 @@ export async function invoiceJob(tenant: Tenant, { id }: { id: string }): Promis
   if (quote) return saveDocument(tenant, (await convertQuote(tenant, quote)).id, { serviceOn });
 
   const record = await recordOf(tenant, job);
-  const lines = linesFromJob(
-    record,
-    await readPrices(tenant),
-    record.customer.language ?? tenant.company.language,
-  );
+  const language = record.customer.language ?? tenant.company.language;
+  const lines = linesFromJob(record, await readPrices(tenant), language);
   const { vatExempt } = await readTerms(tenant);
   return insertDraft(tenant, {
     kind: 'invoice',
     ...headingFromJob(job),
+    title: titleIn(await readCatalogue(tenant), job, language),
     serviceOn,
     lines: vatExempt ? lines.map((line) => ({ ...line, vatRate: 0 })) : lines,
   });

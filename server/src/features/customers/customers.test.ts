@@ -57,6 +57,16 @@ test('an unknown address saves with no position, and a pin holds until the addre
   expect((await admin.send('DELETE', path)).body.code).toBe('site_in_use');
 });
 
+test('a site sent back with another address does not keep the old one’s position', async () => {
+  const { admin, addCustomer } = await createFirm(server);
+  const { site } = await addCustomer();
+  expect(site.precision).toBe('housenumber');
+  expect(await admin.patch(`/sites/${site.id}`, { ...site, address: 'Nowhere' })).toMatchObject({
+    lat: null,
+    precision: null,
+  });
+});
+
 test('a likely duplicate shares a name, a phone number or an email address', async () => {
   const { admin, addCustomer } = await createFirm(server);
   const { id, email } = await addCustomer({ name: 'Hélène Lefèvre' });

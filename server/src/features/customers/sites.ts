@@ -30,12 +30,19 @@ export async function createSite(tenant: Tenant, site: NewSite): Promise<Site> {
     .executeTakeFirstOrThrow();
 }
 
+/** A site sent back with a new address still bears the old one's position, which must not follow it. */
+function pinAfter(before: Site, changes: Partial<SiteChanges>): Partial<Position> {
+  const { address = before.address, lat, lng, precision } = changes;
+  if (address === before.address) return lat === undefined ? before : changes;
+  const leftOver = lat === before.lat && lng === before.lng && precision === before.precision;
+  return leftOver && precision !== 'manual' ? {} : changes;
+}
+
 export async function updateSite(tenant: Tenant, { id, ...changes }: SiteChanges): Promise<Site> {
   const before = await readSite(tenant, id);
   await holdCustomer(tenant, before.customerId);
   const { address = before.address } = changes;
-  const moved = changes.lat !== undefined || address !== before.address;
-  const placed = await position(tenant, address, moved ? changes : before);
+  const placed = await position(tenant, address, pinAfter(before, changes));
   const contactPhone = storedPhone(changes.contactPhone, tenant.company.country, 'contactPhone');
   return tenant.db
     .updateTable('sites')

@@ -6,16 +6,17 @@ import { createJob } from './create';
 import { moveJob } from './move';
 import { readRecord } from './record';
 import { readTimeline } from './timeline';
-import { updateJob } from './update';
+import { editJob } from './update';
 
 export const interventions: Feature = {
   routes: [
     route(interventionEndpoints.create, async (acting, input) =>
       checkBooking(acting, await createJob(acting, input), input),
     ),
-    route(interventionEndpoints.update, async (acting, input) =>
-      checkBooking(acting, await updateJob(acting, input), input),
-    ),
+    route(interventionEndpoints.update, async (acting, input) => {
+      const { job, diff } = await editJob(acting, input);
+      return checkBooking(acting, job, diff);
+    }),
     route(interventionEndpoints.move, async (acting, input) => {
       const job = await moveJob(acting, input);
       return input.plannedStart ? checkBooking(acting, job, input) : { ...job, warnings: [] };

@@ -3,7 +3,9 @@ import { problems } from '@aplomb/domain/api/problem';
 import type { Intervention, InterventionChanges } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
 import { isClosed, statusAfterPlanning } from '@aplomb/domain/interventions/status';
+import type { Diff } from '../../db/tables';
 import type { Tenant } from '../../db/tenant';
+import { withTradeChanges } from '../trades/jobDefaults';
 import { customerOfSite } from './create';
 import { bookingOf, recordEvent } from './events';
 import { holdJob, saveJob } from './queries';
@@ -21,14 +23,16 @@ export function checkVersion(job: Intervention, version: number | undefined): vo
   if (version !== undefined && version !== job.version) throw problems.staleVersion();
 }
 
-export async function updateJob(
+/** `diff` holds what really changed, which may be less than what was sent. */
+export async function editJob(
   tenant: Tenant,
-  { id, version, status: claimedStatus, ...given }: InterventionChanges,
-): Promise<Intervention> {
+  { id, version, status: claimedStatus, ...sent }: InterventionChanges,
+): Promise<{ job: Intervention; diff: Diff }> {
   const before = await holdJob(tenant, id);
   checkVersion(before, version);
   if (isClosed(before.status)) throw jobProblems.closed(before.status);
 
+  const given = await withTradeChanges(tenant, before, sent);
   const changes = { ...given, title: given.title || before.title };
   if (given.siteId || given.customerId) {
     changes.customerId = await customerOfSite(
@@ -44,7 +48,7 @@ export async function updateJob(
   const status = statusAfterPlanning(before, wanted);
   if (claimedStatus && claimedStatus !== status && claimedStatus !== before.status)
     throw jobProblems.statusNotEditable();
-  if (fields.length === 0) return before;
+  if (fields.length === 0) return { job: before, diff: {} };
 
   const rebooked = fields.includes('technicianId') || fields.includes('plannedStart');
   const job = await saveJob(tenant, id, {
@@ -54,14 +58,21 @@ export async function updateJob(
     enRouteAt: status === before.status ? before.enRouteAt : null,
   });
 
+  const diffOf = (named: Field[]): Diff =>
+    Object.fromEntries(named.map((field) => [field, { from: before[field], to: job[field] }]));
   const shown = fields.map((field) => shownAs[field] ?? field);
   const formerSiteId = fields.includes('siteId') ? before.siteId : undefined;
   await recordEvent(tenant, job, {
     type: 'changed',
     facts: { fields, before: bookingOf(before), after: bookingOf(job), formerSiteId },
-    changes: Object.fromEntries(
-      shown.map((field) => [field, { from: before[field], to: job[field] }]),
-    ),
+    changes: diffOf(shown),
   });
-  return job;
+  return { job, diff: diffOf(fields) };
+}
+
+export async function updateJob(
+  tenant: Tenant,
+  changes: InterventionChanges,
+): Promise<Intervention> {
+  return (await editJob(tenant, changes)).job;
 }

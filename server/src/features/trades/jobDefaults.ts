@@ -1,16 +1,16 @@
-import type { NewIntervention } from '@aplomb/domain/interventions/intervention';
-import { combineJobTypes } from '@aplomb/domain/trades/combine';
+import { isDeepStrictEqual } from 'node:util';
+import type { Intervention, NewIntervention } from '@aplomb/domain/interventions/intervention';
+import type { Language } from '@aplomb/domain/text/localized';
+import { combineJobTypes, isUsualTitle, translatedTitle } from '@aplomb/domain/trades/combine';
 import { known, tradeProblems } from '@aplomb/domain/trades/problems';
 import type { JobTypeEntry, TradeEntry } from '@aplomb/domain/trades/trade';
 import type { Tenant } from '../../db/tenant';
-import type { EventListener } from '../interventions/events';
-import { readCatalogue } from './catalogue';
+import { type Catalogue, readCatalogue } from './catalogue';
 
-async function entriesOf(
-  tenant: Tenant,
+function entriesOf(
+  catalogue: Catalogue,
   job: Pick<NewIntervention, 'type' | 'jobTypes'>,
-): Promise<{ trade: TradeEntry; jobTypes: JobTypeEntry[] }> {
-  const catalogue = await readCatalogue(tenant);
+): { trade: TradeEntry; jobTypes: JobTypeEntry[] } {
   return {
     trade: known(catalogue.trades, job.type, 'type'),
     jobTypes: [...new Set(job.jobTypes)].map((code) => known(catalogue.jobTypes, code, 'jobTypes')),
@@ -22,7 +22,7 @@ export async function withTradeDefaults(
   tenant: Tenant,
   job: NewIntervention,
 ): Promise<NewIntervention & { title: string }> {
-  const { trade, jobTypes } = await entriesOf(tenant, job);
+  const { trade, jobTypes } = entriesOf(await readCatalogue(tenant), job);
   // Work that was begun can always be followed up, even in a trade that the firm has since dropped.
   if (!job.followsId) {
     if (!trade.active) throw tradeProblems.outOfUse('type');
@@ -42,6 +42,33 @@ export function changesTrades({ fields }: { fields: string[] }): boolean {
   return fields.includes('type') || fields.includes('jobTypes');
 }
 
-export const checkChangedTrades: EventListener = async (tenant, job, event) => {
-  if (event.type === 'changed' && changesTrades(event.facts)) await entriesOf(tenant, job);
-};
+/** Other work brings its skills, duration and title, unless the edit sets them or the title was typed. */
+export async function withTradeChanges(
+  tenant: Tenant,
+  job: Intervention,
+  changes: Partial<NewIntervention>,
+): Promise<Partial<NewIntervention>> {
+  const { type = job.type, jobTypes: codes = job.jobTypes } = changes;
+  if (type === job.type && isDeepStrictEqual(codes, job.jobTypes)) return changes;
+
+  const catalogue = await readCatalogue(tenant);
+  const { trade, jobTypes } = entriesOf(catalogue, { type, jobTypes: codes });
+  if (type !== job.type && !trade.active) throw tradeProblems.outOfUse('type');
+  if (jobTypes.some(({ code, archived }) => archived && !job.jobTypes.includes(code)))
+    throw tradeProblems.outOfUse('jobTypes');
+
+  const { title, ...usual } = combineJobTypes(trade, jobTypes, tenant.company.language);
+  const former = entriesOf(catalogue, job);
+  return {
+    ...usual,
+    ...changes,
+    jobTypes: jobTypes.map(({ code }) => code),
+    title:
+      changes.title || (isUsualTitle(job.title, former.trade, former.jobTypes) ? title : job.title),
+  };
+}
+
+export function titleIn(catalogue: Catalogue, job: Intervention, language: Language): string {
+  const { trade, jobTypes } = entriesOf(catalogue, job);
+  return translatedTitle(job.title, trade, jobTypes, language);
+}

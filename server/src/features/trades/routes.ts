@@ -3,7 +3,6 @@ import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { createJobType, createTrade, updateJobType, updateTrade } from './edit';
 import { draftFollowUp } from './followUp';
-import { checkChangedTrades } from './jobDefaults';
 import { listTrades } from './list';
 
 export const trades: Feature = {
@@ -14,5 +13,5 @@ export const trades: Feature = {
     route(tradeEndpoints.createJobType, createJobType),
     route(tradeEndpoints.updateJobType, updateJobType),
   ],
-  listeners: [checkChangedTrades, draftFollowUp],
+  listeners: [draftFollowUp],
 };

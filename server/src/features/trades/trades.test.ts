@@ -49,6 +49,26 @@ test('job types from two trades add up, and each brings its checklist', async ()
   });
 });
 
+test('a job type added later brings its skills and time, and an archived one cannot be added', async () => {
+  const booking = { jobTypes: ['water_heater'], durationMin: undefined };
+  const usual = `/interventions/${(await firm.book(null, { ...booking, title: '' })).id}`;
+  const named = `/interventions/${(await firm.book(null, booking)).id}`;
+  const jobTypes = ['water_heater', 'appliance_wiring', 'appliance_wiring'];
+  expect(await admin.patch(usual, { jobTypes })).toMatchObject({
+    title: 'Water heater replacement + Appliance wiring',
+    jobTypes: ['water_heater', 'appliance_wiring'],
+    requiredSkills: ['plumbing', 'electrical'],
+    durationMin: 195,
+  });
+  expect(await admin.patch(named, { jobTypes, durationMin: 120 })).toMatchObject({
+    title: 'Burst pipe',
+    durationMin: 120,
+  });
+
+  await admin.patch('/job-types/gutter', { archived: true });
+  await expect(admin.patch(usual, { jobTypes: ['gutter'] })).rejects.toThrow('out_of_use');
+});
+
 test('an unknown trade or job type is refused, on a new job or an edit', async () => {
   await expect(firm.book(null, { type: 'alchemy' })).rejects.toThrow('422');
   const job = await firm.book(null);
