@@ -75,6 +75,8 @@ create table intervention_event_values (
   company_id uuid not null default current_company(),
   intervention_id uuid not null,
   event_id uuid not null,
+  -- Whose words these are, should the job later go to another customer.
+  site_id uuid not null,
   note text,
   changes jsonb,
   primary key (company_id, intervention_id, event_id),

@@ -156,6 +156,23 @@ test('the instrument is kept with the calibration that it had', async () => {
   expect((await read(job)).checklists[0].instrument).toEqual(instrument);
 });
 
+test('readings taken with an instrument that was retired meanwhile are kept', async () => {
+  const { id } = await admin.post('/instruments', {
+    name: 'Old analyser',
+    serial: 'OA-1',
+    lastCalibration: '2026-03-01',
+    nextCalibration: '2027-03-01',
+    retired: true,
+  });
+  const job = await firm.book(ines, { type: 'gas' });
+  await answer(ines, job, [{ code: 'outlet_pressure', value: 21 }], {
+    list: 'REAL0622',
+    instrumentId: id,
+  });
+  expect((await read(job)).checklists[0].instrument.serial).toBe('OA-1');
+  expect((await itemOf(job, 'outlet_pressure')).value).toBe(21);
+});
+
 test('unknown items and lists, and other people’s jobs, are refused', async () => {
   const job = await startService();
   await expect(answer(ines, job, [{ code: 'moon', result: 'ok' }])).rejects.toThrow('unknown_item');

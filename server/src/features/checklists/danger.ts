@@ -15,7 +15,7 @@ function dangerIn(item: ChecklistItem): ItemAnswer | undefined {
 export async function alertOnDanger(
   acting: Acting,
   job: Intervention,
-  { customerName, siteAddress }: Visited,
+  { customerName, siteId, siteAddress }: Visited,
   before: ChecklistItem,
   item: ChecklistItem,
 ): Promise<void> {
@@ -25,6 +25,7 @@ export async function alertOnDanger(
   await recordEvent(acting, job, {
     type: 'danger_found',
     facts: { labels: item.labels },
+    siteId,
     note: danger.comment,
     at: danger.answeredAt ?? undefined,
   });

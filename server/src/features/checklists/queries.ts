@@ -8,17 +8,26 @@ import { sql } from 'kysely';
 import { anyOf } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
 
+const choiceColumns = ['id', 'name', 'serial', 'lastCalibration', 'nextCalibration'] as const;
+
 export function listInstruments({ db }: Tenant): Promise<InstrumentChoice[]> {
   return db
     .selectFrom('instruments')
     .where('retired', '=', false)
-    .select(['id', 'name', 'serial', 'lastCalibration', 'nextCalibration'])
+    .select(choiceColumns)
     .orderBy('name')
     .execute();
 }
 
-export async function readInstrument(tenant: Tenant, id: string): Promise<InstrumentChoice> {
-  return found((await listInstruments(tenant)).find((instrument) => instrument.id === id));
+/** A retired one too: a phone may have named it before hearing of that. */
+export async function readInstrument({ db }: Tenant, id: string): Promise<InstrumentChoice> {
+  return found(
+    await db
+      .selectFrom('instruments')
+      .select(choiceColumns)
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
 }
 
 /** Makes the stored answers to these items match the items: the one that counts, and colleagues'. */

@@ -8,8 +8,9 @@ import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import { readPage } from '../../db/paging';
 import type { Acting, Tenant } from '../../db/tenant';
 import { holdJobForCapture } from '../captures/admission';
+import { readCustomer } from '../customers/queries';
 import { deviceTime, recordEvent } from '../interventions/events';
-import { holdJob } from '../interventions/queries';
+import { holdJob, readJob } from '../interventions/queries';
 
 export function listDefects(
   { db }: Tenant,
@@ -63,7 +64,7 @@ async function readDefect({ db }: Tenant, id: string): Promise<Defect> {
 /** The first closing stands. `job` is the one whose timeline tells of it. */
 async function close(
   tenant: Tenant,
-  job: Intervention,
+  job: Intervention | null,
   { id, note, at }: DefectClosing,
   closingJobId: string | null,
 ): Promise<Defect> {
@@ -75,9 +76,11 @@ async function close(
     .returningAll()
     .executeTakeFirst();
   if (!closed) return readDefect(tenant, id);
+  if (!job) return closed;
   await recordEvent(tenant, job, {
     type: 'defect_closed',
     facts: { labels: closed.labels },
+    siteId: closed.siteId,
     note,
     at,
   });
@@ -86,7 +89,10 @@ async function close(
 
 export async function closeDefect(acting: Acting, closing: DefectClosing): Promise<Defect> {
   const { interventionId } = await readDefect(acting, closing.id);
-  return close(acting, await holdJob(acting, interventionId), closing, null);
+  // The job that found it may have gone to another customer, and been erased with them.
+  const { customerId } = await readJob(acting, interventionId);
+  const { deletedAt } = await readCustomer(acting, customerId);
+  return close(acting, deletedAt ? null : await holdJob(acting, interventionId), closing, null);
 }
 
 export async function closeDefectOnJob(

@@ -34,6 +34,7 @@ export async function saveEquipmentOnJob(
   await recordEvent(acting, job, {
     type: 'equipment_changed',
     facts: { change: 'saved' },
+    siteId: piece.siteId,
     note: noteOn(acting, piece),
     at,
   });
@@ -58,6 +59,7 @@ export async function setEquipmentLink(
   await recordEvent(acting, job, {
     type: 'equipment_changed',
     facts: { change: linked ? 'linked' : 'unlinked' },
+    siteId: piece.siteId,
     note: noteOn(acting, piece),
     at,
   });

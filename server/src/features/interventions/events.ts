@@ -8,6 +8,8 @@ import { signal } from '../live/signal';
 export type NewEvent = JobEvent & {
   /** When it happened on the device, if not now. */
   at?: string;
+  /** Where it happened, if the job has left that site. */
+  siteId?: string;
   note?: string | null;
   changes?: Diff;
 };
@@ -48,6 +50,7 @@ export async function recordEvent(
       .values({
         interventionId: job.id,
         eventId: id,
+        siteId: event.siteId ?? job.siteId,
         note,
         changes: changes && JSON.stringify(changes),
       })

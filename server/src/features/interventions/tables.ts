@@ -28,6 +28,7 @@ declare module '../../db/tables' {
     interventionEventValues: Row<{
       interventionId: string;
       eventId: string;
+      siteId: string;
       note: string | null;
       changes: OptionalJson<Diff | null>;
     }>;

@@ -13,7 +13,7 @@ export interface Table {
   key: string[];
 }
 
-/** Which of a table's rows to take. Null leaves the table out. */
+/** Which of a table's rows to take, as a condition on `each_row`. Null leaves the table out. */
 export type RowChoice = (table: Table) => RawBuilder<unknown> | null;
 
 const bookkeeping = [

@@ -12,6 +12,7 @@ import { discardFiles } from '../files/discard';
 import { recordMove } from '../interventions/move';
 import { selectJobs } from '../interventions/queries';
 import { signal } from '../live/signal';
+import { atSitesOf } from './customerRows';
 
 const erasedName = both('Erased customer', 'Client effacé');
 const erased = both('Erased', 'Effacé');
@@ -21,7 +22,6 @@ const ofItsJobs = [
   'photos',
   'reportEntries',
   'signatures',
-  'defects',
   'jobChecklists',
   'materials',
   'jobEquipment',
@@ -109,8 +109,7 @@ async function deleteRows({ db }: Tenant, { id, jobIds }: Reach): Promise<void> 
     .execute();
   for (const table of ofItsJobs)
     await db.deleteFrom(table).where('interventionId', '=', anyOf(jobIds)).execute();
-  const sites = db.selectFrom('sites').select('id').where('customerId', '=', id);
-  for (const table of ofItsSites) await db.deleteFrom(table).where('siteId', 'in', sites).execute();
+  for (const table of ofItsSites) await db.deleteFrom(table).where(atSitesOf(id)).execute();
   for (const table of ofTheCustomer)
     await db.deleteFrom(table).where('customerId', '=', id).execute();
 }
@@ -138,7 +137,9 @@ async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach)
   await db.deleteFrom('notifications').where(about(id, everTheirs)).execute();
   await db
     .updateTable('interventionEventValues')
-    .set({ changes: sql`changes - '{customerName, siteAddress}'::text[]` })
+    .set({
+      changes: sql`changes - '{customerName, siteAddress, title, description, orderReference}'::text[]`,
+    })
     .where('interventionId', '=', anyOf(formerJobIds))
     .execute();
   const deliveries = db
@@ -146,11 +147,18 @@ async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach)
     .select('id')
     .where('interventionId', '=', anyOf(formerJobIds))
     .where('type', '=', 'message');
-  await db.deleteFrom('interventionEventValues').where('eventId', 'in', deliveries).execute();
+  await db
+    .deleteFrom('interventionEventValues')
+    .where('interventionId', '=', anyOf(formerJobIds))
+    .where((eb) => eb.or([eb('eventId', 'in', deliveries), atSitesOf(id)]))
+    .execute();
+  // An import's answer quotes cells, and names no customer by id.
   await db
     .updateTable('storedReplies')
     .set({ body: null })
-    .where(sql<boolean>`string_to_array(body::text, '"') && ${[id, ...everTheirs]}`)
+    .where(
+      sql<boolean>`string_to_array(body::text, '"') && ${[id, ...everTheirs]} or body -> 'problems' <> '[]'`,
+    )
     .execute();
   await db.deleteFrom('auditValues').where(about(id, everTheirs)).execute();
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { fileForm } from '../../../../test/support/caller';
 import {
   addPhoto,
   addReport,
@@ -11,6 +13,7 @@ import {
   workJob,
 } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
+import { handsetOf } from '../../../../test/support/handset';
 import { readPdf } from '../../../../test/support/pdf';
 import { serverForSuite } from '../../../../test/support/suite';
 
@@ -151,6 +154,52 @@ test('a customer’s ZIP holds their data and files alone, and erasure leaves no
   expect((await admin.get(`/interventions/${coming.id}`)).status).toBe('cancelled');
   await expect(addReport(technician, coming)).rejects.toThrow('"erased"');
   expect((await admin.get(`/interventions/${bystander.id}`)).photos).toHaveLength(1);
+});
+
+/** A job that the office gave to a second customer while its phone was still at work for the first. */
+async function jobThatChangedHands(name: string) {
+  const [first, second] = [await addCustomer({ name }, { address: name }), await addCustomer()];
+  const job = await book(technician, { siteId: first.site.id, type: 'gas', title: name });
+  await admin.patch(`/interventions/${job.id}`, { siteId: second.site.id, title: 'Meter' });
+  const phone = handsetOf(technician);
+  const items = [{ code: 'bonding', result: 'nok', severity: 'danger', comment: `Told ${name}` }];
+  for (const [kind, input] of [
+    ['saveChecklist', { referenceCode: 'REAL0622', items }],
+    ['saveEquipment', { id: randomUUID(), kind: 'boiler', serial: name }],
+  ]) {
+    const write = { kind, input: { ...input, interventionId: job.id } };
+    await phone.record(job, { type: 'trade', write });
+  }
+  await phone.sync();
+  await server.settle(3);
+  return { first, second };
+}
+
+test('a job that changed hands gives each customer their own data, and erasure finds the first’s', async () => {
+  const { first, second } = await jobThatChangedHands('Yolande Wombat');
+  const exported = async ({ id }) =>
+    Object.entries(unzipSync(await admin.get(`/customers/${id}/export`)))
+      .filter(([, bytes]) => /wombat/i.test(strFromU8(bytes)))
+      .map(([name]) => name);
+  expect(await exported(second)).toEqual([]);
+  expect(await exported(first)).toContain('data/defects.json');
+
+  await admin.send('POST', '/customers/import', fileForm('Name;Email\n;wombat@\nRoy;wombat@'), {
+    'idempotency-key': first.id,
+  });
+  await admin.delete(`/customers/${first.id}`);
+  await server.settle(3);
+  expect(await placesHolding(/wombat/i)).toEqual([]);
+});
+
+test('erasing its second customer leaves the first their danger, which can still be closed', async () => {
+  const { first, second } = await jobThatChangedHands('Odile Vasseur');
+  await admin.delete(`/customers/${second.id}`);
+  const [defect] = (await admin.get(`/defects?siteId=${first.site.id}&open=true`)).items;
+  expect(await admin.post(`/defects/${defect.id}/close`, { note: 'Clamp fitted' })).toMatchObject({
+    comment: 'Told Odile Vasseur',
+    closingNote: 'Clamp fitted',
+  });
 });
 
 test('someone who has left can be anonymised, and their jobs stay', async () => {

@@ -10,7 +10,8 @@ import { awaitsInvoice } from '../billing/jobLink';
 import { readCustomer } from '../customers/queries';
 import type { Feature } from '../feature';
 import { anonymiseUser } from './anonymiseUser';
-import { archive, type RowChoice } from './archive';
+import { archive } from './archive';
+import { rowsAbout } from './customerRows';
 import { eraseCustomer } from './eraseCustomer';
 
 async function countHoldings({ db }: Tenant, { id }: { id: string }): Promise<Holdings> {
@@ -27,26 +28,6 @@ async function countHoldings({ db }: Tenant, { id }: { id: string }): Promise<Ho
       (select count(*) from invoices where status = any(${awaitedStatuses})) as unpaid_invoices
     from customers where id = ${id}`.execute(db);
   return found(rows[0]);
-}
-
-/** These are about the staff, even where they name a job. */
-const ofTheStaff = ['audit_values', 'inbox_items', 'location_fixes'];
-
-function rowsAbout(id: string): RowChoice {
-  return ({ name, columns }) => {
-    if (name === 'customers') return sql`id = ${id}`;
-    const links = [
-      columns.includes('customer_id') && sql`customer_id = ${id}`,
-      columns.includes('intervention_id') &&
-        sql`intervention_id in (select id from interventions where customer_id = ${id})`,
-    ].filter((link) => link !== false);
-    if (links.length === 0 || ofTheStaff.includes(name)) return null;
-    // A job may have been another customer's, whose report or message is not this one's to read.
-    const nobodyElse = columns.includes('customer_id')
-      ? sql`coalesce(customer_id = ${id}, true)`
-      : sql`true`;
-    return sql`(${sql.join(links, sql` or `)}) and ${nobodyElse}`;
-  };
 }
 
 export const privacy: Feature = {
