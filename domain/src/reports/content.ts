@@ -30,7 +30,7 @@ export interface ReportContent {
   photos: ReportPhotos;
   checklists: ReportChecklist[];
   materials: ReportMaterial[];
-  signature: { fileKey: string; name: string; when: string } | null;
+  signature: { fileKey: string; name: string; when: string; late: string } | null;
 }
 
 function badgesOf({ priority, outcome }: JobRecord, language: Language): Badge[] {
@@ -50,6 +50,7 @@ export function reportContent(job: JobRecord, telling: Telling): ReportContent {
   const { language, words, formats } = voice;
   const { country, timeZone } = telling.company;
   const { signature } = job;
+  const removed = telling.sinceSigning?.removed;
   return {
     language,
     words,
@@ -69,6 +70,7 @@ export function reportContent(job: JobRecord, telling: Telling): ReportContent {
       fileKey: signature.imageKey,
       name: signature.signerName,
       when: `${formats.longDate(signature.signedAt)}, ${formats.time(signature.signedAt)} (${timeZone})`,
+      late: removed ? `${words.removed} ${removed}` : '',
     },
   };
 }

@@ -2,7 +2,7 @@ import { displayPhone } from '../customers/phone';
 import { equipmentName } from '../equipment/names';
 import type { JobRecord } from '../interventions/record';
 import { dotted } from '../text/dotted';
-import type { Voice } from './voice';
+import { LABOUR_KEY, type Voice } from './voice';
 
 export interface ReportFact {
   label: string;
@@ -45,7 +45,7 @@ export function partiesOf(
   ];
 }
 
-export function timesOf(job: JobRecord, { words, formats, moment }: Voice): ReportFact[] {
+export function timesOf(job: JobRecord, { words, formats, moment, lateMark }: Voice): ReportFact[] {
   const step = (label: string, at: string | null): ReportFact[] => known(label, at && moment(at));
   return [
     ...step(words.planned, job.plannedStart),
@@ -53,5 +53,10 @@ export function timesOf(job: JobRecord, { words, formats, moment }: Voice): Repo
     ...step(words.arrived, job.arrivedAt),
     ...step(words.completed, job.completedAt),
     ...known(words.onSite, job.completedAt && formats.duration(job.onSiteMin ?? 0)),
+    ...known(
+      words.labour,
+      job.labour && formats.duration(job.labour.minutes),
+      lateMark(null, LABOUR_KEY),
+    ),
   ];
 }

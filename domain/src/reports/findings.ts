@@ -15,7 +15,7 @@ import {
 import { isVerdict, type Standing, standingOf } from '../checklists/outcome';
 import type { JobRecord } from '../interventions/record';
 import { dotted } from '../text/dotted';
-import type { Badge, Voice } from './voice';
+import { answerKey, type Badge, type Voice } from './voice';
 import { attentionTitle } from './words';
 
 export interface ReportAlert {
@@ -39,25 +39,34 @@ export interface ReportChecklist {
 }
 
 /** Dangers first, then this visit's other faults and those still open from earlier ones. */
-export function alertsOf(job: JobRecord, { language, words, formats }: Voice): ReportAlert[] {
+export function alertsOf(
+  job: JobRecord,
+  { language, words, formats, lateMark }: Voice,
+): ReportAlert[] {
   const urgency = (severity: Severity | null): string =>
     severity && severity !== 'danger' ? severityNames[severity][language] : '';
   const failed = job.checklists
-    .flatMap(({ items }) => items)
+    .flatMap(({ referenceCode, items }) =>
+      items.map((item) => ({
+        ...item,
+        late: lateMark(item.answeredAt, answerKey(referenceCode, item.code)),
+      })),
+    )
     .filter(({ result }) => result === 'nok');
   const earlier = job.defects.filter(({ interventionId }) => interventionId !== job.id);
   const faults = [
     ...failed.map((item) => ({ ...item, detail: describeValue(item, language) })),
     ...earlier.map((defect) => ({
       ...defect,
+      late: '',
       detail: `${words.openSince} ${formats.date(defect.openedAt)}`,
     })),
   ];
   const points = (dangerous: boolean): ReportAlert['points'] =>
     faults
       .filter(({ severity }) => (severity === 'danger') === dangerous)
-      .map(({ labels, detail, severity, comment }) => ({
-        label: dotted(`${words.failedCheck} ${labels[language]}`, detail, urgency(severity)),
+      .map(({ labels, detail, severity, comment, late }) => ({
+        label: dotted(`${words.failedCheck} ${labels[language]}`, detail, urgency(severity), late),
         text: comment,
       }));
 
@@ -94,19 +103,21 @@ function describeChecklist(checklist: JobChecklist, voice: Voice): ReportCheckli
   const { language } = voice;
   const { names, referenceCode, showsMeterNumber, instrument, notice } = checklist;
   const standing = standingOf(checklist);
+  const lateMarkOf = ({ answeredAt, code }: ChecklistItem): string =>
+    voice.lateMark(answeredAt, answerKey(referenceCode, code));
   // The network operator knows a meter's checklist by its reference.
   const reference = showsMeterNumber && !names[language].includes(referenceCode) && referenceCode;
   return {
     title: dotted(names[language], reference),
     outcome: { label: standingNames[standing][language], tone: standingTones[standing] ?? 'grey' },
     rows: checklist.items
-      .filter((item) => item.result !== null || !item.optional)
+      .filter((item) => item.result !== null || !item.optional || lateMarkOf(item))
       .map((item) => ({
         label: item.labels[language],
         value: describeValue(item, language),
         limits: item.value === null ? '' : describeLimits(item, language),
         comment: item.comment,
-        late: voice.lateMark(item.answeredAt),
+        late: lateMarkOf(item),
         result: resultOf(item, voice),
       })),
     notes: [instrument ? calibrationNote(instrument, voice) : '', notice[language]].filter(Boolean),
@@ -114,7 +125,9 @@ function describeChecklist(checklist: JobChecklist, voice: Voice): ReportCheckli
 }
 
 export function checklistsOf({ checklists }: JobRecord, voice: Voice): ReportChecklist[] {
-  return checklists
-    .filter((checklist) => standingOf(checklist) !== 'unanswered')
-    .map((checklist) => describeChecklist(checklist, voice));
+  return checklists.flatMap((checklist) => {
+    const described = describeChecklist(checklist, voice);
+    const emptiedLate = described.rows.some(({ late }) => late);
+    return standingOf(checklist) !== 'unanswered' || emptiedLate ? described : [];
+  });
 }

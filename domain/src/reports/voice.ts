@@ -9,10 +9,23 @@ export interface Badge {
   tone: 'grey' | 'green' | 'amber' | 'red' | 'alarm';
 }
 
+/** What reached the server after the signature did, whatever time it claims. */
+export interface SinceSigning {
+  /** By a record's id, an `answerKey` or `LABOUR_KEY`. */
+  marks: Map<string, 'added' | 'changed'>;
+  /** How many of the photos, passages and materials that were signed for are gone. */
+  removed: number;
+}
+
+export const LABOUR_KEY = 'labour';
+
+export function answerKey(referenceCode: string, itemCode: string): string {
+  return `${referenceCode}/${itemCode}`;
+}
+
 export interface Telling {
   company: { language: Language; timeZone: string; country: string };
-  /** What reached the server after the signature did, by id, whatever time it claims. */
-  sinceSigning?: Map<string, 'added' | 'changed'>;
+  sinceSigning?: SinceSigning;
 }
 
 /** How one job's report speaks: the customer's language and the company's clock. */
@@ -25,7 +38,7 @@ export interface Voice {
   /** The time, with the date if that is another day. */
   moment(at: string): string;
   /** The mark for what the customer had not seen when they signed. Empty if they had. */
-  lateMark(at: string | null, id?: string): string;
+  lateMark(at: string | null, key: string): string;
 }
 
 export function voiceFor(job: JobRecord, { company, sinceSigning }: Telling): Voice {
@@ -42,9 +55,9 @@ export function voiceFor(job: JobRecord, { company, sinceSigning }: Telling): Vo
       dayOf(at, company.timeZone) === day
         ? formats.time(at)
         : `${formats.time(at)}, ${formats.shortDay(at)}`,
-    lateMark: (at, id = '') => {
-      if (!job.signature || !at) return '';
-      const mark = at > job.signature.signedAt ? 'added' : sinceSigning?.get(id);
+    lateMark: (at, key) => {
+      const datedAfter = job.signature && at && at > job.signature.signedAt;
+      const mark = sinceSigning?.marks.get(key) ?? (datedAfter && 'added');
       return mark ? words[mark] : '';
     },
   };

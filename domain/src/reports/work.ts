@@ -23,10 +23,10 @@ export function passagesOf(
     const spoken = `${text ? words.dictated : words.recorded} ${moment(createdAt)}${length}`;
     return { text: text ?? '', spoken: audioKey ? spoken : '', late: lateMark(createdAt, id) };
   });
-  const repairs = job.closedDefects.map(({ labels, closingNote, closedAt }) => ({
+  const repairs = job.closedDefects.map(({ id, labels, closingNote, closedAt }) => ({
     text: dotted(words.defectClosed, labels[language], closingNote),
     spoken: '',
-    late: lateMark(closedAt),
+    late: lateMark(closedAt, id),
   }));
   return [...entries, ...repairs];
 }

@@ -26,6 +26,7 @@ export interface Formats {
 }
 
 const locales: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
+const firstOfMonth: Record<Language, string> = { en: '1', fr: '1er' };
 
 export function formatDuration(minutes: number): string {
   const whole = Math.round(minutes);
@@ -42,7 +43,7 @@ export function formatsFor(language: Language, zone: string): Formats {
     time: pattern('HH:mm'),
     shortDay: pattern('d MMM'),
     date: pattern('d MMM yyyy'),
-    longDate: pattern('d MMMM yyyy'),
+    longDate: (at) => pattern('d MMMM yyyy')(at).replace(/^1\b/, firstOfMonth[language]),
     weekday: pattern('cccc d MMMM'),
     shortWeekday: pattern('ccc d MMM'),
     month: pattern('LLLL yyyy'),

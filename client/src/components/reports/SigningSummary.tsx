@@ -2,7 +2,9 @@ import type { Photo } from '@aplomb/domain/interventions/captures';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { reportContent } from '@aplomb/domain/reports/content';
 import { dotted } from '@aplomb/domain/text/dotted';
+import { translatedTitle } from '@aplomb/domain/trades/combine';
 import type { ReactNode } from 'react';
+import { useTrades } from '@/api/trades';
 import { Card, Section } from '@/components/shared/Card';
 import { Columns } from '@/components/shared/Columns';
 import { Fact } from '@/components/shared/Facts';
@@ -24,13 +26,17 @@ interface SigningSummaryProps {
 export function SigningSummary({ job, renderPhoto }: SigningSummaryProps): ReactNode {
   const { company } = useSession();
   const { words, ...report } = reportContent(job, { company });
+  const trades = useTrades();
+  const trade = trades.trade(job.type);
+  const jobTypes = job.jobTypes.flatMap((code) => trades.jobType(code) ?? []);
+  const title = trade ? translatedTitle(job.title, trade, jobTypes, report.language) : job.title;
   return (
     <Column>
       <Card gap={16}>
         <Row gap={12}>
           <TradeDisc type={job.type} />
           <Column grow gap={0}>
-            <Text variant="heading">{report.title}</Text>
+            <Text variant="heading">{title}</Text>
             <Text variant="secondary">{dotted(report.number, report.date)}</Text>
           </Column>
         </Row>

@@ -11,7 +11,7 @@ import {
   sign,
 } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
-import { linkTo, reportOf } from '../../../../test/support/reports';
+import { linkTo, reportEmails, reportOf } from '../../../../test/support/reports';
 import { serverForSuite } from '../../../../test/support/suite';
 import { inCompany } from '../../db/tenant';
 
@@ -212,6 +212,63 @@ test('what comes after the signature is marked, even if it claims an earlier tim
   const { text } = await finish(job);
   expect(text).toContain('Seen by the customer. Written in the van. Added after the signature');
   expect(text).toContain('Backdated Added after the signature');
+});
+
+test('answers, labour and removals that follow the signature are told, whatever time they claim', async () => {
+  const job = await arrive(technician, await firm.book(technician, { type: 'gas' }));
+  const at = job.createdAt;
+  const put = (part, body) => technician.put(`/interventions/${job.id}/${part}`, { ...body, at });
+  const [signedFor, slip] = [`materials/${randomUUID()}`, `materials/${randomUUID()}`];
+  const gasket = { names: { en: 'Gasket' }, quantity: 1, unit: 'piece' };
+  await put(signedFor, gasket);
+  await put('checklists/REAL0622', {
+    items: [
+      { code: 'outlet_pressure', value: 21 },
+      { code: 'seals', result: 'ok' },
+    ],
+  });
+  await addPhoto(technician, job, 'after', await drawPhoto(120, 90));
+  await addReport(technician, job);
+  await sign(technician, job);
+
+  await put('checklists/REAL0622', { items: [{ code: 'seals', result: 'nok', comment: 'Cut.' }] });
+  await put('labour', { minutes: 150 });
+  await put(slip, gasket);
+  for (const line of [signedFor, slip]) await technician.delete(`/interventions/${job.id}/${line}`);
+  const { text } = await finish(job);
+  expect(text).toMatch(/Cut\. Failed check: [^·]+ · Changed after the signature/);
+  expect(text).toContain('Cut. Changed after the signature');
+  expect(text).toContain('2 h 30 Added after the signature');
+  expect(text).toContain('Items removed after the signature: 1');
+  expect(text.match(/after the signature/g)).toHaveLength(4);
+});
+
+test('a title from the catalogue, and a fault in the email, are in the customer’s language', async () => {
+  const { site, email } = await firm.addCustomer({ language: 'fr' });
+  let jobId;
+  const details = { siteId: site.id, type: 'gas', title: '', jobTypes: ['gas_pipework'] };
+  const { text } = await reported(details, async ({ id }) => {
+    jobId = id;
+    for (const { referenceCode, items } of (await technician.get(`/interventions/${id}`))
+      .checklists) {
+      await technician.put(`/interventions/${id}/checklists/${referenceCode}`, {
+        items: items.map(({ code }) =>
+          code === 'outlet_pressure'
+            ? { code, value: 30, comment: 'Coupé.' }
+            : { code, result: 'na' },
+        ),
+      });
+    }
+  });
+  expect(text).toContain('Travaux de tuyauterie gaz');
+  expect(text).not.toContain('Gas pipework');
+  expect((await firm.admin.post(`/interventions/${jobId}/invoice`)).title).toBe(
+    'Travaux de tuyauterie gaz',
+  );
+  await server.settle();
+  expect(reportEmails(server, email)[0].text).toMatch(
+    /• Coupé\. \(.*Pression en sortie · 30\smbar/,
+  );
 });
 
 test('the letterhead dresses later reports, and its preview saves nothing', async () => {

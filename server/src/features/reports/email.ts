@@ -38,7 +38,7 @@ function letterFor({ snapshot, version }: StoredReport, carried: 'attached' | 'l
   const { firm, words, parties, alerts, badges } = snapshot;
   const where = parties.filter(({ label }) => label === words.site || label === words.technician);
   const warnings = alerts.map(({ title, points }) =>
-    [title, ...points.map(({ text }) => `• ${text}`)].join('\n'),
+    [title, ...points.map(({ text, label }) => `• ${text} (${label})`)].join('\n'),
   );
   return {
     senderName: firm.name,

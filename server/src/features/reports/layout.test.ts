@@ -28,7 +28,7 @@ const firm = {
 
 function render(changes) {
   const ratios = { photo: 4 / 3, tall: 3 / 4, strip: 20 };
-  const signature = { fileKey: 'signature', name: 'Anne Morel', when: 'Signed at noon' };
+  const signature = { fileKey: 'signature', name: 'Anne Morel', when: 'Signed at noon', late: '' };
   const snapshot = {
     ...specimen('en', '7 January 2027'),
     zone: 'UTC',

@@ -3,15 +3,16 @@ import type { JobRecord } from '@aplomb/domain/interventions/record';
 import { type ReportContent, reportContent } from '@aplomb/domain/reports/content';
 import type { ReportFact } from '@aplomb/domain/reports/facts';
 import type { OptionalSection } from '@aplomb/domain/reports/letterhead';
-import { type Telling, type Voice, voiceFor } from '@aplomb/domain/reports/voice';
+import { type Voice, voiceFor } from '@aplomb/domain/reports/voice';
 import { dotted } from '@aplomb/domain/text/dotted';
 import { tradeColors, type TradeIconName } from '@aplomb/domain/trades/trade';
-import { anyOf } from '../../db/expressions';
 import type { Tenant } from '../../db/tenant';
 import { readLetterhead } from '../letterhead/letterhead';
 import { pictureRatios, readStationery, type Stationery } from '../letterhead/stationery';
 import { instrumentOn, qualificationsOn } from '../registers/asOf';
-import { readCatalogue } from '../trades/catalogue';
+import { type Catalogue, readCatalogue } from '../trades/catalogue';
+import { titleIn } from '../trades/jobDefaults';
+import { sinceSigning } from './sinceSigning';
 
 /** Everything that a report prints, fixed when the job is completed. */
 export interface Snapshot extends ReportContent {
@@ -24,12 +25,7 @@ export interface Snapshot extends ReportContent {
   ratios: Record<string, number>;
 }
 
-async function tradeOf(
-  tenant: Tenant,
-  job: JobRecord,
-  { language }: Voice,
-): Promise<Snapshot['trade']> {
-  const catalogue = await readCatalogue(tenant);
+function tradeOf(catalogue: Catalogue, job: JobRecord, { language }: Voice): Snapshot['trade'] {
   const jobTypes = job.jobTypes.flatMap((code) => catalogue.jobTypes.get(code) ?? []);
   const trades = [job.type, ...jobTypes.map(({ trade }) => trade)].flatMap(
     (code) => catalogue.trades.get(code) ?? [],
@@ -70,42 +66,18 @@ async function withCalibrations(
   return { ...job, checklists };
 }
 
-/** A device can claim any time, but the audit log has the order in which things really came. */
-async function sinceSigning({ db }: Tenant, job: JobRecord): Promise<Telling['sinceSigning']> {
-  if (!job.signature) return undefined;
-  const ids = [...job.photos, ...job.reportEntries, ...job.materials].map(({ id }) => id);
-  const signed = db
-    .selectFrom('auditEvents')
-    .select('seq')
-    .where('entityId', '=', job.signature.id)
-    .where('entity', '=', 'signature')
-    .orderBy('seq')
-    .limit(1);
-  const later = await db
-    .selectFrom('auditEvents')
-    .select(['entityId', 'action'])
-    .where('entityId', '=', anyOf(ids))
-    .where('seq', '>', signed)
-    .orderBy('seq', 'desc')
-    .execute();
-  return new Map(
-    later.map(({ entityId, action }) => [
-      entityId ?? '',
-      action === 'create' ? 'added' : 'changed',
-    ]),
-  );
-}
-
-export async function takeSnapshot(tenant: Tenant, job: JobRecord): Promise<Snapshot> {
-  const telling = { company: tenant.company, sinceSigning: await sinceSigning(tenant, job) };
-  const voice = voiceFor(job, telling);
+export async function takeSnapshot(tenant: Tenant, record: JobRecord): Promise<Snapshot> {
+  const telling = { company: tenant.company, sinceSigning: await sinceSigning(tenant, record) };
+  const voice = voiceFor(record, telling);
+  const catalogue = await readCatalogue(tenant);
+  const job = { ...record, title: titleIn(catalogue, record, voice.language) };
   const letterhead = await readLetterhead(tenant);
   return {
     ...reportContent(await withCalibrations(tenant, job, voice), telling),
     zone: tenant.company.timeZone,
     firm: await readStationery(tenant, voice.language, letterhead),
     hiddenSections: letterhead.hiddenSections,
-    trade: await tradeOf(tenant, job, voice),
+    trade: tradeOf(catalogue, job, voice),
     credentials: await credentialsOf(tenant, job, voice),
     ratios: await pictureRatios(
       tenant,

@@ -84,6 +84,6 @@ export function specimen(
     ratios: { photo: 2.4 },
     checklists: [],
     materials: [{ name: say('Copper tube 14 mm', 'Tube cuivre 14 mm'), quantity: '2 m', late: '' }],
-    signature: { fileKey: 'signature', name: customer, when: `${date}, 12:08` },
+    signature: { fileKey: 'signature', name: customer, when: `${date}, 12:08`, late: '' },
   };
 }

@@ -22,7 +22,9 @@
 #if given(data.replaces) { replacement(data.replaces) }
 #for entry in data.alerts { alert(entry) }
 #block(above: 13pt, below: 13pt, facts(data.parties + if shown("credentials") { data.credentials }))
-#if shown("times") { panel(fill: pale, breakable: false, facts(data.times, columns: 5)) }
+#if shown("times") {
+  panel(fill: pale, breakable: false, facts(data.times, columns: calc.max(5, data.times.len())))
+}
 
 #if shown("request") and given(data.asked) {
   section(words.asked)

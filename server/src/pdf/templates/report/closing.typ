@@ -1,4 +1,5 @@
 #import "../parts.typ": *
+#import "late.typ": late-mark
 
 #let words = data.words
 #let card-width = (text-width - gap) / 2
@@ -12,7 +13,7 @@
     height: 44pt,
     anchor: "xMinYMid",
   ))
-  lines(bold(one-line(signature.name)), small(signature.when))
+  lines(bold(one-line(signature.name)), small(signature.when), late-mark(signature))
 })
 
 #let invitation(review, height: auto) = panel(fill: rgb(data.firm.tint), height: height, align(
