@@ -11,13 +11,21 @@ const quietAndOffline = {
   BROWSER: 'none',
 };
 
+/** Asks for the app's code as a browser will, so that it is built while the demo is seeded. */
+async function warmUp(target: string): Promise<void> {
+  const page = await (await fetch(target)).text();
+  const [, script = ''] = /<script src="([^"]+)"/.exec(page) ?? [];
+  await fetch(new URL(script, target), { method: 'HEAD' });
+}
+
 /** Starts the app's bundler on loopback, and returns a proxy to it once it answers. */
 export async function startMetro(): Promise<RequestHandler> {
   const port = await getPort();
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const metro = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: new URL('../client', import.meta.url),
-    env: { ...process.env, ...quietAndOffline },
+    // One bundle: built lazily, each chunk would bring a wait of its own.
+    env: { ...process.env, ...quietAndOffline, EXPO_NO_METRO_LAZY: '1' },
     // Its own banner would print a second address.
     stdio: ['ignore', 'ignore', 'inherit'],
   });
@@ -28,5 +36,6 @@ export async function startMetro(): Promise<RequestHandler> {
     if (metro.exitCode !== null) throw new Error('The bundler stopped before it was ready.');
     await sleep(250);
   }
+  warmUp(target).catch(() => undefined);
   return createProxyMiddleware({ target, changeOrigin: true, headers: { origin: target } });
 }

@@ -11,6 +11,7 @@ import { Pill } from '@/components/shared/Pill';
 import { Column, Row } from '@/components/shared/Stack';
 import { Text } from '@/components/shared/Text';
 import { TradeDisc } from '@/components/trades/TradeDisc';
+import { useCan } from '@/context/session';
 import { useFormats } from '@/i18n/useFormats';
 import { Highlighted } from './Highlighted';
 
@@ -50,6 +51,7 @@ interface JobRowProps {
 export function JobRow({ job, terms = [], wide, ...row }: JobRowProps): ReactNode {
   const { t } = useTranslation('history');
   const { shortDay, date, say } = useFormats();
+  const office = useCan('seeAllJobs');
   const title = (
     <>
       <Highlighted text={job.title} terms={terms} />
@@ -79,7 +81,7 @@ export function JobRow({ job, terms = [], wide, ...row }: JobRowProps): ReactNod
       <ListRow {...row} title={title} detail={detail} leading={disc}>
         <Row style={styles.foot}>
           <Text grow variant="small" numberOfLines={1}>
-            {dotted(date(job.listedAt), job.technicianName)}
+            {dotted(date(job.listedAt), office && job.technicianName)}
           </Text>
           <JobStanding job={job} />
         </Row>

@@ -35,6 +35,7 @@ export interface SurfaceProps {
 const WORLD_SCALE = 256 / (2 * Math.PI);
 export const MAX_ZOOM = 18;
 const FIT_MARGIN = 70;
+const CLEAR_OF_BUTTONS = 84;
 const europe: Camera = { lat: 47.5, lng: 4, zoom: 5 };
 
 export function zoomed(camera: Camera, steps: number): Camera {
@@ -69,7 +70,7 @@ export function cameraFitting(points: Point[], size: Size, loneZoom = 11): Camer
   const fitted = geoMercator().fitExtent(
     [
       [margin, margin],
-      [size.width - margin, size.height - margin],
+      [size.width - Math.max(margin, CLEAR_OF_BUTTONS), size.height - margin],
     ],
     { type: 'MultiPoint', coordinates },
   );

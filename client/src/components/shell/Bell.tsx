@@ -1,5 +1,5 @@
 import { inboxEndpoints } from '@aplomb/domain/notifications/endpoints';
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import BellIcon from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ export function Bell(): ReactNode {
   const router = useRouter();
   const { data: unread } = useRemote(inboxEndpoints.list, { unread: true, limit: 9 });
   const count = unread?.items.length ?? 0;
+  if (usePathname() === '/inbox') return null;
   return (
     <View>
       <Button
