@@ -1,5 +1,6 @@
 import { can, type Permission, type Role } from '../access/roles';
 import { problems } from '../api/problem';
+import { dayOf, later } from '../time/calendar';
 import type { Intervention, Status, StatusMove } from './intervention';
 import { jobProblems } from './problems';
 
@@ -19,6 +20,11 @@ export const bookedStatuses: readonly Status[] = ['scheduled', 'en_route', 'in_p
 
 export function isUnderWay(status: Status): boolean {
   return status === 'en_route' || status === 'in_progress';
+}
+
+/** Booked, and still free to be moved or handed to a colleague. */
+export function awaitsArrival(status: Status): boolean {
+  return status === 'scheduled' || status === 'en_route';
 }
 
 export function waitsToBePlanned(status: Status): boolean {
@@ -82,13 +88,31 @@ export function effectOfMove(job: Progress, move: StatusMove, at: string): Parti
 }
 
 /** The status that follows from the office changing who goes, or when. */
-export function statusAfterPlanning(before: Plan, after: Omit<Plan, 'status'>): Status {
-  const planned = Boolean(after.technicianId && after.plannedStart);
-  if (before.status === 'in_progress') {
-    if (!planned) throw jobProblems.notPlanned();
-    return 'in_progress';
+export function statusAfterPlanning(
+  before: Plan,
+  { technicianId, plannedStart }: Omit<Plan, 'status'>,
+  now: string,
+  zone: string,
+): Status {
+  if (!technicianId || !plannedStart) {
+    if (before.status === 'in_progress') throw jobProblems.notPlanned();
+    return before.status === 'postponed' ? 'postponed' : 'draft';
   }
-  if (!planned) return before.status === 'postponed' ? 'postponed' : 'draft';
-  const stillDriving = before.status === 'en_route' && before.technicianId === after.technicianId;
-  return stillDriving ? 'en_route' : 'scheduled';
+  if (before.status === 'in_progress') return 'in_progress';
+
+  const driving = before.status === 'en_route' && before.technicianId === technicianId;
+  const putOff = dayOf(plannedStart, zone) > dayOf(later(before.plannedStart ?? now, now), zone);
+  return driving && !putOff ? 'en_route' : 'scheduled';
+}
+
+type Assignment = Pick<Intervention, 'technicianId' | 'plannedStart' | 'siteId' | 'priority'>;
+
+/** Whether a technician who knew only the earlier assignment would now go wrong. */
+export function mustBeSeenAgain(before: Assignment, after: Assignment): boolean {
+  return (
+    before.technicianId !== after.technicianId ||
+    before.plannedStart !== after.plannedStart ||
+    before.siteId !== after.siteId ||
+    (before.priority === 'normal' && after.priority === 'emergency')
+  );
 }

@@ -1,4 +1,5 @@
 import { pointAt } from '../addresses/place';
+import { awaitsArrival } from '../interventions/status';
 import { overlaps, type Span } from '../time/calendar';
 import type { PinnedJob } from './endpoints';
 import { nextQuarterHour } from './freeSlots';
@@ -7,15 +8,13 @@ import { type PlannedJob, type Situation, spanOf } from './plan';
 import { type Position, suggestTechnicians } from './suggestions';
 
 function movable(technicianId: string, emergency: Need, jobs: PlannedJob[]): PlannedJob[] {
-  const notBegun = (job: PlannedJob): boolean =>
-    job.status === 'scheduled' || job.status === 'en_route';
   return jobs
     .filter(
       (job) =>
         job.technicianId === technicianId &&
         job.id !== emergency.id &&
         job.priority === 'normal' &&
-        notBegun(job),
+        awaitsArrival(job.status),
     )
     .sort((a, b) => a.plannedStart.localeCompare(b.plannedStart));
 }

@@ -1,7 +1,7 @@
 import type { Priority } from '../interventions/intervention';
 import { bookedStatuses } from '../interventions/status';
 import { spanBlocked } from '../presence/breaks';
-import { addMinutes, dayOf, earlier, later, overlaps, type Span } from '../time/calendar';
+import { addMinutes, dayOf, later, overlaps, type Span } from '../time/calendar';
 import { type CrewMember, type PlannedJob, type Situation, spanOf } from './plan';
 
 /** A job that is looking for a technician. */
@@ -21,11 +21,12 @@ export type Obstacle =
 const WELDING = 'welding';
 const OVERRUN_MIN = 15;
 
-/** Work in progress holds its technician now, even if it began early or is running late. */
-function spanHeld(job: PlannedJob, now: string): Span {
-  const { start, end } = spanOf(job);
-  if (job.status !== 'in_progress') return { start, end };
-  return { start: earlier(start, now), end: later(end, addMinutes(now, OVERRUN_MIN)) };
+/** Work in progress holds its technician now as well, even if it began early or is running late. */
+function spansHeld(job: PlannedJob, now: string): Span[] {
+  const planned = spanOf(job);
+  if (job.status !== 'in_progress') return [planned];
+  if (now < planned.start) return [spanOf({ ...job, plannedStart: now }), planned];
+  return [{ ...planned, end: later(planned.end, addMinutes(now, OVERRUN_MIN)) }];
 }
 
 /** Everything that takes up a person's time, apart from the job being planned. */
@@ -45,8 +46,18 @@ export function engagementsOf(
     ...breaks
       .filter((pause) => pause.userId === userId && !pause.end)
       .map((pause) => ({ kind: 'on_break' as const, span: spanBlocked(pause, now, zone) })),
-    ...own.map((job) => ({ kind: 'booked' as const, span: spanHeld(job, now), job })),
+    ...own.flatMap((job) =>
+      spansHeld(job, now).map((span) => ({ kind: 'booked' as const, span, job })),
+    ),
   ];
+}
+
+function clashes(userId: string, need: Need, situation: Situation): Engagement[] {
+  const slot = spanOf(need);
+  const met = engagementsOf(userId, situation, need.id).filter(({ span }) => overlaps(span, slot));
+  // A job begun early has two spans, and is named once.
+  const byCause = new Map(met.map((clash) => [clash.kind === 'booked' ? clash.job : clash, clash]));
+  return [...byCause.values()];
 }
 
 /** Why this person is not the one for the job, the most lasting reason first. */
@@ -62,9 +73,5 @@ export function obstaclesFor(person: CrewMember, need: Need, situation: Situatio
   )
     obstacles.push({ kind: 'unqualified' });
 
-  const slot = spanOf(need);
-  return [
-    ...obstacles,
-    ...engagementsOf(person.id, situation, need.id).filter(({ span }) => overlaps(span, slot)),
-  ];
+  return [...obstacles, ...clashes(person.id, need, situation)];
 }

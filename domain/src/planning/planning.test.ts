@@ -86,6 +86,13 @@ describe('suggestions', () => {
     expect(offered(need(), overrunning)).toEqual(['far']);
   });
 
+  test('hold someone who began early now and over the planned slot, but not in between', () => {
+    const early = situation({ jobs: [job('near', '16:00', 60, { status: 'in_progress' })] });
+    const free = (time) => offered(need({ plannedStart: at(time) }), early).includes('near');
+    expect(['11:00', '13:00', '16:30'].map(free)).toEqual([false, true, false]);
+    expect(judgeBooking('near', need({ durationMin: 480 }), early).warnings).toHaveLength(1);
+  });
+
   test('judge a welding qualification on the day of the job', () => {
     const crew = [
       person('lapsed', 1, { weldsUntil: '2027-01-10' }),

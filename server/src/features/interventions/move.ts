@@ -1,3 +1,5 @@
+import { can } from '@aplomb/domain/access/roles';
+import { problems } from '@aplomb/domain/api/problem';
 import { missingForCompletion } from '@aplomb/domain/interventions/completion';
 import type { Intervention, StatusMove } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
@@ -11,14 +13,26 @@ import { saveJob } from './queries';
 import { recordOf } from './record';
 import type { JobColumns } from './tables';
 import { timeOnSite } from './timeOnSite';
-import { checkVersion } from './update';
+import { checkVersion, updateJob } from './update';
+
+/** A repeat changes nothing, unless it brings another date: that is planning. */
+async function repeatMove(
+  acting: Acting,
+  job: Intervention,
+  { status, plannedStart, version }: StatusMove,
+): Promise<Intervention> {
+  const takesDate = status === 'scheduled' || status === 'postponed';
+  if (!takesDate || !plannedStart || plannedStart === job.plannedStart) return job;
+  if (!can(acting.user, 'plan')) throw problems.forbidden();
+  return updateJob(acting, { id: job.id, plannedStart, version });
+}
 
 export async function moveJob(
   acting: Acting,
   { id, ...move }: StatusMove & { id: string },
 ): Promise<Intervention> {
   const before = await holdOwnJob(acting, id);
-  if (before.status === move.status) return before;
+  if (before.status === move.status) return repeatMove(acting, before, move);
   checkVersion(before, move.version);
   if (move.at) await admitWork(acting, before, deviceTime(acting, move.at));
   return applyMove(acting, before, move);

@@ -1,6 +1,8 @@
+import { addMinutes } from '@aplomb/domain/time/calendar';
 import { expect, test } from 'vitest';
 import { arrive, moveTo, workJob } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
+import { handsetOf } from '../../../../test/support/handset';
 import { serverForSuite } from '../../../../test/support/suite';
 
 const server = await serverForSuite();
@@ -37,6 +39,40 @@ test('postponing needs a reason, and a new date schedules the job again', async 
   expect((await planner.patch(`/interventions/${job.id}`, { plannedStart: tomorrow })).status).toBe(
     'scheduled',
   );
+});
+
+test('a date sent with the status that the job already has is taken, from the office alone', async () => {
+  const job = await firm.book(technician);
+  await moveTo(technician, job, 'postponed', { postponeReason: 'Nobody home' });
+  const dated = { status: 'postponed', plannedStart: tomorrow };
+  expect((await attempt(technician, job, dated)).status).toBe(403);
+  expect((await attempt(planner, job, dated)).body).toMatchObject({
+    status: 'scheduled',
+    plannedStart: tomorrow,
+  });
+});
+
+test('a job stays en route when its hour changes, but not when it goes to a later day', async () => {
+  const job = await moveTo(technician, await firm.book(technician), 'en_route');
+  const movedBy = (minutes) =>
+    planner.patch(`/interventions/${job.id}`, {
+      plannedStart: addMinutes(server.clock.now(), minutes),
+    });
+  expect(await movedBy(-10)).toMatchObject({ status: 'en_route', enRouteAt: job.enRouteAt });
+  expect(await movedBy(48 * 60)).toMatchObject({ status: 'scheduled', enRouteAt: null });
+});
+
+test('an offline arrival stands after the office gave the job away and undid it', async () => {
+  const job = await moveTo(technician, await firm.book(technician), 'en_route');
+  const phone = handsetOf(technician);
+  await phone.record(job, { type: 'move', status: 'in_progress' });
+  for (const { id } of [await firm.hire(), technician])
+    await planner.patch(`/interventions/${job.id}`, { technicianId: id });
+  await phone.sync();
+  expect(await planner.get(`/interventions/${job.id}`)).toMatchObject({
+    status: 'in_progress',
+    enRouteAt: job.enRouteAt,
+  });
 });
 
 test('only the office cancels, and only an admin reopens', async () => {

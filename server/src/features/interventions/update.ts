@@ -2,7 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { problems } from '@aplomb/domain/api/problem';
 import type { Intervention, InterventionChanges } from '@aplomb/domain/interventions/intervention';
 import { jobProblems } from '@aplomb/domain/interventions/problems';
-import { isClosed, statusAfterPlanning } from '@aplomb/domain/interventions/status';
+import {
+  isClosed,
+  mustBeSeenAgain,
+  statusAfterPlanning,
+} from '@aplomb/domain/interventions/status';
 import type { Diff } from '../../db/tables';
 import type { Tenant } from '../../db/tenant';
 import { withTradeChanges } from '../trades/jobDefaults';
@@ -45,16 +49,15 @@ export async function editJob(
   const fields = (Object.keys(changes) as Field[]).filter(
     (field) => !isDeepStrictEqual(before[field], wanted[field]),
   );
-  const status = statusAfterPlanning(before, wanted);
+  const status = statusAfterPlanning(before, wanted, tenant.now, tenant.company.timeZone);
   if (claimedStatus && claimedStatus !== status && claimedStatus !== before.status)
     throw jobProblems.statusNotEditable();
   if (fields.length === 0) return { job: before, diff: {} };
 
-  const rebooked = fields.includes('technicianId') || fields.includes('plannedStart');
   const job = await saveJob(tenant, id, {
     ...changes,
     status,
-    seenAt: rebooked ? null : before.seenAt,
+    seenAt: mustBeSeenAgain(before, wanted) ? null : before.seenAt,
     enRouteAt: status === before.status ? before.enRouteAt : null,
   });
 

@@ -1,5 +1,6 @@
 import type { Page, Paging } from '@aplomb/domain/api/paging';
 import { found } from '@aplomb/domain/api/problem';
+import { awaitsArrival } from '@aplomb/domain/interventions/status';
 import type { AbsenceWithJobs } from '@aplomb/domain/planning/endpoints';
 import type { Absence, NewAbsence } from '@aplomb/domain/planning/plan';
 import type { User } from '@aplomb/domain/team/user';
@@ -12,7 +13,7 @@ export async function withJobs(tenant: Tenant, absence: Absence): Promise<Absenc
   const jobs = await jobsWithin(tenant, absence, absence.userId);
   return {
     ...absence,
-    jobsToMove: jobs.filter(({ status }) => status === 'scheduled' || status === 'en_route'),
+    jobsToMove: jobs.filter(({ status }) => awaitsArrival(status)),
   };
 }
 

@@ -112,6 +112,21 @@ test('an emergency is pushed at high priority, and chased after a minute unless 
   expect(await messages(seen, 1)).toEqual(['push assignment_emergency']);
 });
 
+test('a seen job must be seen again once it is an emergency, or at another site', async () => {
+  const { site } = await firm.addCustomer();
+  const seenAfter = async (changes) => {
+    const { job } = await announced();
+    await ines.post(`/interventions/${job.id}/seen`);
+    return edit(job, changes);
+  };
+  expect((await seenAfter({ title: 'Dripping tap' })).seenAt).not.toBeNull();
+  expect((await seenAfter({ siteId: site.id })).seenAt).toBeNull();
+
+  const raised = await seenAfter({ priority: 'emergency' });
+  await server.settle();
+  expect(await messages(raised, 1)).toContain('sms assignment_unseen');
+});
+
 test('without consent the customer gets emails, and a reminder the day before', async () => {
   const { site } = await firm.addCustomer({ consentSms: false });
   const { before, since } = await announced({ siteId: site.id });
