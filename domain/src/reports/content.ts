@@ -2,7 +2,8 @@ import { outcomeNames, priorityNames } from '../interventions/names';
 import type { JobRecord } from '../interventions/record';
 import type { Language } from '../text/localized';
 import { partiesOf, type ReportFact, timesOf } from './facts';
-import { alertsOf, checklistsOf, type ReportAlert, type ReportChecklist } from './findings';
+import { alertsOf, type ReportAlert } from './alerts';
+import { checklistsOf, type ReportChecklist } from './findings';
 import { type Badge, type Telling, voiceFor } from './voice';
 import type { ReportWords } from './words';
 import {

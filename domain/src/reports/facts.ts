@@ -24,7 +24,9 @@ export function partiesOf(
   country: string,
 ): ReportFact[] {
   const { customer, site } = job;
-  const [, street = site.address, town] = /^(.+?),?\s+(\d{4,5}\s\D+)$/s.exec(site.address) ?? [];
+  const address = site.address.replace(/,?\s*\n\s*/g, ', ');
+  const [, street = address, town] =
+    /^(.+?),?\s+(\d{4,5}\s\D+(?:cedex \d+)?)$/i.exec(address) ?? [];
   const showsMeter = job.checklists.some((checklist) => checklist.showsMeterNumber);
   const equipment = job.equipment
     .filter((piece) => piece.linked)

@@ -3,26 +3,12 @@ import {
   type InstrumentChoice,
   isOverdue,
   type JobChecklist,
-  type Severity,
 } from '../checklists/checklist';
-import {
-  describeLimits,
-  describeValue,
-  resultNames,
-  severityNames,
-  standingNames,
-} from '../checklists/names';
+import { describeLimits, describeValue, resultNames, standingNames } from '../checklists/names';
 import { isVerdict, type Standing, standingOf } from '../checklists/outcome';
 import type { JobRecord } from '../interventions/record';
 import { dotted } from '../text/dotted';
 import { answerKey, type Badge, type Voice } from './voice';
-import { attentionTitle } from './words';
-
-export interface ReportAlert {
-  title: string;
-  tone: 'red' | 'alarm';
-  points: { label: string; text: string }[];
-}
 
 export interface ReportChecklist {
   title: string;
@@ -36,46 +22,6 @@ export interface ReportChecklist {
     result: Badge | null;
   }[];
   notes: string[];
-}
-
-/** Dangers first, then this visit's other faults and those still open from earlier ones. */
-export function alertsOf(
-  job: JobRecord,
-  { language, words, formats, lateMark }: Voice,
-): ReportAlert[] {
-  const urgency = (severity: Severity | null): string =>
-    severity && severity !== 'danger' ? severityNames[severity][language] : '';
-  const failed = job.checklists
-    .flatMap(({ referenceCode, items }) =>
-      items.map((item) => ({
-        ...item,
-        late: lateMark(item.answeredAt, answerKey(referenceCode, item.code)),
-      })),
-    )
-    .filter(({ result }) => result === 'nok');
-  const earlier = job.defects.filter(({ interventionId }) => interventionId !== job.id);
-  const faults = [
-    ...failed.map((item) => ({ ...item, detail: describeValue(item, language) })),
-    ...earlier.map((defect) => ({
-      ...defect,
-      late: '',
-      detail: `${words.openSince} ${formats.date(defect.openedAt)}`,
-    })),
-  ];
-  const points = (dangerous: boolean): ReportAlert['points'] =>
-    faults
-      .filter(({ severity }) => (severity === 'danger') === dangerous)
-      .map(({ labels, detail, severity, comment, late }) => ({
-        label: dotted(`${words.failedCheck} ${labels[language]}`, detail, urgency(severity), late),
-        text: comment,
-      }));
-
-  const others = points(false);
-  const alerts: ReportAlert[] = [
-    { title: words.danger, tone: 'alarm', points: points(true) },
-    { title: attentionTitle(others.length)[language], tone: 'red', points: others },
-  ];
-  return alerts.filter((alert) => alert.points.length > 0);
 }
 
 function resultOf(item: ChecklistItem, { language, words }: Voice): Badge | null {

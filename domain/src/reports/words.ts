@@ -19,7 +19,7 @@ const words = {
   onSite: both('On site', 'Sur place'),
   labour: both('Labour', 'Main-d’œuvre'),
   danger: both('Danger', 'Danger'),
-  failedCheck: both('Failed check:', 'Contrôle non conforme :'),
+  failedCheck: both('Failed check:', 'Contrôle non conforme :'),
   openSince: both('open since', 'en attente depuis le'),
   asked: both('What was asked', 'Votre demande'),
   done: both('What was done', 'Travaux réalisés'),

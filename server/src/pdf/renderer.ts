@@ -33,7 +33,7 @@ export interface WorkerOrder extends Pick<Printout, 'template' | 'pictures'> {
 }
 
 const IDLE_MS = 10 * 60_000;
-const PREVIEW_DPI = 144;
+const PREVIEW_WIDTH_PX = 1240;
 const A4_SHAPE = 297 / 210;
 
 function orderFor({ data, issuedAt, ...printout }: Printout): WorkerOrder {
@@ -48,8 +48,12 @@ function orderFor({ data, issuedAt, ...printout }: Printout): WorkerOrder {
 
 /** Typst draws all the pages as one tall picture. */
 async function cutPages(svg: string): Promise<Buffer[]> {
-  const strip = sharp(Buffer.from(svg), { density: PREVIEW_DPI });
-  const { width, height: fullHeight } = await strip.metadata();
+  const { data, info } = await sharp(Buffer.from(svg))
+    .resize(PREVIEW_WIDTH_PX)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height: fullHeight, channels } = info;
+  const strip = sharp(data, { raw: { width, height: fullHeight, channels } });
   const pageCount = Math.round(fullHeight / (width * A4_SHAPE));
   const height = Math.floor(fullHeight / pageCount);
   return Promise.all(

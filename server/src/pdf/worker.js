@@ -14,9 +14,10 @@ const compiler = NodeCompiler.create({ workspace, fontArgs: [{ fontPaths }] });
  * its pictures until it is collected.
  * @template Output
  * @param {Order} order
+ * @param {'pdf' | 'svg'} format
  * @param {(source: import('@myriaddreamin/typst-ts-node-compiler').CompileDocArgs) => Output} write
  */
-function typeset({ template, json, pictures }, write) {
+function typeset({ template, json, pictures }, format, write) {
   try {
     // Typst remembers the last content of every path, so pictures reuse the same few, by rank.
     Object.values(pictures).forEach(({ buffer, byteOffset, byteLength }, rank) => {
@@ -25,7 +26,7 @@ function typeset({ template, json, pictures }, write) {
         Buffer.from(buffer, byteOffset, byteLength),
       );
     });
-    const inputs = { data: json, pictures: JSON.stringify(Object.keys(pictures)) };
+    const inputs = { format, data: json, pictures: JSON.stringify(Object.keys(pictures)) };
     return write({ mainFilePath: join(workspace, `${template}.typ`), inputs });
   } catch (cause) {
     // Typst gives its reason as the error's code, which does not cross threads.
@@ -41,10 +42,10 @@ function typeset({ template, json, pictures }, write) {
 /** @param {Order} order */
 export function pdf(order) {
   const options = { pdfStandard: 'a-2a', creationTimestamp: order.issuedAtSec };
-  return typeset(order, (source) => compiler.pdf(source, options));
+  return typeset(order, 'pdf', (source) => compiler.pdf(source, options));
 }
 
 /** @param {Order} order */
 export function svg(order) {
-  return typeset(order, (source) => compiler.plainSvg(source));
+  return typeset(order, 'svg', (source) => compiler.plainSvg(source));
 }

@@ -37,3 +37,12 @@ test('every entry passes the rules that an admin’s edit must pass', () => {
   for (const [kind, schema] of Object.entries(schemas))
     for (const entry of builtIn[kind]) expect(() => validate(schema, entry)).not.toThrow();
 });
+
+test('a reading that says what to do in danger has a limit that raises it', () => {
+  const advising = builtIn.checklists
+    .flatMap(({ items }) => items)
+    .filter(({ kind, dangerAdvice }) => kind === 'reading' && dangerAdvice);
+  expect(Object.fromEntries(advising.map(({ unit, limits }) => [unit, limits.dangerFrom]))).toEqual(
+    { ppm: 50, 'L/h': 6 },
+  );
+});

@@ -87,7 +87,7 @@ export const gas = defineTrade('gas', {
             'Flow with appliances off',
             'Débit, appareils à l’arrêt',
             'L/h',
-            { max: 0 },
+            { max: 0, dangerFrom: 6 },
           ),
           dangerAdvice,
         },

@@ -3,6 +3,7 @@ create index on audit_values (company_id, customer_id) where customer_id is not 
 create index on audit_values (company_id, intervention_id) where intervention_id is not null;
 create index on equipment (company_id, customer_id);
 create index on files (company_id, customer_id) where customer_id is not null;
+create index on files (company_id) where audience = 'admins';
 create index on inbox_items (company_id, intervention_id);
 create index on interventions (company_id, report_pdf_key) where report_pdf_key is not null;
 create index on location_fixes (company_id, intervention_id);

@@ -8,6 +8,8 @@ import { readCompany } from '../company/queries';
 import { readCustomer } from '../customers/queries';
 import { composeEmail, type Letter } from '../notifications/emailLayout';
 import { queueMessage } from '../notifications/queue';
+import { readCatalogue } from '../trades/catalogue';
+import { titleIn } from '../trades/jobDefaults';
 import { customerMessageIsOn } from './switches';
 
 interface Wording {
@@ -100,7 +102,7 @@ export async function sendVisitMessage(
     });
   } else if (customer.email) {
     const details: Letter['facts'] = [
-      [both('Work', 'Intervention'), job.title],
+      [both('Work', 'Intervention'), titleIn(await readCatalogue(tenant), job, language)],
       [both('Address', 'Adresse'), job.siteAddress],
       [both('Reference', 'Référence'), job.number],
     ];

@@ -28,13 +28,11 @@ async function bookOrDraft(
   draft: NewIntervention & { dueBy: string },
   { technicianId, time }: PlanColumns,
 ): Promise<Intervention> {
-  if (!technicianId || !time) return createJob(tenant, draft);
+  const plannedStart = time && atTime(draft.dueBy, time, tenant.company.timeZone);
+  if (!technicianId || !plannedStart || plannedStart < tenant.now) return createJob(tenant, draft);
+  const booking = { technicianId, plannedStart };
   await sql`savepoint booking`.execute(tenant.db);
   try {
-    const booking = {
-      technicianId,
-      plannedStart: atTime(draft.dueBy, time, tenant.company.timeZone),
-    };
     return await checkBooking(tenant, await createJob(tenant, { ...draft, ...booking }), booking);
   } catch (error) {
     if (!(error instanceof Problem)) throw error;

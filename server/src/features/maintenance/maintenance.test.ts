@@ -66,6 +66,17 @@ test('Mondays at 15:00 stay at 15:00 across a clock change, until their technici
   ]);
 });
 
+test('today’s visit is not booked at an hour already past', async () => {
+  const { hire, plan, jobsOn } = await firmOn('2027-03-01');
+  await plan({
+    unit: 'years',
+    startsOn: '2027-03-01',
+    technicianId: (await hire()).id,
+    time: '07:30',
+  });
+  expect(await jobsOn('2027-03-01')).toMatchObject([{ status: 'draft', dueBy: '2027-03-01' }]);
+});
+
 test('a paused plan makes nothing, and a faulty one is refused', async () => {
   const { admin, plan, jobsOn } = await firmOn('2027-01-07');
   const yearly = { unit: 'years', startsOn: '2027-06-01' };

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { auditAct } from '../../db/audit';
 import { anyOf } from '../../db/expressions';
 import type { Tenant } from '../../db/tenant';
-import { discardFiles } from '../files/discard';
+import { discardLooseCertificates } from '../registers/certificates';
 import { readUser } from '../team/queries';
 
 const formerMember = both('Former team member', 'Ancien membre de l’équipe');
@@ -40,12 +40,9 @@ async function deleteOwnRows(tenant: Tenant, { id, name, email, phone }: User): 
   const qualifications = await db
     .deleteFrom('welderQualifications')
     .where('userId', '=', id)
-    .returning(['id', 'certificateKey'])
+    .returning('id')
     .execute();
-  await discardFiles(
-    tenant,
-    sql`id = any(${qualifications.map(({ certificateKey }) => certificateKey)})`,
-  );
+  await discardLooseCertificates(tenant);
   return [...messages, ...absences, ...qualifications].map((row) => row.id);
 }
 

@@ -8,6 +8,7 @@ import {
   addPhoto,
   addReport,
   arrive,
+  drawPhoto,
   moveTo,
   sign,
   workJob,
@@ -220,6 +221,32 @@ test('someone who has left can be anonymised, and their jobs stay', async () => 
   expect(JSON.stringify(await admin.get(`/interventions/${job.id}/timeline`))).toContain(
     'Former team member',
   );
+});
+
+test('no certificate outlives its replacement, its removal or its holder’s anonymisation', async () => {
+  const { id: userId } = await hire();
+  const keys = await Promise.all([1, 2, 3].map(async () => admin.upload(await drawPhoto(40, 30))));
+  const qualify = (certificateKey) =>
+    admin.post('/welder-qualifications', {
+      userId,
+      process: 'Brazing',
+      standard: 'ISO 13585',
+      validUntil: '2030-01-01',
+      certificateKey,
+    });
+  const stored = async () => {
+    await server.settle(1);
+    return keys.filter((key) => storedFiles().some((file) => file.includes(key)));
+  };
+  await admin.delete(`/welder-qualifications/${(await qualify(keys[0])).id}`);
+  await admin.patch(`/welder-qualifications/${(await qualify(keys[1])).id}`, {
+    certificateKey: keys[2],
+  });
+  expect(await stored()).toEqual([keys[2]]);
+
+  await admin.patch(`/users/${userId}`, { active: false });
+  await admin.post(`/users/${userId}/anonymise`);
+  expect(await stored()).toEqual([]);
 });
 
 test('the company’s export pages through every table, holds no secret and is audited', async () => {

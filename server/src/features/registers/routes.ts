@@ -3,21 +3,12 @@ import {
   qualificationEndpoints,
   vehicleEndpoints,
 } from '@aplomb/domain/registers/endpoints';
-import type { Acting } from '../../db/tenant';
 import { type Route, route } from '../../http/route';
 import type { Feature } from '../feature';
-import { attachFile } from '../files/access';
+import { discardLooseCertificates, takeCertificate } from './certificates';
 import { dueEntries, warnOfExpiries } from './due';
 import { instrumentRoutes } from './instruments';
 import { listQualifications, listVehicles, readEntry } from './queries';
-
-async function takeCertificate(
-  acting: Acting,
-  { certificateKey }: { certificateKey?: string | null },
-): Promise<void> {
-  if (certificateKey)
-    await attachFile(acting, certificateKey, ['pdf', 'image'], { audience: 'admins' });
-}
 
 const qualificationRoutes: Route[] = [
   route(qualificationEndpoints.list, listQualifications),
@@ -40,11 +31,13 @@ const qualificationRoutes: Route[] = [
       .set(changes)
       .where('id', '=', changes.id)
       .execute();
+    await discardLooseCertificates(acting);
     return readEntry(acting, listQualifications, changes);
   }),
   route(qualificationEndpoints.remove, async (acting, { id }) => {
     await readEntry(acting, listQualifications, { id });
     await acting.db.deleteFrom('welderQualifications').where('id', '=', id).execute();
+    await discardLooseCertificates(acting);
     return {};
   }),
 ];

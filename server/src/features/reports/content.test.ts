@@ -11,7 +11,7 @@ import {
   sign,
 } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
-import { linkTo, reportEmails, reportOf } from '../../../../test/support/reports';
+import { linkTo, reportEmails, reportOf, visit } from '../../../../test/support/reports';
 import { serverForSuite } from '../../../../test/support/suite';
 import { inCompany } from '../../db/tenant';
 
@@ -247,7 +247,7 @@ test('a title from the catalogue, and a fault in the email, are in the customer�
   const { site, email } = await firm.addCustomer({ language: 'fr' });
   let jobId;
   const details = { siteId: site.id, type: 'gas', title: '', jobTypes: ['gas_pipework'] };
-  const { text } = await reported(details, async ({ id }) => {
+  const { text, links } = await reported(details, async ({ id }) => {
     jobId = id;
     for (const { referenceCode, items } of (await technician.get(`/interventions/${id}`))
       .checklists) {
@@ -262,13 +262,38 @@ test('a title from the catalogue, and a fault in the email, are in the customer�
   });
   expect(text).toContain('Travaux de tuyauterie gaz');
   expect(text).not.toContain('Gas pipework');
+  expect((await visit(linkTo({ links }, 'review'))).html).toContain('Travaux de tuyauterie gaz');
   expect((await firm.admin.post(`/interventions/${jobId}/invoice`)).title).toBe(
     'Travaux de tuyauterie gaz',
   );
   await server.settle();
-  expect(reportEmails(server, email)[0].text).toMatch(
-    /• Coupé\. \(.*Pression en sortie · 30\smbar/,
+  expect(reportEmails(server, email)[0].text).toMatch(/• Coupé\.\n.*Pression en sortie · 30\smbar/);
+});
+
+test('a fault found again is one point, open since the first visit', async () => {
+  const { site } = await firm.addCustomer(
+    {},
+    { address: 'Bâtiment C\n14 rue Haute\n75011 Paris Cedex 11' },
   );
+  const finding =
+    (comment, at) =>
+    ({ id }) =>
+      technician.put(`/interventions/${id}/checklists/REAL0622`, {
+        at,
+        items: [{ code: 'bonding', result: 'nok', comment }],
+      });
+  const details = { siteId: site.id, type: 'gas' };
+  for (const [comment, year] of [
+    ['No clamp', 2024],
+    ['No clamp', 2025],
+    ['Wire cut', 2026],
+  ])
+    await finding(comment, `${year}-03-01T10:00Z`)(await firm.book(technician, details));
+  const { text } = await reported(details, finding('No clamp'));
+  expect(text).toMatch(
+    /2 points need your attention No clamp [^·]+· open since 1 Mar 2024 Wire cut [^·]+· open since 1 Mar 2026/,
+  );
+  expect(text).toContain('Bâtiment C, 14 rue Haute 75011 Paris Cedex 11');
 });
 
 test('the letterhead dresses later reports, and its preview saves nothing', async () => {
@@ -285,7 +310,10 @@ test('the letterhead dresses later reports, and its preview saves nothing', asyn
     await admin.post('/letterhead/preview', changes),
   ];
   expect(plain.pages).toEqual([expect.stringMatching(/^data:image\/png/)]);
-  expect(dressed.pages).not.toEqual(plain.pages);
+  const insideLogo = { left: 150, top: 95, width: 1, height: 1 };
+  const page = sharp(Buffer.from(dressed.pages[0].split(',')[1], 'base64'));
+  const [red, , blue] = await page.extract(insideLogo).raw().toBuffer();
+  expect([red < 140, blue > 220], 'the sky of the logo').toEqual([true, true]);
   expect((await admin.get('/letterhead')).logoKey).toBeNull();
 
   expect(

@@ -37,20 +37,13 @@ const phrases = {
 function letterFor({ snapshot, version }: StoredReport, carried: 'attached' | 'linked'): Letter {
   const { firm, words, parties, alerts, badges } = snapshot;
   const where = parties.filter(({ label }) => label === words.site || label === words.technician);
-  const warnings = alerts.map(({ title, points }) =>
-    [title, ...points.map(({ text, label }) => `• ${text} (${label})`)].join('\n'),
-  );
   return {
     senderName: firm.name,
     replyTo: firm.email,
     accent: firm.accent,
     subject: dotted(`${words.report} ${snapshot.number}`, version > 1 && `version ${version}`),
-    paragraphs: [
-      phrases.greeting,
-      phrases[carried],
-      ...(version > 1 ? [phrases.replaces] : []),
-      ...warnings,
-    ],
+    paragraphs: [phrases.greeting, phrases[carried], ...(version > 1 ? [phrases.replaces] : [])],
+    warnings: alerts,
     facts: [
       [phrases.job, snapshot.title],
       [phrases.date, snapshot.date],

@@ -14,13 +14,16 @@ const shapes = {
     '<path d="M8 80C40 0 50 100 76 44s30 46 60 10 60 14 96-12" fill="none" stroke="#1E1951" stroke-width="3"/>',
 };
 
-function draw(shape: string): Promise<Buffer> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 240 100">${shape}</svg>`;
-  return sharp(Buffer.from(svg)).resize(480).png().toBuffer();
+function draw(shape: string, width: number): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} 100">${shape}</svg>`;
+  return sharp(Buffer.from(svg))
+    .resize(2 * width)
+    .png()
+    .toBuffer();
 }
 
 export async function specimenPictures(): Promise<Printout['pictures']> {
-  return { photo: await draw(shapes.photo), signature: await draw(shapes.signature) };
+  return { photo: await draw(shapes.photo, 240), signature: await draw(shapes.signature, 500) };
 }
 
 /** What the settings' preview prints: a short report that has every optional section. */

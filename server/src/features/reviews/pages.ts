@@ -8,6 +8,8 @@ import type { Services } from '../../services/services';
 import { readCustomer } from '../customers/queries';
 import { readJob } from '../interventions/queries';
 import { answerLink, type DrawPage } from '../letterhead/linkedPage';
+import { readCatalogue } from '../trades/catalogue';
+import { titleIn } from '../trades/jobDefaults';
 import { submitReview } from './submit';
 import { type Attempt, closedReview, reviewForm, thanks } from './views';
 
@@ -31,7 +33,8 @@ function reviewPage(typed?: Attempt): DrawPage {
     const language = customer.language ?? tenant.company.language;
     if (asked.submittedAt) return closedReview(language, 'submitted');
     if (link.expired) return closedReview(language, 'expired');
-    if (!typed) return reviewForm(language, timeZone, job);
+    const shown = { ...job, title: titleIn(await readCatalogue(tenant), job, language) };
+    if (!typed) return reviewForm(language, timeZone, shown);
 
     try {
       const review = validate(newReview, typed);
@@ -40,7 +43,7 @@ function reviewPage(typed?: Attempt): DrawPage {
     } catch (error) {
       const errors = error instanceof Problem && error.in(language).fields;
       if (!errors) throw error;
-      return reviewForm(language, timeZone, job, { ...typed, errors });
+      return reviewForm(language, timeZone, shown, { ...typed, errors });
     }
   };
 }

@@ -19,6 +19,8 @@
 #let picture(name, width: 0pt, height: 0pt, alt: none, anchor: "xMidYMid") = {
   let size = "width='" + str(width.pt()) + "' height='" + str(height.pt()) + "'"
   let file = "picture-" + str(picture-names.position(known => known == name))
+  // A preview is one drawing, in which a link would lead nowhere.
+  if sys.inputs.format == "svg" { return image(file, width: width, height: height, fit: "contain") }
   let linked = "<image href='" + file + "' " + size + " preserveAspectRatio='" + anchor + "'/>"
   let drawing = "<svg xmlns='http://www.w3.org/2000/svg' " + size + ">" + linked + "</svg>"
   image(bytes(drawing), format: "svg", width: width, height: height, alt: alt)
