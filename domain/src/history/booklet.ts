@@ -1,5 +1,4 @@
 import { outcomeNames, statusNames } from '../interventions/names';
-import { describeQuantity } from '../materials/material';
 import type { ReportFact } from '../reports/facts';
 import type { Badge } from '../reports/voice';
 import { dotted } from '../text/dotted';
@@ -7,7 +6,7 @@ import { both, type Language, type Localized } from '../text/localized';
 import { dayOf } from '../time/calendar';
 import { formatsFor } from '../time/formats';
 import type { Selection } from './selection';
-import type { SiteVisit } from './visit';
+import { partsUsed, type SiteVisit } from './visit';
 
 export interface BookletSubject {
   customer: string;
@@ -71,7 +70,7 @@ function badgesOf(
 
 function entryOf(visit: SiteVisit, { subject, trades, language, zone }: Setting): Entry {
   const { shortDay, duration } = formatsFor(language, zone);
-  const { number, title, report, listedAt, onSiteMin, photos, materials } = visit;
+  const { number, title, report, listedAt, onSiteMin, photos } = visit;
   const ends = [
     photos.find(({ kind }) => kind === 'before'),
     photos.findLast(({ kind }) => kind === 'after'),
@@ -88,9 +87,7 @@ function entryOf(visit: SiteVisit, { subject, trades, language, zone }: Setting)
       onSiteMin !== null && duration(onSiteMin),
       !subject.site && visit.siteAddress,
     ),
-    parts: dotted(
-      ...materials.map((line) => `${line.names[language]} (${describeQuantity(line, language)})`),
-    ),
+    parts: partsUsed(visit, language),
     badges: badgesOf(visit, language),
     photos: ends.flatMap((photo) =>
       photo ? [{ fileKey: photo.fileKey, caption: words[photo.kind][language] }] : [],

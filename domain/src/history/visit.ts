@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { out } from '../api/fields';
 import { question } from '../checklists/template';
 import { photo } from '../interventions/captures';
-import { material } from '../materials/material';
+import { describeQuantity, material } from '../materials/material';
+import { dotted } from '../text/dotted';
+import type { Language } from '../text/localized';
 import { listedJob } from './selection';
 
 /** A job as a site's history tells it. */
@@ -28,6 +30,12 @@ export const visit = listedJob
     hasOpenDefect: z.boolean(),
   });
 export type SiteVisit = z.infer<typeof visit>;
+
+export function partsUsed({ materials }: SiteVisit, language: Language): string {
+  return dotted(
+    ...materials.map((line) => `${line.names[language]} (${describeQuantity(line, language)})`),
+  );
+}
 
 /** One measure of a piece of equipment, visit after visit. It is worded as at the latest. */
 export const readingSeries = question.pick({ code: true, labels: true, limits: true }).extend({

@@ -14,7 +14,7 @@ export interface Suggestion {
   /** Null when the site or the person has no position. */
   distanceKm: number | null;
   /** The time of the fix that the distance is measured from. Null means the home base. */
-  seenAt: string | null;
+  fixAt: string | null;
   /** The normal job that an emergency would interrupt. */
   busyWith: PlannedJob | null;
   freeUntil: string | null;
@@ -72,7 +72,7 @@ export function suggestTechnicians(
     offered.push({
       person,
       distanceKm: origin && site && distanceKm(origin, site),
-      seenAt: fix?.at ?? null,
+      fixAt: fix?.at ?? null,
       busyWith: obstacles.find((obstacle) => obstacle.kind === 'booked')?.job ?? null,
       freeUntil: laterStarts.sort()[0] ?? null,
       outsideHours: !isWithinHours(person.workingHours, slot, situation.zone),

@@ -5,6 +5,11 @@ import type { JobTypeEntry, TradeEntry } from './trade';
 const USUAL_DURATION_MIN = 60;
 const MAX_TITLE_LENGTH = 120;
 
+export interface Work {
+  trade: Pick<TradeEntry, 'names' | 'skills'>;
+  jobTypes: Pick<JobTypeEntry, 'names' | 'skills' | 'durationMin'>[];
+}
+
 interface JobDefaults {
   title: string;
   requiredSkills: string[];
@@ -13,8 +18,8 @@ interface JobDefaults {
 
 /** What job types add up to. With none, the job is an hour of its trade's first skill. */
 export function combineJobTypes(
-  trade: Pick<TradeEntry, 'names' | 'skills'>,
-  jobTypes: Pick<JobTypeEntry, 'names' | 'skills' | 'durationMin'>[],
+  trade: Work['trade'],
+  jobTypes: Work['jobTypes'],
   language: Language,
 ): JobDefaults {
   const bare = {
@@ -37,7 +42,7 @@ export function combineJobTypes(
   };
 }
 
-export function isUsualTitle(title: string, trade: TradeEntry, jobTypes: JobTypeEntry[]): boolean {
+function isUsualTitle(title: string, { trade, jobTypes }: Work): boolean {
   return languages.some((language) => combineJobTypes(trade, jobTypes, language).title === title);
 }
 
@@ -48,7 +53,25 @@ export function translatedTitle(
   jobTypes: JobTypeEntry[],
   language: Language,
 ): string {
-  return isUsualTitle(title, trade, jobTypes)
+  return isUsualTitle(title, { trade, jobTypes })
     ? combineJobTypes(trade, jobTypes, language).title
     : title;
+}
+
+/** Other work brings its own title, skills and duration. A typed title and added skills stay. */
+export function afterChangeOfWork(
+  job: Omit<JobDefaults, 'durationMin'>,
+  former: Work | undefined,
+  next: Work | undefined,
+  language: Language,
+): Omit<JobDefaults, 'durationMin'> & Partial<JobDefaults> {
+  const was = former && combineJobTypes(former.trade, former.jobTypes, language);
+  const usual = next && combineJobTypes(next.trade, next.jobTypes, language);
+  const typedTitle = former && isUsualTitle(job.title, former) ? '' : job.title;
+  const addedSkills = job.requiredSkills.filter((skill) => !was?.requiredSkills.includes(skill));
+  return {
+    ...usual,
+    title: typedTitle || (usual?.title ?? ''),
+    requiredSkills: [...new Set([...(usual?.requiredSkills ?? []), ...addedSkills])],
+  };
 }

@@ -1,5 +1,4 @@
-import type { SiteVisit } from '@aplomb/domain/history/visit';
-import { describeQuantity } from '@aplomb/domain/materials/material';
+import { partsUsed, type SiteVisit } from '@aplomb/domain/history/visit';
 import { dotted } from '@aplomb/domain/text/dotted';
 import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -21,11 +20,9 @@ import { JobStanding } from './JobRow';
 export function VisitEntry({ visit, terms }: { visit: SiteVisit; terms: string[] }): ReactNode {
   const { t } = useTranslation('history');
   const router = useRouter();
-  const { date, duration, say, language } = useFormats();
+  const { date, duration, language } = useFormats();
   const { id, type, title, report, technicianName, onSiteMin, hasOpenDefect } = visit;
-  const parts = visit.materials.map(
-    (line) => `${say(line.names)} (${describeQuantity(line, language)})`,
-  );
+  const parts = partsUsed(visit, language);
   return (
     <Row gap={12} align="stretch">
       <Column gap={4} align="center">
@@ -53,9 +50,9 @@ export function VisitEntry({ visit, terms }: { visit: SiteVisit; terms: string[]
             <Highlighted text={report} terms={terms} />
           </Text>
         )}
-        {parts.length > 0 && (
+        {parts !== '' && (
           <Text variant="secondary">
-            <Highlighted text={dotted(...parts)} terms={terms} />
+            <Highlighted text={parts} terms={terms} />
           </Text>
         )}
         {(hasOpenDefect || visit.outcome !== 'resolved') && (

@@ -1,4 +1,5 @@
 import type { Notification } from '@aplomb/domain/notifications/notification';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { useRouter } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Mail from 'lucide-react-native/icons/mail';
@@ -39,9 +40,11 @@ export function MessageRow({
     <ListRow
       title={message.summary}
       leading={<IconDisc {...discs[channel]} size={36} />}
-      detail={[t(channel), log.recipientOf(message), dateTime(message.sentAt ?? message.createdAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={dotted(
+        t(channel),
+        log.recipientOf(message),
+        dateTime(message.sentAt ?? message.createdAt),
+      )}
       badge={<Pill tone={statusTones[status]} label={t(status)} />}
       onPress={
         interventionId && !failed ? () => router.push(`/history/${interventionId}`) : undefined

@@ -35,9 +35,9 @@ export function SuggestionList({
     const sameDay = freeUntil && dayOf(freeUntil, zone) === dayOf(need.plannedStart, zone);
     return sameDay ? t('freeUntil', { time: time(freeUntil) }) : t('free');
   };
-  const origin = ({ distanceKm, seenAt }: Suggestion): string => {
+  const origin = ({ distanceKm, fixAt }: Suggestion): string => {
     if (distanceKm === null) return t('noDistance');
-    return seenAt ? t('fromFix', { time: time(seenAt) }) : t('fromHome');
+    return fixAt ? t('fromFix', { time: time(fixAt) }) : t('fromHome');
   };
   const reason = (why: Obstacle): string => {
     if (why.kind === 'unskilled')

@@ -7,6 +7,7 @@ import {
   type Intervention,
   newIntervention,
   type Priority,
+  type SavedIntervention,
 } from '@aplomb/domain/interventions/intervention';
 import { nextQuarterHour } from '@aplomb/domain/planning/freeSlots';
 import { useEffect, useState } from 'react';
@@ -18,7 +19,7 @@ import { useSession } from '@/context/session';
 import { useSettled } from '@/context/useSettled';
 import { newId } from '@/device/ids';
 import { type Advice, type Remedy, useAdvice } from '../planning/useAdvice';
-import { rebook } from '../planning/useJobMoves';
+import { type Move, rebook } from '../planning/useJobMoves';
 import type { Choice } from '../planning/useSelectedJob';
 import { type EntryForm, useEntryForm } from '../shared/useEntryForm';
 import {
@@ -44,6 +45,22 @@ export interface JobEditing {
   choose(choice: Choice): void;
   startSoon(): void;
   setPriority(priority: Priority): void;
+}
+
+/** Moves the jobs that an emergency landed on, and gives the warnings that then hold. */
+async function makeRoom(
+  { warnings }: SavedIntervention,
+  displaced: Move[],
+): Promise<SavedIntervention['warnings']> {
+  if (displaced.length === 0) return warnings;
+  try {
+    const moved = await rebook(displaced);
+    const lasting = warnings.filter(({ code }) => code !== 'overlap');
+    return [...lasting, ...moved.flatMap((job) => job.warnings)];
+  } catch (error) {
+    toastFailure(error);
+    return warnings;
+  }
 }
 
 /** Edits the seed if it has an id, and otherwise makes a new job from it. */
@@ -91,15 +108,13 @@ export function useJobEditor(seed: JobSeed, onSaved: (job: Intervention) => void
   const advice = useAdvice(need, pointAt(place?.lat, place?.lng));
 
   async function save(entry: JobEntry): Promise<void> {
-    const displaced = entry.technicianId
-      ? advice.data?.movesFor(entry.technicianId, remedy)
-      : undefined;
+    const { technicianId } = entry;
+    const displaced = technicianId && advice.data ? advice.data.movesFor(technicianId, remedy) : [];
     const details = { ...entry, ...(await placeOf(entry, setValue)), id: opened.id };
     const job = seed.id
       ? await change(interventionEndpoints.update, { ...details, version: opened.version })
       : await change(interventionEndpoints.create, { ...details, followsId: opened.followsId });
-    const warnings = displaced?.length ? [] : job.warnings.map(({ detail }) => detail);
-    if (displaced?.length) await rebook(displaced).catch(toastFailure);
+    const warnings = (await makeRoom(job, displaced)).map(({ detail }) => detail);
     toast([t('saved', job), ...warnings].join(' '), {
       kind: warnings.length > 0 ? 'warning' : 'success',
     });

@@ -15,14 +15,14 @@ async function judge(tenant: Tenant, job: Intervention): Promise<Verdict> {
 
 const bookingFields = ['technicianId', 'plannedStart', 'durationMin'];
 
-/** Judges a job as it was just saved. A refusal rolls it back, if the request touched the booking. */
+/** Judges a job as it was just saved. A refusal rolls it back, if the booking was changed. */
 export async function checkBooking(
   tenant: Tenant,
   job: Intervention,
-  request: object,
+  changed: object,
 ): Promise<SavedIntervention> {
   const { refusal, warnings } = await judge(tenant, job);
-  if (refusal && bookingFields.some((field) => field in request)) throw refusal;
+  if (refusal && bookingFields.some((field) => field in changed)) throw refusal;
   return {
     ...job,
     warnings: warnings.map(({ code, text }) => ({ code, detail: text[tenant.language] })),

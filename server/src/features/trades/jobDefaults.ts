@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Intervention, NewIntervention } from '@aplomb/domain/interventions/intervention';
 import type { Language } from '@aplomb/domain/text/localized';
-import { combineJobTypes, isUsualTitle, translatedTitle } from '@aplomb/domain/trades/combine';
+import { afterChangeOfWork, combineJobTypes, translatedTitle } from '@aplomb/domain/trades/combine';
 import { known, tradeProblems } from '@aplomb/domain/trades/problems';
 import type { JobTypeEntry, TradeEntry } from '@aplomb/domain/trades/trade';
 import type { Tenant } from '../../db/tenant';
@@ -42,7 +42,7 @@ export function changesTrades({ fields }: { fields: string[] }): boolean {
   return fields.includes('type') || fields.includes('jobTypes');
 }
 
-/** Other work brings its skills, duration and title, unless the edit sets them or the title was typed. */
+/** Fills in what a change of work brings, where the edit does not set it. */
 export async function withTradeChanges(
   tenant: Tenant,
   job: Intervention,
@@ -57,14 +57,13 @@ export async function withTradeChanges(
   if (jobTypes.some(({ code, archived }) => archived && !job.jobTypes.includes(code)))
     throw tradeProblems.outOfUse('jobTypes');
 
-  const { title, ...usual } = combineJobTypes(trade, jobTypes, tenant.company.language);
   const former = entriesOf(catalogue, job);
+  const usual = afterChangeOfWork(job, former, { trade, jobTypes }, tenant.company.language);
   return {
     ...usual,
     ...changes,
     jobTypes: jobTypes.map(({ code }) => code),
-    title:
-      changes.title || (isUsualTitle(job.title, former.trade, former.jobTypes) ? title : job.title),
+    title: changes.title || usual.title,
   };
 }
 

@@ -69,6 +69,18 @@ test('a job type added later brings its skills and time, and an archived one can
   await expect(admin.patch(usual, { jobTypes: ['gutter'] })).rejects.toThrow('out_of_use');
 });
 
+test('a skill added by hand outlasts a change of work, and the former work’s does not', async () => {
+  const job = await firm.book(null, {
+    jobTypes: ['water_heater'],
+    requiredSkills: ['plumbing', 'welding'],
+  });
+  const other = { type: 'electrical', jobTypes: ['appliance_wiring'] };
+  expect((await admin.patch(`/interventions/${job.id}`, other)).requiredSkills).toEqual([
+    'electrical',
+    'welding',
+  ]);
+});
+
 test('an unknown trade or job type is refused, on a new job or an edit', async () => {
   await expect(firm.book(null, { type: 'alchemy' })).rejects.toThrow('422');
   const job = await firm.book(null);

@@ -1,4 +1,4 @@
-import { combineJobTypes } from '@aplomb/domain/trades/combine';
+import { afterChangeOfWork, type Work } from '@aplomb/domain/trades/combine';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -27,27 +27,19 @@ export function WorkField({ form, values }: JobEditing): ReactNode {
   const trades = useTrades();
   const { error, onChange: setType } = useField({ form, name: 'type' });
 
-  const defaultsOf = (type: string, codes: string[]) => {
+  const workOf = (type: string, codes: string[]): Work | undefined => {
     const trade = trades.trade(type);
-    return (
-      trade &&
-      combineJobTypes(
-        trade,
-        codes.flatMap((code) => trades.jobType(code) ?? []),
-        language,
-      )
-    );
+    return trade && { trade, jobTypes: codes.flatMap((code) => trades.jobType(code) ?? []) };
   };
   const setWork = (codes: string[], bareTrade = ''): void => {
     const type = trades.jobType(codes[0] ?? '')?.trade ?? bareTrade;
-    const defaults = defaultsOf(type, codes);
-    const ownTitle =
-      values.title && values.title !== defaultsOf(values.type, values.jobTypes)?.title;
+    const former = workOf(values.type, values.jobTypes);
+    const job = afterChangeOfWork(values, former, workOf(type, codes), language);
     setType(type);
     form.setValue('jobTypes', codes);
-    form.setValue('requiredSkills', defaults?.requiredSkills ?? []);
-    if (defaults) form.setValue('durationMin', String(defaults.durationMin));
-    if (!ownTitle) form.setValue('title', defaults?.title ?? '');
+    form.setValue('title', job.title);
+    form.setValue('requiredSkills', job.requiredSkills);
+    if (job.durationMin) form.setValue('durationMin', String(job.durationMin));
   };
   const pick = (value: string): void => {
     const [trade, jobType] = value.split('/');
