@@ -1,7 +1,9 @@
 import { REVIEW_DAYS, reviewState } from '@aplomb/domain/reviews/review';
 import { addMinutes, minutesBetween } from '@aplomb/domain/time/calendar';
-import { issueToken } from '../../db/publicKeys';
+import { issueToken, revokeKeys } from '../../db/publicKeys';
 import type { Tenant } from '../../db/tenant';
+import type { EventListener } from '../interventions/events';
+import { signal } from '../live/signal';
 import { reviewAskedFor } from './queries';
 
 export interface ReviewLink {
@@ -42,3 +44,16 @@ export async function issueReviewLink(
     openUntil: asked.openUntil,
   };
 }
+
+/** A review and its links were the former customer's. The timeline keeps what they said. */
+export const withdrawOnNewCustomer: EventListener = async (tenant, job, event) => {
+  if (event.type !== 'changed' || !event.facts.fields.includes('customerId')) return;
+  const review = await tenant.db
+    .deleteFrom('reviews')
+    .where('interventionId', '=', job.id)
+    .returning('id')
+    .executeTakeFirst();
+  if (!review) return;
+  await revokeKeys(tenant, 'review', review.id);
+  await signal(tenant, 'reviews', { office: true });
+};

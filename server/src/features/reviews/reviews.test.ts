@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { workJob } from '../../../../test/support/fieldWork';
+import { moveTo, workJob } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
 import { linkTo, reportOf, visit } from '../../../../test/support/reports';
 import { serverForSuite } from '../../../../test/support/suite';
@@ -35,6 +35,30 @@ test('opening the link does not use it up, and of several submissions one counts
   expect((await admin.send('POST', `/interventions/${job.id}/review-link`)).body.code).toBe(
     'review_closed',
   );
+});
+
+test('a job given to another customer closes the first one’s link, and the second can review', async () => {
+  const other = await createFirm(server);
+  const theo = await other.hire();
+  const job = await workJob(theo, await other.book(theo));
+  const latestLink = async () => {
+    await server.settle();
+    return linkTo(await reportOf(other.admin, job), 'review');
+  };
+  const first = await latestLink();
+  await visit(first, { rating: '1', comment: 'Nobody came here.' });
+
+  await moveTo(other.admin, job, 'in_progress');
+  const { site } = await other.addCustomer({ name: 'Cabinet Aubry' });
+  await other.admin.patch(`/interventions/${job.id}`, { siteId: site.id });
+  await moveTo(other.admin, job, 'completed');
+  expect((await visit(first)).status).toBe(404);
+  await visit(await latestLink(), { rating: '5' });
+  expect((await other.admin.get('/reviews')).items).toMatchObject([
+    { customerName: 'Cabinet Aubry', rating: 5 },
+  ]);
+  const { items } = await other.admin.get(`/interventions/${job.id}/timeline`);
+  expect(items.map(({ note }) => note)).toContain('Nobody came here.');
 });
 
 test('the page is in the customer’s language and the firm’s colour', async () => {

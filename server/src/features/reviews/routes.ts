@@ -3,7 +3,7 @@ import { reviewProblems } from '@aplomb/domain/reviews/problems';
 import { route, slowRoute } from '../../http/route';
 import type { Feature } from '../feature';
 import { holdJob } from '../interventions/queries';
-import { issueReviewLink } from './links';
+import { issueReviewLink, withdrawOnNewCustomer } from './links';
 import { reviewPages } from './pages';
 import { listReviews, readJobReview, summariseReviews } from './queries';
 
@@ -22,4 +22,5 @@ export const reviews: Feature = {
     ),
   ],
   pages: reviewPages,
+  listeners: [withdrawOnNewCustomer],
 };
