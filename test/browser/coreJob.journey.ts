@@ -96,7 +96,7 @@ test('the core job: invite, book by suggestion, complete on a phone, and the cus
   await fill(office, 'Name', 'Hélène Lefèvre');
   await fill(office, 'Email', 'helene@courriel.example');
   await fill(office, 'Address', '12 avenue de Belfort, 93140 Bondy');
-  await button(office, /^93140 Bondy/).click();
+  await button(office, /Bondy/).click();
   await button(office, /^Type of work/).click();
   await button(office, 'Leak repair Plumbing').click();
   await office.getByRole('radio', { name: 'Emergency' }).click();
