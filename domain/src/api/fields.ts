@@ -27,10 +27,13 @@ export const email = z.string().trim().toLowerCase().max(254).check(z.email());
 /** A yes or no that may also arrive as text, in a query. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
 
+const VISIBLE = /[^\s\p{Cf}]/u;
+
 export function text(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((value) => (VISIBLE.test(value) ? value : ''))
     .max(maxLength)
     .refine(
       (value) => !/[\0\p{Surrogate}]/u.test(value),

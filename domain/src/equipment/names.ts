@@ -1,3 +1,4 @@
+import { dotted } from '../text/dotted';
 import { both, type Language, type Localized } from '../text/localized';
 import type { Equipment } from './equipment';
 
@@ -28,5 +29,5 @@ export function equipmentName(
   { kind, make, model }: Pick<Equipment, 'kind' | 'make' | 'model'>,
   language: Language,
 ): string {
-  return [equipmentKindName(kind, language), `${make} ${model}`.trim()].filter(Boolean).join(' · ');
+  return dotted(equipmentKindName(kind, language), `${make} ${model}`.trim());
 }

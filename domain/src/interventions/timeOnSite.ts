@@ -1,4 +1,5 @@
-import { earlier, later, minutesBetween, overlaps, type Span } from '../time/calendar';
+import { Interval } from 'luxon';
+import { later, type Span } from '../time/calendar';
 import type { Status } from './intervention';
 
 /** The periods in progress, from a job's status changes in order. An open one runs until `now`. */
@@ -8,13 +9,11 @@ export function periodsWorked(changes: { to: Status; at: string }[], now: string
   );
 }
 
+const toInterval = ({ start, end }: Span): Interval =>
+  Interval.fromDateTimes(new Date(start), new Date(end));
+
 export function minutesOnSite(periods: Span[], breaks: Span[]): number {
-  let minutes = 0;
-  for (const period of periods) {
-    minutes += minutesBetween(period.start, period.end);
-    for (const pause of breaks.filter((span) => overlaps(span, period))) {
-      minutes -= minutesBetween(later(pause.start, period.start), earlier(pause.end, period.end));
-    }
-  }
-  return Math.max(0, Math.round(minutes));
+  const pauses = Interval.merge(breaks.map(toInterval));
+  const worked = periods.flatMap((period) => toInterval(period).difference(...pauses));
+  return Math.round(worked.reduce((minutes, part) => minutes + part.length('minutes'), 0));
 }

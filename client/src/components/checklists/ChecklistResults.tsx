@@ -2,6 +2,7 @@ import type { ChecklistItem, ItemAnswer } from '@aplomb/domain/checklists/checkl
 import { checklistTitle, describeValue, resultNames } from '@aplomb/domain/checklists/names';
 import { isVerdict } from '@aplomb/domain/checklists/outcome';
 import type { JobRecord } from '@aplomb/domain/interventions/record';
+import { dotted } from '@aplomb/domain/text/dotted';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -34,13 +35,11 @@ function ResultRow({ item, children }: PropsWithChildren<{ item: ChecklistItem }
   const { say, language } = useFormats();
   const value = describeValue(item, language);
   const inWords = (answer: ItemAnswer): string =>
-    [
+    dotted(
       answer.result && say(resultNames[answer.result]),
       describeValue({ ...item, ...answer }, language),
       answer.comment,
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   return (
     <Column gap={6} style={styles.row}>
       <Row>
@@ -119,9 +118,7 @@ export function ChecklistResults({ job, showPhoto }: ResultsProps): ReactNode {
             detail={t('calibratedUntil', { date: date(instrument.nextCalibration) })}
           />
         )}
-        <Text variant="small">
-          {[t('version', { version }), say(notice)].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="small">{dotted(t('version', { version }), say(notice))}</Text>
       </Section>
     );
   });

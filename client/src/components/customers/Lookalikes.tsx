@@ -1,5 +1,6 @@
 import type { Customer } from '@aplomb/domain/customers/customer';
 import { customerEndpoints } from '@aplomb/domain/customers/endpoints';
+import { dotted } from '@aplomb/domain/text/dotted';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function Lookalikes({ exceptId, action, onPick, ...typed }: LookalikesPro
       key={other.id}
       icon={Users}
       title={t('lookalike', { name: other.name })}
-      text={[t(`shares_${other.shares}`), other.siteAddress].filter(Boolean).join(' · ')}
+      text={dotted(t(`shares_${other.shares}`), other.siteAddress)}
     >
       <Button look="white" label={action ?? t('useExisting')} onPress={() => onPick(other)} />
     </Notice>

@@ -1,6 +1,7 @@
 import { pointAt } from '@aplomb/domain/addresses/place';
 import { siteEndpoints } from '@aplomb/domain/customers/endpoints';
 import type { Site } from '@aplomb/domain/customers/site';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { useRouter } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
@@ -36,9 +37,7 @@ export function SiteDetail({ site }: { site: Site }): ReactNode {
   const close = (): void => setSheet(undefined);
   const { id, customerId, address, contactName, gasMeterNumber } = site;
   const pin = pointAt(site.lat, site.lng);
-  const contact = [contactName, site.contactPhone && formatPhone(site.contactPhone)]
-    .filter(Boolean)
-    .join(' · ');
+  const contact = dotted(contactName, site.contactPhone && formatPhone(site.contactPhone));
 
   const remove = async (): Promise<void> => {
     const question = {

@@ -1,4 +1,5 @@
 import { type Defect, type DefectClosing, defectClosing } from '@aplomb/domain/equipment/defect';
+import { dotted } from '@aplomb/domain/text/dotted';
 import Check from 'lucide-react-native/icons/check';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -86,7 +87,7 @@ export function DefectRow({
           </Text>
           {closedAt && (
             <Text variant="secondary" weight="semibold" color="success">
-              {[t('closedOn', { date: date(closedAt) }), closingNote].filter(Boolean).join(' · ')}
+              {dotted(t('closedOn', { date: date(closedAt) }), closingNote)}
             </Text>
           )}
         </Column>

@@ -1,5 +1,6 @@
 import type { Equipment } from '@aplomb/domain/equipment/equipment';
 import { equipmentName } from '@aplomb/domain/equipment/names';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { dayOf } from '@aplomb/domain/time/calendar';
 import Cog from 'lucide-react-native/icons/cog';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -34,7 +35,7 @@ export function EquipmentRow({
       <Column grow>
         <ListRow
           title={equipmentName(piece, language)}
-          detail={facts.filter(Boolean).join(' · ')}
+          detail={dotted(...facts)}
           onPress={onPress}
           leading={
             <IconDisc

@@ -1,5 +1,6 @@
 import { maintenanceEndpoints } from '@aplomb/domain/maintenance/endpoints';
 import { HORIZON_DAYS, type MaintenancePlan } from '@aplomb/domain/maintenance/plan';
+import { dotted } from '@aplomb/domain/text/dotted';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -62,7 +63,7 @@ function PlanRow({
       {!wide && (
         <>
           <Text variant="secondary" color="body">
-            {[interval, booking].filter(Boolean).join(' · ')}
+            {dotted(interval, booking)}
           </Text>
           <Row style={styles.below}>{next}</Row>
         </>

@@ -1,3 +1,4 @@
+import { dotted } from '@aplomb/domain/text/dotted';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -33,7 +34,7 @@ export function MaterialsPanel({ job, editable }: PanelProps): ReactNode {
   const options = parts.map(({ code, names, trade, unit }) => ({
     value: code,
     label: say(names),
-    detail: [trade && tradeName(trade), t(`unit_${unit}`)].filter(Boolean).join(' · '),
+    detail: dotted(trade && tradeName(trade), t(`unit_${unit}`)),
   }));
   return (
     <>

@@ -4,6 +4,7 @@ import {
   qualificationEndpoints,
   vehicleEndpoints,
 } from '@aplomb/domain/registers/endpoints';
+import { dotted } from '@aplomb/domain/text/dotted';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -101,7 +102,7 @@ export function Vehicles({ tabs }: { tabs: ReactNode }): ReactNode {
       remove={vehicleEndpoints.remove}
       titleOf={({ plate }) => plate}
       detailOf={({ userName, nextInspection }) =>
-        [userName, t('until', { date: date(nextInspection) })].filter(Boolean).join(' · ')
+        dotted(userName, t('until', { date: date(nextInspection) }))
       }
     >
       {({ model, userName, nextInspection, mileage }) => (

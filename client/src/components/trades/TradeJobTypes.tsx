@@ -1,3 +1,4 @@
+import { dotted } from '@aplomb/domain/text/dotted';
 import type { JobType, Trade } from '@aplomb/domain/trades/trade';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,13 +21,11 @@ export function TradeJobTypes({ trade }: { trade: Trade }): ReactNode {
   const { skillName } = useTrades();
   const [editing, setEditing] = useState<{ jobType?: JobType } | null>(null);
   const detailOf = ({ skills, checklistRequired, repeat }: JobType): string =>
-    [
+    dotted(
       skills.map(skillName).join(', '),
       checklistRequired && t('checklistRequired'),
       repeat && t(`maintenance:${repeat.unit}`, { count: repeat.every }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   return (
     <Section
       flush

@@ -3,6 +3,7 @@ import {
   type AuditFilters,
   listAuditEvents,
 } from '@aplomb/domain/audit/endpoints';
+import { dotted } from '@aplomb/domain/text/dotted';
 import Lock from 'lucide-react-native/icons/lock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -36,7 +37,7 @@ export function AuditLog(): ReactNode {
 
   const row = (event: AuditEvent): ReactElement => (
     <ListRow
-      title={[words.headline(event), event.subject].filter(Boolean).join(' · ')}
+      title={dotted(words.headline(event), event.subject)}
       detail={`${words.author(event)} · ${dateTime(event.at)}`}
       selected={event === chosen}
       leading={<ActionDisc action={event.action} />}

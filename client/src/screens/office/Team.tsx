@@ -1,5 +1,6 @@
 import { type Invited, teamEndpoints } from '@aplomb/domain/team/endpoints';
 import type { User } from '@aplomb/domain/team/user';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { useRouter } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -40,9 +41,7 @@ export function Team(): ReactNode {
         title={member.name}
         selected={desk && member === selected}
         trailing={<MemberState member={member} />}
-        detail={[t(`shell:${member.role}`), member.skills.map(skillName).join(', ')]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={dotted(t(`shell:${member.role}`), member.skills.map(skillName).join(', '))}
         leading={<Avatar name={member.name} fill={member.active ? colors.navy : colors.muted} />}
         onPress={() =>
           desk ? setAddress({ member: member.id }) : router.push(`/team/${member.id}`)

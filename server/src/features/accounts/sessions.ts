@@ -2,6 +2,7 @@ import type { Session, SignInStep } from '@aplomb/domain/access/endpoints';
 import type { Device } from '@aplomb/domain/access/profile';
 import type { Page } from '@aplomb/domain/api/paging';
 import { found } from '@aplomb/domain/api/problem';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { addMinutes } from '@aplomb/domain/time/calendar';
 import Bowser from 'bowser';
 import { auditAct } from '../../db/audit';
@@ -85,9 +86,7 @@ export async function listDevices({ transact, sessionId }: Visit): Promise<Page<
   return wholeList(
     sessions.map(({ id, createdAt, userAgent }) => {
       const { browser, os } = Bowser.parse(userAgent || '?');
-      const name = userAgent.startsWith('Mozilla')
-        ? [browser.name, os.name].filter(Boolean).join(' · ')
-        : null;
+      const name = userAgent.startsWith('Mozilla') ? dotted(browser.name, os.name) : null;
       return { id, createdAt, browser: name, current: id === sessionId };
     }),
   );

@@ -1,6 +1,7 @@
 import type { ChecklistItem, ItemAnswer } from '@aplomb/domain/checklists/checklist';
 import { describeValue } from '@aplomb/domain/checklists/names';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { both, inEachLanguage } from '@aplomb/domain/text/localized';
 import type { Acting } from '../../db/tenant';
 import type { Visited } from '../captures/admission';
@@ -33,14 +34,12 @@ export async function alertOnDanger(
     template: 'danger',
     title: both(`Danger at ${customerName}`, `Danger chez ${customerName}`),
     body: inEachLanguage((language) =>
-      [
+      dotted(
         item.labels[language],
         describeValue({ ...item, ...danger }, language),
         siteAddress,
         acting.user.name,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
     ),
     priority: 'high',
     link: `/history/${job.id}`,

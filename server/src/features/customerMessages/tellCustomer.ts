@@ -35,7 +35,10 @@ export const tellCustomer: Task<{ id: string }> = {
       const sameCustomer = before.toldId === after.toldId || before.siteId === after.siteId;
       if (sameCustomer && before.plannedStart === after.plannedStart) return;
 
-      if (before.toldId && before.plannedStart && !sameCustomer) {
+      const zone = tenant.company.timeZone;
+      const awaited = (at: string): boolean =>
+        !job.arrivedAt && dayOf(at, zone) >= dayOf(tenant.now, zone);
+      if (before.toldId && before.plannedStart && !sameCustomer && awaited(before.plannedStart)) {
         const willReturn = waitsToBePlanned(job.status);
         // Merging customers moves a site to another record of the same person.
         const customerId = before.siteId === job.siteId ? job.customerId : before.toldId;
@@ -52,7 +55,6 @@ export const tellCustomer: Task<{ id: string }> = {
         plannedStart,
       });
 
-      const zone = tenant.company.timeZone;
       const runAt = atTime(addDays(dayOf(plannedStart, zone), -1), REMINDER_TIME, zone);
       if (runAt > tenant.now) await enqueue(tenant, remindCustomer, { id }, { runAt, key: id });
     }),

@@ -3,6 +3,7 @@ import { problems } from '@aplomb/domain/api/problem';
 import type { equipmentEndpoints } from '@aplomb/domain/equipment/endpoints';
 import type { Equipment } from '@aplomb/domain/equipment/equipment';
 import { equipmentName } from '@aplomb/domain/equipment/names';
+import { dotted } from '@aplomb/domain/text/dotted';
 import { checkMayReplace } from '@aplomb/domain/trades/author';
 import type { Acting } from '../../db/tenant';
 import { holdJobForCapture } from '../captures/admission';
@@ -11,7 +12,7 @@ import { createEquipment, readEquipment, updateEquipment } from './equipment';
 import { linkEquipment } from './links';
 
 function noteOn({ company }: Acting, piece: Equipment): string {
-  return [equipmentName(piece, company.language), piece.serial].filter(Boolean).join(' · ');
+  return dotted(equipmentName(piece, company.language), piece.serial);
 }
 
 export async function saveEquipmentOnJob(

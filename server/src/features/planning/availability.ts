@@ -2,19 +2,31 @@ import type { Page, Paging } from '@aplomb/domain/api/paging';
 import { found } from '@aplomb/domain/api/problem';
 import { awaitsArrival } from '@aplomb/domain/interventions/status';
 import type { AbsenceWithJobs } from '@aplomb/domain/planning/endpoints';
-import type { Absence, NewAbsence } from '@aplomb/domain/planning/plan';
+import {
+  type Absence,
+  type NewAbsence,
+  type PlannedJob,
+  spanOf,
+} from '@aplomb/domain/planning/plan';
 import type { User } from '@aplomb/domain/team/user';
+import { overlaps } from '@aplomb/domain/time/calendar';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
 import { signal } from '../live/signal';
-import { jobsWithin } from './queries';
+import { jobsDuring } from './queries';
+
+function among(jobs: PlannedJob[], absence: Absence): AbsenceWithJobs {
+  const jobsToMove = jobs.filter(
+    (job) =>
+      job.technicianId === absence.userId &&
+      awaitsArrival(job.status) &&
+      overlaps(spanOf(job), absence),
+  );
+  return { ...absence, jobsToMove };
+}
 
 export async function withJobs(tenant: Tenant, absence: Absence): Promise<AbsenceWithJobs> {
-  const jobs = await jobsWithin(tenant, absence, absence.userId);
-  return {
-    ...absence,
-    jobsToMove: jobs.filter(({ status }) => awaitsArrival(status)),
-  };
+  return among(await jobsDuring(tenant, [absence]), absence);
 }
 
 export async function listAbsences(
@@ -27,9 +39,8 @@ export async function listAbsences(
     .where('end', '>', tenant.now)
     .where((eb) => eb.and(filters));
   const page = await readPage(coming, { limit, cursor }, ['start', 'id']);
-  const items = [];
-  for (const absence of page.items) items.push(await withJobs(tenant, absence));
-  return { ...page, items };
+  const jobs = await jobsDuring(tenant, page.items);
+  return { ...page, items: page.items.map((absence) => among(jobs, absence)) };
 }
 
 export async function addAbsence(tenant: Tenant, input: NewAbsence): Promise<AbsenceWithJobs> {

@@ -65,6 +65,28 @@ test('a handover tells both technicians, and a cancellation tells everyone', asy
   ]);
 });
 
+test('whoever loses a job is not told of the customer that it goes to', async () => {
+  const { job } = await announced();
+  const { site } = await firm.addCustomer({ name: 'Cabinet Aubry' }, { address: '93140 Bondy' });
+  await edit(job, { technicianId: malik.id, siteId: site.id, title: 'Aubry’s cellar' });
+  await server.settle(1);
+  const [lost, gained] = server.sent.pushes.slice(-2).map(({ title, body }) => `${title} ${body}`);
+  expect(lost).toMatch(/^Job withdrawn.*Fournil des Lilas/);
+  expect(lost).not.toMatch(/Aubry|Bondy/);
+  expect(gained).toContain('Cabinet Aubry');
+});
+
+test('a customer hears of no cancellation once the visit has begun, or its day has passed', async () => {
+  const [begun, past] = [await announced(), await announced({ plannedStart: at('09:00', -3) })];
+  for (const status of ['en_route', 'in_progress']) await moveTo(ines, begun.job, status);
+  for (const { job, since } of [begun, past]) {
+    await moveTo(admin, job, 'cancelled');
+    const sent = await since();
+    expect(sent).toContain('push assignment_cancelled');
+    expect(sent).not.toContain('sms visit_cancelled');
+  }
+});
+
 test('the office hears of a postponement from the field, and not of its own', async () => {
   const [atDoor, atDesk] = [await announced(), await announced()];
   await moveTo(ines, atDoor.job, 'postponed', { postponeReason: 'Nobody home' });

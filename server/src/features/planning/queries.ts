@@ -1,7 +1,7 @@
 import type { Page, Paging } from '@aplomb/domain/api/paging';
 import { MAX_DURATION_MIN } from '@aplomb/domain/interventions/intervention';
 import type { WaitingJob } from '@aplomb/domain/planning/endpoints';
-import type { CrewMember, PlannedJob, Situation } from '@aplomb/domain/planning/plan';
+import type { Absence, CrewMember, PlannedJob, Situation } from '@aplomb/domain/planning/plan';
 import { addMinutes, type Span } from '@aplomb/domain/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
@@ -16,14 +16,8 @@ export function plannedWithin({ start, end }: Span): RawBuilder<boolean> {
     and planned_start + duration_min * interval '1 minute' > ${start})`;
 }
 
-export async function jobsWithin(
-  { db }: Tenant,
-  span: Span,
-  technicianId?: string,
-): Promise<PlannedJob[]> {
-  const whose = technicianId ? sql`technician_id = ${technicianId}` : sql`true`;
+async function plannedJobs({ db }: Tenant, condition: RawBuilder<unknown>): Promise<PlannedJob[]> {
   // A week is thousands of rows, and one JSON value parses several times faster than they do.
-  // Work in progress always comes along: it holds its technician, whatever its planned time.
   const { rows } = await sql<{ jobs: PlannedJob[] | null }>`
     select json_agg(job) as jobs from (
       select id, title, type, priority, status, version, seen_at is not null as seen,
@@ -31,10 +25,27 @@ export async function jobsWithin(
         to_char(planned_start, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedStart",
         (select name from customers where id = customer_id) as "customerName"
       from interventions
-      where ${whose} and (${plannedWithin(span)} or status = 'in_progress')
+      where ${condition}
       order by planned_start, id
     ) as job`.execute(db);
   return rows[0]?.jobs ?? [];
+}
+
+/** Work in progress always comes along: it holds its technician, whatever its planned time. */
+export function jobsWithin(
+  tenant: Tenant,
+  span: Span,
+  technicianId?: string,
+): Promise<PlannedJob[]> {
+  const whose = technicianId ? sql`technician_id = ${technicianId}` : sql`true`;
+  return plannedJobs(tenant, sql`${whose} and (${plannedWithin(span)} or status = 'in_progress')`);
+}
+
+export function jobsDuring(tenant: Tenant, absences: Absence[]): Promise<PlannedJob[]> {
+  const each = absences.map(
+    (away) => sql`technician_id = ${away.userId} and ${plannedWithin(away)}`,
+  );
+  return plannedJobs(tenant, sql.join([sql`false`, ...each], sql` or `));
 }
 
 function readCrew({ db }: Tenant, userId?: string): Promise<CrewMember[]> {

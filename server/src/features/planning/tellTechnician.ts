@@ -5,6 +5,7 @@ import { addMinutes } from '@aplomb/domain/time/calendar';
 import { formatsFor } from '@aplomb/domain/time/formats';
 import type { Tenant } from '../../db/tenant';
 import { enqueue, type Task } from '../../queue/task';
+import { readCustomer, readSite } from '../customers/queries';
 import type { EventListener } from '../interventions/events';
 import { readJob } from '../interventions/queries';
 import { type Notice, notifyStaff } from '../notifications/staff';
@@ -40,6 +41,18 @@ function noticeOf(
   };
 }
 
+/** Whoever loses a job hears of the site that they knew, not of one that it has moved to. */
+async function asLastKnown(
+  tenant: Tenant,
+  job: Intervention,
+  siteId: string | null,
+): Promise<Intervention> {
+  if (!siteId || siteId === job.siteId) return job;
+  const { address, customerId } = await readSite(tenant, siteId);
+  const { name } = await readCustomer(tenant, customerId);
+  return { ...job, title: job.number, customerName: name, siteAddress: address };
+}
+
 export const tellTechnician: Task<{ id: string; byUserId?: string }> = {
   name: 'tell_technician',
   run: ({ transact }, { id, byUserId }) =>
@@ -53,7 +66,12 @@ export const tellTechnician: Task<{ id: string; byUserId?: string }> = {
         const template =
           job.status === 'cancelled' ? 'assignment_cancelled' : 'assignment_withdrawn';
         await notifyStaff(tenant, before.toldId, {
-          ...noticeOf(tenant, job, template, before.plannedStart),
+          ...noticeOf(
+            tenant,
+            await asLastKnown(tenant, job, before.siteId),
+            template,
+            before.plannedStart,
+          ),
           link: '/today',
         });
       }

@@ -98,9 +98,9 @@ test('100 photos of any shape are whole, unstretched and on their page', async (
   }
 });
 
-test('a table repeats its heading on every page', async () => {
+function checklistOf(length) {
   const result = { label: 'OK', tone: 'green' };
-  const rows = numbered(80, (rank) => ({
+  const rows = numbered(length, (rank) => ({
     label: `Check ${rank}`,
     value: '',
     limits: '',
@@ -108,12 +108,20 @@ test('a table repeats its heading on every page', async () => {
     late: '',
     result,
   }));
-  const { pages } = await print({
-    checklists: [{ title: 'Boiler service', outcome: result, rows, notes: [] }],
-  });
+  return { checklists: [{ title: 'Boiler service', outcome: result, rows, notes: ['A note.'] }] };
+}
+
+test('a table repeats its heading on every page', async () => {
+  const { pages } = await print(checklistOf(80));
   const spanned = pages.filter(({ text }) => text.includes('Check '));
   expect(spanned.length).toBeGreaterThan(2);
   for (const { text } of spanned) expect(text).toContain('Boiler service');
+});
+
+test('a table’s heading never stands over its note alone', async () => {
+  for (const { pages } of await Promise.all(numbered(45, (length) => print(checklistOf(length)))))
+    for (const { text } of pages)
+      expect(text.includes('Boiler service')).toBe(text.includes('Check '));
 });
 
 test('a section with nothing in it is left out', async () => {

@@ -92,8 +92,9 @@
     stroke: (_, _) => (bottom: divider),
     table.header(whole-row(inset: 0pt, band(pad(x: -indent, titles)))),
     ..rows.flatten(),
-    ..if note != none { (table.footer(repeat: false, whole-row(inset: (bottom: 0pt), small(note))),) },
   )
+  // Outside the table, or its band would repeat over a note that falls on the next page.
+  if note != none { whole += block(above: 7pt, inset: (x: indent), small(note)) }
   context {
     let short = rows.len() <= 8 and measure(whole, width: text-width).height < 80mm
     block(above: gap + 3pt, breakable: not short, sticky: sticky and short, whole)

@@ -1,4 +1,5 @@
 import type { ImportReport } from '@aplomb/domain/customers/import';
+import { dotted } from '@aplomb/domain/text/dotted';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/shared/Avatar';
@@ -15,9 +16,7 @@ export function ImportSample({ sample }: Pick<ImportReport, 'sample'>): ReactNod
     <Section flush title={t('sample')}>
       {sample.map(({ name, phone, email, billingAddress }, index) => (
         <ListRow key={index} title={name} detail={billingAddress} leading={<Avatar name={name} />}>
-          <Text variant="secondary">
-            {[phone && formatPhone(phone), email].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="secondary">{dotted(phone && formatPhone(phone), email)}</Text>
         </ListRow>
       ))}
     </Section>
