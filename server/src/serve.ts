@@ -6,6 +6,9 @@ import { openLiveHub } from './features/live/hub';
 import { startWorker } from './queue/worker';
 import type { Services } from './services/services';
 
+/** Longer than a proxy's usual minute, or it would reuse a connection just as we close it. */
+const KEEP_ALIVE_MS = 65_000;
+
 interface Options {
   /** Answers whatever the API and the public pages do not. */
   webApp: RequestHandler;
@@ -24,7 +27,10 @@ export async function serve(
   { webApp, host, backgroundWork = true }: Options,
 ): Promise<Running> {
   const hub = await openLiveHub(services);
-  const http = createServer(createApp(services, hub).use(webApp));
+  const http = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    createApp(services, hub).use(webApp),
+  );
   await once(http.listen(services.settings.PORT, host), 'listening');
   // Read ahead, so that the first address typed does not wait for it.
   if (backgroundWork) void services.geocoder.search('', { country: '' });

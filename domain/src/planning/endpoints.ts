@@ -39,7 +39,23 @@ export type Rebooking = z.infer<typeof rebooking>;
 const absenceWithJobs = absence.extend({ jobsToMove: z.array(booking) });
 export type AbsenceWithJobs = z.infer<typeof absenceWithJobs>;
 
-const pinnedJob = intervention.extend({ lat: z.number().nullable(), lng: z.number().nullable() });
+const pinnedJob = intervention
+  .pick({
+    id: true,
+    number: true,
+    title: true,
+    type: true,
+    status: true,
+    priority: true,
+    plannedStart: true,
+    durationMin: true,
+    requiredSkills: true,
+    customerName: true,
+    siteAddress: true,
+    technicianId: true,
+    technicianName: true,
+  })
+  .extend({ lat: z.number().nullable(), lng: z.number().nullable() });
 export type PinnedJob = z.infer<typeof pinnedJob>;
 
 const waitingJob = intervention.extend({

@@ -10,7 +10,7 @@ import { placeLabels, pointsOf } from './labels';
 const DRAWN_AT_ZOOM = 12;
 const POINTS_PER_KM = 40;
 const PEOPLE_PER_KM2 = 9000;
-const MAIN_WIDER = 1.9;
+const MAIN_WIDER = 2.1;
 
 function originOf({ land }: BaseMap): Camera {
   const [lng = 0, lat = 0] = land[0] ?? [];
@@ -88,7 +88,7 @@ export function Ground({
   const scale = 2 ** (camera.zoom - DRAWN_AT_ZOOM);
   // Land that is only the bounds' four corners has no coast: what lies beyond is land too.
   const inland = base.land.length === 1 && base.land[0]?.length === 8;
-  const streetWidth = Math.max(0.6, 1.2 * scale ** 0.8) / scale;
+  const streetWidth = Math.max(0.6, 0.95 * scale ** 0.8) / scale;
   return (
     <Svg aria-hidden {...size}>
       <Rect {...size} fill={inland ? mapColors.land : mapColors.sea} />

@@ -1,4 +1,4 @@
-import type { Intervention } from '@aplomb/domain/interventions/intervention';
+import type { PinnedJob } from '@aplomb/domain/planning/endpoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobBand } from '@/components/interventions/JobBand';
@@ -9,7 +9,7 @@ import { Fact } from '@/components/shared/Facts';
 import { Column, Row } from '@/components/shared/Stack';
 import { useFormats } from '@/i18n/useFormats';
 
-export function JobSummary({ job, onOpen }: { job: Intervention; onOpen(): void }): ReactNode {
+export function JobSummary({ job, onOpen }: { job: PinnedJob; onOpen(): void }): ReactNode {
   const { t } = useTranslation(['planning', 'map']);
   const { time, duration } = useFormats();
   return (

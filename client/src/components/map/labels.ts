@@ -21,14 +21,20 @@ export function pointsOf(line: number[], projection: GeoProjection): [number, nu
   );
 }
 
+/** Along the street's longest straight stretch. */
 function streetLabel(
   { name, lines }: BaseMap['streets'][number],
   projection: GeoProjection,
 ): Label[] {
-  const points = pointsOf(lines[0] ?? [], projection);
-  const middle = Math.floor(points.length / 2);
-  const [from, to] = [points[Math.max(0, middle - 2)], points[middle + 1]];
-  if (!from || !to) return [];
+  const stretches = lines.flatMap((line) =>
+    pointsOf(line, projection).map((to, index, points) => {
+      const from = points[index - 1] ?? to;
+      return { from, to, length: Math.hypot(to[0] - from[0], to[1] - from[1]) };
+    }),
+  );
+  const [longest] = stretches.sort((a, b) => b.length - a.length);
+  if (!longest) return [];
+  const { from, to } = longest;
   const angle = (Math.atan((to[1] - from[1]) / (to[0] - from[0])) * 180) / Math.PI || 0;
   return [
     {

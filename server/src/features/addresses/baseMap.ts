@@ -6,6 +6,8 @@ import { loadGazetteer } from './towns';
 const MOST_TOWNS = 400;
 const MOST_STREETS = 8000;
 const MAIN_FROM_HOUSES = 110;
+/** A street shorter than this share of the bounds would be a speck. */
+const SPECK_SHARE = 0.004;
 const STREETS_UNDER_DEGREES = 0.8;
 
 async function streetsWithin(
@@ -15,7 +17,8 @@ async function streetsWithin(
   if (east - west > STREETS_UNDER_DEGREES) return [];
   const { rows } = await pool.query(
     `select name, size >= ${MAIN_FROM_HOUSES} as main, lines from streets
-     where extent && $1::box order by size desc limit ${MOST_STREETS}`,
+     where extent && $1::box and width(extent) + height(extent) > width($1) * ${SPECK_SHARE}
+     order by size desc limit ${MOST_STREETS}`,
     [[west, south, east, north].join()],
   );
   return rows;

@@ -9,7 +9,7 @@ import type { JobColumns } from './tables';
 export type JobQuery<Item = Intervention> = SelectQueryBuilder<Tables, 'interventions', Item>;
 
 // Subqueries rather than joins: they run only for the rows that a page keeps.
-const names = [
+export const jobNames = [
   sql<string>`(select name from customers where id = interventions.customer_id)`.as('customerName'),
   sql<string>`(select address from sites where id = interventions.site_id)`.as('siteAddress'),
   sql<string | null>`(select name from users where id = interventions.technician_id)`.as(
@@ -18,7 +18,7 @@ const names = [
 ] as const;
 
 export function selectJobs(db: Db): JobQuery {
-  return db.selectFrom('interventions').selectAll('interventions').select(names);
+  return db.selectFrom('interventions').selectAll('interventions').select(jobNames);
 }
 
 export async function readJob({ db }: Tenant, id: string): Promise<Intervention> {
@@ -50,6 +50,6 @@ export function saveJob(
     .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
     .where('id', '=', id)
     .returningAll()
-    .returning(names)
+    .returning(jobNames)
     .executeTakeFirstOrThrow();
 }

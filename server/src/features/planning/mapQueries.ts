@@ -2,17 +2,21 @@ import { can } from '@aplomb/domain/access/roles';
 import type { PinnedJob } from '@aplomb/domain/planning/endpoints';
 import type { LocationFix } from '@aplomb/domain/presence/locationFix';
 import { addMinutes, daySpan } from '@aplomb/domain/time/calendar';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Acting, Tenant } from '../../db/tenant';
-import { selectJobs } from '../interventions/queries';
+import { jobNames } from '../interventions/queries';
 import { plannedWithin } from './queries';
 
 const SHOWN_FOR_MIN = 12 * 60;
 
+const ofSite = (column: string): RawBuilder<number | null> =>
+  sql`(select ${sql.ref(column)} from sites where id = site_id)`;
+
 export function pinsOn({ db, user, company }: Acting, day: string): Promise<PinnedJob[]> {
-  const ofSite = (column: string) =>
-    sql<number | null>`(select ${sql.ref(column)} from sites where id = site_id)`;
-  const jobs = selectJobs(db)
+  const jobs = db
+    .selectFrom('interventions')
+    .select(['id', 'number', 'title', 'type', 'status', 'priority', 'plannedStart', 'durationMin'])
+    .select(['technicianId', 'requiredSkills', ...jobNames])
     .select([ofSite('lat').as('lat'), ofSite('lng').as('lng')])
     .where(plannedWithin(daySpan(day, company.timeZone)));
   return (can(user, 'seeAllJobs') ? jobs : jobs.where('technicianId', '=', user.id))
