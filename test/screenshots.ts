@@ -67,7 +67,9 @@ if (values.all) {
     }
   }
 } else {
-  const desks = await shoot('admin', ['/planning', '/history?q=leak'], { width: 1440 });
+  const desks = await shoot('admin', ['/planning', '/history?q=leak&status=completed'], {
+    width: 1440,
+  });
   const phones = await shoot('technician', screens.technician.slice(0, 2), { width: 390 });
   for (const [index, name] of ['planning', 'history'].entries()) {
     await sharp(desks[index])

@@ -14,6 +14,13 @@ import { between, pick } from './chance';
 import { requestFor } from './requests';
 
 const DAYS_AHEAD = 7;
+const neverBookedAhead = [
+  'gas_making_safe',
+  'making_safe',
+  'boarding_up',
+  'break_in',
+  'door_opening',
+];
 
 /** A job that this person could do, at one of the firm's sites. */
 export type JobMaker = (
@@ -29,7 +36,10 @@ export async function jobMaker(tenant: Tenant): Promise<JobMaker> {
     .limit(60)
     .execute();
   const offered = [...catalogue.jobTypes.values()].filter(
-    (jobType) => isOffered(catalogue, jobType) && jobType.durationMin <= 180,
+    (jobType) =>
+      isOffered(catalogue, jobType) &&
+      jobType.durationMin <= 180 &&
+      !neverBookedAhead.includes(jobType.code),
   );
   let turn = Math.floor(between(0, sites.length));
   return ({ skills }) => {
