@@ -37,7 +37,8 @@ create table job_search (
 );
 create index on job_search (company_id, listed_at);
 -- Every search reads the pending list whole, so it is kept short.
-create index on job_search using gin (company_id, words) with (gin_pending_list_limit = 128);
+create index on job_search using gin (index_entries(company_id, words))
+  with (gin_pending_list_limit = 128);
 call isolate('job_search');
 
 create function search_rows() returns setof job_search language sql stable as $$

@@ -11,7 +11,8 @@ create table customer_search (
 );
 create index on customer_search (company_id, sort_name, customer_id);
 create index on customer_search (company_id, name_words) where name_words <> '';
-create index on customer_search using gin (company_id, words) with (gin_pending_list_limit = 128);
+create index on customer_search using gin (index_entries(company_id, words))
+  with (gin_pending_list_limit = 128);
 call isolate('customer_search');
 
 create function name_words(name text) returns text language sql stable parallel safe

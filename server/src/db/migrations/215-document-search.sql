@@ -6,7 +6,8 @@ create table document_search (
   primary key (company_id, document_id),
   foreign key (company_id, document_id) references documents on delete cascade
 );
-create index on document_search using gin (company_id, words) with (gin_pending_list_limit = 128);
+create index on document_search using gin (index_entries(company_id, words))
+  with (gin_pending_list_limit = 128);
 call isolate('document_search');
 
 create function document_search_rows() returns setof document_search language sql stable as $$
