@@ -1,18 +1,9 @@
 import { expect, test } from 'vitest';
 import { createFirm } from '../support/firm';
+import { follow } from '../support/live';
 import { serverForSuite } from '../support/suite';
 
 const server = await serverForSuite({ backgroundWork: true });
-
-async function follow(person) {
-  const response = await fetch(`${server.url}/api/live`, {
-    headers: { authorization: `Bearer ${person.token}` },
-  });
-  const heard = { text: '' };
-  const sink = new WritableStream({ write: (chunk) => void (heard.text += Buffer.from(chunk)) });
-  response.body.pipeTo(sink).catch(() => undefined);
-  return heard;
-}
 
 test('Acceptance check 4: an assigned technician receives a push within one minute', async () => {
   const firm = await createFirm(server);
@@ -24,7 +15,7 @@ test('Acceptance check 4: an assigned technician receives a push within one minu
   const stranger = (await createFirm(server)).admin;
   const job = await firm.book(null);
   const [own, colleagues, strangers] = await Promise.all(
-    [technician, colleague, stranger].map(follow),
+    [technician, colleague, stranger].map((person) => follow(server, person)),
   );
 
   await planner.patch(`/interventions/${job.id}`, { technicianId: technician.id });

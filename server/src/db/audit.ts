@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Tenant } from './tenant';
 
 export type Act =
@@ -11,4 +12,9 @@ export async function auditAct(
   entityId: string | null = null,
 ): Promise<void> {
   await db.insertInto('auditEvents').values({ action, entity, entityId }).execute();
+}
+
+/** For an erasure: the rest of the transaction is audited, but not the values that it removes. */
+export async function auditWithoutValues({ db }: Tenant): Promise<void> {
+  await sql`set local app.erasing = on`.execute(db);
 }

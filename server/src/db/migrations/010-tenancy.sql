@@ -80,9 +80,13 @@ create table stored_replies (
   key text not null,
   request_hash text not null,
   body jsonb,
+  -- Nearly all are a phone's receipts, a lone id each, which an erasure or a merge need not read.
+  has_details boolean not null
+    generated always as (coalesce(body - 'id' - 'fileKey' <> '{}', false)) stored,
   created_at timestamptz(3) not null default current_moment(),
   primary key (company_id, user_id, key)
 );
+create index on stored_replies (company_id) where has_details;
 call isolate('stored_replies');
 
 create function enqueue_task(

@@ -33,33 +33,38 @@ call isolate('audit_values');
 create function audit_row() returns trigger language plpgsql as $$
 declare
   left_out text[] := tg_argv[1:] || array['company_id', 'id', 'created_at', 'version'];
-  subject jsonb := coalesce(to_jsonb(new), to_jsonb(old));
-  before jsonb := coalesce(to_jsonb(old), '{}');
-  after jsonb := coalesce(to_jsonb(new), '{}');
+  before jsonb := to_jsonb(old);
+  after jsonb := to_jsonb(new);
+  subject jsonb := coalesce(after, before);
+  keeps_values boolean := current_setting('app.erasing', true) is distinct from 'on';
   company uuid := subject ->> 'company_id';
   event uuid := gen_random_uuid();
   diff jsonb;
 begin
-  select jsonb_object_agg(field, jsonb_build_object('from', before -> field, 'to', after -> field))
-  into diff
-  from jsonb_object_keys(subject - left_out) as field
-  where coalesce(before -> field, 'null') <> coalesce(after -> field, 'null');
-  if diff is null and tg_op = 'UPDATE' then
-    return null;
+  if keeps_values then
+    select jsonb_object_agg(field, jsonb_build_object('from', before -> field, 'to', after -> field))
+    into diff
+    from jsonb_object_keys(subject - left_out) as field
+    where coalesce(before -> field, 'null') <> coalesce(after -> field, 'null');
+    if diff is null and tg_op = 'UPDATE' then
+      return null;
+    end if;
   end if;
 
   insert into audit_events (company_id, id, action, entity, entity_id)
   values (
     company, event, replace(lower(tg_op), 'insert', 'create'), tg_argv[0], (subject ->> 'id')::uuid
   );
-  insert into audit_values (company_id, event_id, customer_id, intervention_id, diff)
-  values (
-    company,
-    event,
-    (subject ->> case tg_table_name when 'customers' then 'id' else 'customer_id' end)::uuid,
-    (subject ->> case tg_table_name when 'interventions' then 'id' else 'intervention_id' end)::uuid,
-    coalesce(diff, '{}')
-  );
+  if keeps_values then
+    insert into audit_values (company_id, event_id, customer_id, intervention_id, diff)
+    values (
+      company,
+      event,
+      (subject ->> case tg_table_name when 'customers' then 'id' else 'customer_id' end)::uuid,
+      (subject ->> case tg_table_name when 'interventions' then 'id' else 'intervention_id' end)::uuid,
+      coalesce(diff, '{}')
+    );
+  end if;
   return null;
 end $$;
 

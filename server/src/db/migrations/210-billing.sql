@@ -125,7 +125,7 @@ begin
   return null;
 end $$;
 
--- Checked at commit, so that an erasure may mark its customer first or last.
+-- Checked at commit, since an erasure marks its customer afterwards.
 create function require_erasure() returns trigger language plpgsql as $$
 begin
   if tg_table_name = 'document_wordings' and not exists (

@@ -39,7 +39,7 @@ create function index_this_document() returns trigger language plpgsql as $$
 begin
   -- A rename under way cannot see this document yet, so the document waits for the new name.
   perform from customers where company_id = new.company_id and id = new.customer_id for share;
-  perform index_document(coalesce(new.id, old.id));
+  perform index_document(new.id);
   return null;
 end $$;
 
@@ -55,8 +55,10 @@ create trigger search after update on documents for each row when (
   is distinct from (new.number, new.total_inc_vat, new.customer_id)
 ) execute function index_this_document();
 
-create trigger search after insert or delete or update of title on document_wordings
+create trigger search after insert or update of title on document_wordings
 for each row execute function index_this_document();
 
-create trigger search_documents after update on customers
-for each row when (old.name <> new.name) execute function index_its_documents();
+-- A wording goes only with its document, or just before its customer is marked as erased.
+create trigger search_documents after update on customers for each row when (
+  (old.name, old.deleted_at) is distinct from (new.name, new.deleted_at)
+) execute function index_its_documents();

@@ -8,6 +8,7 @@ import { issueDocument } from './issue';
 import { exportJournal } from './journal';
 import { listDocuments, readFigures } from './list';
 import { setNoCharge } from './noCharge';
+import { replacePdfs } from './erase';
 import { buildPdf } from './pdf';
 import { previewDocument } from './preview';
 import { readDocument } from './queries';
@@ -39,5 +40,5 @@ export const billing: Feature = {
     route(billingEndpoints.terms, readTerms),
     route(billingEndpoints.changeTerms, changeTerms),
   ],
-  tasks: [buildPdf],
+  tasks: [buildPdf, replacePdfs],
 };

@@ -58,19 +58,9 @@ export async function mergeCustomers(
   await repoint('audit_values');
   await sql`
     update stored_replies set body = replace(body::text, ${duplicateId}, ${id})::jsonb
-    where strpos(body::text, ${duplicateId}) > 0`.execute(db);
+    where has_details and strpos(body::text, ${duplicateId}) > 0`.execute(db);
 
   await auditAct(tenant, 'merge', 'customer', id);
-  const crew = await db
-    .selectFrom('interventions')
-    .select('technicianId')
-    .distinct()
-    .where('customerId', '=', id)
-    .where('status', 'not in', ['completed', 'cancelled'])
-    .execute();
-  await signal(tenant, 'interventions', {
-    office: true,
-    userIds: crew.map(({ technicianId }) => technicianId),
-  });
+  await signal(tenant, 'interventions', { everyone: true });
   return merged;
 }

@@ -18,8 +18,9 @@ export function liveRoute(hub: LiveHub): Route {
         unfollow();
         response.end();
       };
-      const hear = ({ topic, office, userIds }: Signal): void => {
-        const concerned = userIds?.includes(user.id) || (office && can(user, 'seeAllJobs'));
+      const hear = ({ topic, everyone, office, userIds }: Signal): void => {
+        const concerned =
+          everyone || userIds?.includes(user.id) || (office && can(user, 'seeAllJobs'));
         if (!concerned || !stream.isConnected) return;
         if (topic === 'access') end();
         else stream.push({ topic });

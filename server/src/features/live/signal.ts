@@ -5,6 +5,7 @@ import type { Tenant } from '../../db/tenant';
 export const LIVE_CHANNEL = 'live';
 
 export interface Audience {
+  everyone?: boolean;
   office?: boolean;
   userIds?: (string | null)[];
 }

@@ -17,7 +17,7 @@ async function deleteOwnRows(tenant: Tenant, { id, name, email, phone }: User): 
   await db.deleteFrom('publicKeys').where('subjectId', '=', id).execute();
   await db
     .deleteFrom('storedReplies')
-    .where(sql<boolean>`user_id = ${id} or strpos(body::text, ${id}) > 0`)
+    .where(sql<boolean>`user_id = ${id} or has_details and strpos(body::text, ${id}) > 0`)
     .execute();
 
   const notices = await db

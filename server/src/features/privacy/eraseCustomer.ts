@@ -3,8 +3,8 @@ import type { Customer } from '@aplomb/domain/customers/customer';
 import { isClosed } from '@aplomb/domain/interventions/status';
 import { both } from '@aplomb/domain/text/localized';
 import { type RawBuilder, sql } from 'kysely';
-import { auditAct } from '../../db/audit';
-import { anyOf } from '../../db/expressions';
+import { auditAct, auditWithoutValues } from '../../db/audit';
+import { anyOf, together } from '../../db/expressions';
 import type { Acting, Tenant } from '../../db/tenant';
 import { eraseCustomerDocuments } from '../billing/erase';
 import { readCustomer } from '../customers/queries';
@@ -17,14 +17,13 @@ import { atSitesOf } from './customerRows';
 const erasedName = both('Erased customer', 'Client effacé');
 const erased = both('Erased', 'Effacé');
 
-/** Tables whose rows go whole, each before those that it refers to. */
+/** Tables whose rows go whole. */
 const ofItsJobs = [
   'photos',
   'reportEntries',
   'signatures',
   'jobChecklists',
   'materials',
-  'jobEquipment',
   'jobNotes',
   'reviews',
   'locationFixes',
@@ -47,71 +46,55 @@ function about(id: string, jobIds: string[]): RawBuilder<boolean> {
 
 async function blankRecords({ db, company, now }: Tenant, { id }: Reach): Promise<void> {
   const gone = erased[company.language];
-  await db
-    .updateTable('customers')
-    .set({
-      name: erasedName[company.language],
-      email: null,
-      phone: null,
-      billingAddress: '',
-      companyNumber: '',
-      vatNumber: '',
-      notes: '',
-      consentSms: false,
-      consentSmsAt: null,
-      deletedAt: now,
-    })
-    .where('id', '=', id)
-    .execute();
-  await db
-    .updateTable('sites')
-    .set({
-      address: gone,
-      lat: null,
-      lng: null,
-      precision: null,
-      accessNotes: '',
-      gasMeterNumber: null,
-      contactName: '',
-      contactPhone: null,
-    })
-    .where('customerId', '=', id)
-    .execute();
-  await db
-    .updateTable('interventions')
-    .set({
-      title: gone,
-      description: '',
-      orderReference: '',
-      postponeReason: null,
-      cancelReason: null,
-      reportPdfKey: null,
-      noCharge: true,
-    })
-    .where('customerId', '=', id)
-    .execute();
+  const customer = db.updateTable('customers').where('id', '=', id).set({
+    name: erasedName[company.language],
+    email: null,
+    phone: null,
+    billingAddress: '',
+    companyNumber: '',
+    vatNumber: '',
+    notes: '',
+    consentSms: false,
+    consentSmsAt: null,
+    deletedAt: now,
+  });
+  const sites = db.updateTable('sites').where('customerId', '=', id).set({
+    address: gone,
+    lat: null,
+    lng: null,
+    precision: null,
+    accessNotes: '',
+    gasMeterNumber: null,
+    contactName: '',
+    contactPhone: null,
+  });
+  const jobs = db.updateTable('interventions').where('customerId', '=', id).set({
+    title: gone,
+    description: '',
+    orderReference: '',
+    postponeReason: null,
+    cancelReason: null,
+    reportPdfKey: null,
+    noCharge: true,
+  });
+  await together(customer, sites, jobs).execute(db);
 }
 
 async function deleteRows({ db }: Tenant, { id, jobIds }: Reach): Promise<void> {
+  const onItsJobs = sql<boolean>`intervention_id = any(${jobIds})`;
   const linked = db
     .selectFrom('reports')
     .select('id')
     .where(about(id, jobIds))
-    .unionAll(db.selectFrom('reviews').select('id').where('interventionId', '=', anyOf(jobIds)));
-  await db.deleteFrom('publicKeys').where('subjectId', 'in', linked).execute();
-  await db
-    .deleteFrom('jobEquipment')
-    .where(
-      'equipmentId',
-      'in',
-      db.selectFrom('equipment').select('id').where('customerId', '=', id),
-    )
-    .execute();
-  for (const table of ofItsJobs)
-    await db.deleteFrom(table).where('interventionId', '=', anyOf(jobIds)).execute();
-  for (const table of ofItsSites) await db.deleteFrom(table).where(atSitesOf(id)).execute();
-  for (const table of ofTheCustomer)
-    await db.deleteFrom(table).where('customerId', '=', id).execute();
+    .unionAll(db.selectFrom('reviews').select('id').where(onItsJobs));
+  const itsEquipment = sql<boolean>`equipment_id = any(array(select id from equipment where customer_id = ${id}))`;
+  await together(
+    db.deleteFrom('publicKeys').where('subjectId', 'in', linked),
+    db.deleteFrom('jobEquipment').where((eb) => eb.or([onItsJobs, itsEquipment])),
+    ...ofItsJobs.map((table) => db.deleteFrom(table).where(onItsJobs)),
+    ...ofItsSites.map((table) => db.deleteFrom(table).where(atSitesOf(id))),
+    ...ofTheCustomer.map((table) => db.deleteFrom(table).where('customerId', '=', id)),
+  ).execute(db);
 }
 
 async function deleteReportsAndFiles(tenant: Tenant, { id, jobIds }: Reach): Promise<void> {
@@ -130,11 +113,28 @@ async function deleteReportsAndFiles(tenant: Tenant, { id, jobIds }: Reach): Pro
   await discardFiles(tenant, sql`${about(id, jobIds)} or id = any(${pdfKeys})`);
 }
 
-/** Runs last: every deletion before it has written its old values to the audit log. */
+/** What messages, logs and other customers' jobs still say of them. */
 async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach): Promise<void> {
   const everTheirs = [...jobIds, ...formerJobIds];
-  await db.deleteFrom('inboxItems').where('interventionId', '=', anyOf(everTheirs)).execute();
-  await db.deleteFrom('notifications').where(about(id, everTheirs)).execute();
+  const deliveries = db
+    .selectFrom('interventionEvents')
+    .select('id')
+    .where('interventionId', '=', anyOf(formerJobIds))
+    .where('type', '=', 'message');
+  // An import's answer quotes cells, and names no customer by id.
+  const quotesThem = sql<boolean>`has_details and (
+    string_to_array(body::text, '"') && ${[id, ...everTheirs]} or body -> 'problems' <> '[]'
+  )`;
+  await together(
+    db.deleteFrom('inboxItems').where('interventionId', '=', anyOf(everTheirs)),
+    db.deleteFrom('notifications').where(about(id, everTheirs)),
+    db.deleteFrom('auditValues').where(about(id, everTheirs)),
+    db.updateTable('storedReplies').set({ body: null }).where(quotesThem),
+    db
+      .deleteFrom('interventionEventValues')
+      .where('interventionId', '=', anyOf(formerJobIds))
+      .where((eb) => eb.or([eb('eventId', 'in', deliveries), atSitesOf(id)])),
+  ).execute(db);
   await db
     .updateTable('interventionEventValues')
     .set({
@@ -142,25 +142,6 @@ async function deleteEchoes({ db }: Tenant, { id, jobIds, formerJobIds }: Reach)
     })
     .where('interventionId', '=', anyOf(formerJobIds))
     .execute();
-  const deliveries = db
-    .selectFrom('interventionEvents')
-    .select('id')
-    .where('interventionId', '=', anyOf(formerJobIds))
-    .where('type', '=', 'message');
-  await db
-    .deleteFrom('interventionEventValues')
-    .where('interventionId', '=', anyOf(formerJobIds))
-    .where((eb) => eb.or([eb('eventId', 'in', deliveries), atSitesOf(id)]))
-    .execute();
-  // An import's answer quotes cells, and names no customer by id.
-  await db
-    .updateTable('storedReplies')
-    .set({ body: null })
-    .where(
-      sql<boolean>`string_to_array(body::text, '"') && ${[id, ...everTheirs]} or body -> 'problems' <> '[]'`,
-    )
-    .execute();
-  await db.deleteFrom('auditValues').where(about(id, everTheirs)).execute();
 }
 
 export async function eraseCustomer(acting: Acting, { id }: { id: string }): Promise<Customer> {
@@ -176,6 +157,7 @@ export async function eraseCustomer(acting: Acting, { id }: { id: string }): Pro
   );
   if (customer.deletedAt) return readCustomer(acting, id);
 
+  await auditWithoutValues(acting);
   const jobs = await selectJobs(db).where('customerId', '=', id).execute();
   for (const job of jobs.filter(({ status }) => !isClosed(status)))
     await recordMove(acting, job, { status: 'cancelled' }, { status: 'cancelled' });
@@ -195,11 +177,6 @@ export async function eraseCustomer(acting: Acting, { id }: { id: string }): Pro
   for (const step of [blankRecords, deleteRows, deleteReportsAndFiles, deleteEchoes])
     await step(acting, { id, jobIds, formerJobIds });
   await auditAct(acting, 'erase', 'customer', id);
-  for (const technicianId of new Set([null, ...jobs.map((job) => job.technicianId)])) {
-    await signal(acting, 'interventions', {
-      office: technicianId === null,
-      userIds: [technicianId],
-    });
-  }
+  await signal(acting, 'interventions', { everyone: true });
   return readCustomer(acting, id);
 }

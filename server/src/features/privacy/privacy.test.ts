@@ -15,6 +15,7 @@ import {
 } from '../../../../test/support/fieldWork';
 import { createFirm } from '../../../../test/support/firm';
 import { handsetOf } from '../../../../test/support/handset';
+import { follow } from '../../../../test/support/live';
 import { readPdf } from '../../../../test/support/pdf';
 import { serverForSuite } from '../../../../test/support/suite';
 
@@ -155,6 +156,23 @@ test('a customer’s ZIP holds their data and files alone, and erasure leaves no
   expect((await admin.get(`/interventions/${coming.id}`)).status).toBe('cancelled');
   await expect(addReport(technician, coming)).rejects.toThrow('"erased"');
   expect((await admin.get(`/interventions/${bystander.id}`)).photos).toHaveLength(1);
+});
+
+test('an erasure is logged without its values, and every phone of the firm hears of it', async () => {
+  const { id, site } = await addCustomer();
+  const colleague = await follow(server, await hire());
+  const stranger = await follow(server, (await createFirm(server)).admin);
+  await admin.delete(`/customers/${id}`);
+
+  expect((await admin.get(`/audit-events?entityId=${site.id}`)).items).toMatchObject([
+    { action: 'update', diff: null },
+    { action: 'create', diff: null },
+  ]);
+  const next = await addCustomer({ name: 'Nina Suivante' });
+  const [{ diff }] = (await admin.get(`/audit-events?entityId=${next.id}`)).items;
+  expect(diff.name.to).toBe('Nina Suivante');
+  await expect.poll(() => colleague.text, { timeout: 10_000 }).toContain('interventions');
+  expect(stranger.text).not.toContain('topic');
 });
 
 /** A job that the office gave to a second customer while its phone was still at work for the first. */
