@@ -61,16 +61,20 @@ export interface Remote<Data> {
   refetch(): unknown;
 }
 
-/** Reads an endpoint. A null input waits. `keepPrevious` holds the last answer while the next loads. */
+/**
+ * Reads an endpoint. A null input waits. `keepPrevious` holds the last answer while the next loads.
+ * `unchanging` is for reference data, which no change and no return to the app reads again.
+ */
 export function useRemote<E extends Endpoint>(
   endpoint: E,
   input: Sent<E> | null,
-  { keepPrevious = false } = {},
+  { keepPrevious = false, unchanging = false } = {},
 ): Remote<Answer<E>> {
   const { data, error, refetch } = useQuery({
     ...queryOf(endpoint, input as Sent<E>),
     enabled: input !== null,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...(unchanging && { staleTime: 'static' }),
   });
   return { data, error, refetch };
 }

@@ -18,16 +18,18 @@ const bounds = numbers
   .transform(([west, south, east, north]) => ({ west, south, east, north }));
 export type Bounds = z.output<typeof bounds>;
 
-/** Longitudes and latitudes in turn. */
-const line = z.array(z.number());
+const polylines = z.string().describe('Encoded polylines, with a space between each and the next');
 
 const baseMap = z.object({
   /** Each country's outlines, cut to the bounds. */
-  land: z.array(line),
+  land: polylines,
   towns: z.array(
     z.object({ name: z.string(), lat: z.number(), lng: z.number(), population: z.number() }),
   ),
-  streets: z.array(z.object({ name: z.string(), main: z.boolean(), lines: z.array(line) })),
+  mainStreets: polylines,
+  sideStreets: polylines,
+  /** The largest of them again, with their names. */
+  namedStreets: z.array(z.object({ name: z.string(), lines: polylines })),
 });
 export type BaseMap = z.infer<typeof baseMap>;
 

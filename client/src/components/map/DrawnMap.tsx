@@ -18,7 +18,11 @@ const MARKER_BOX = { width: 260, height: 120 };
 export function DrawnMap({ size, camera, markers, onCamera, onPressAt }: SurfaceProps): ReactNode {
   const { t } = useTranslation('map');
   const bounds = useSettled(Object.values(boundsAround(camera, size)).join(), 150);
-  const base = useRemote(addressEndpoints.baseMap, { bounds }, { keepPrevious: true }).data;
+  const base = useRemote(
+    addressEndpoints.baseMap,
+    { bounds },
+    { keepPrevious: true, unchanging: true },
+  ).data;
   const projection = projectionOf(camera, size);
   const touches = useMapTouches({ size, camera, onCamera, onPressAt });
 

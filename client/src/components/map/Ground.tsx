@@ -1,10 +1,12 @@
 import type { BaseMap } from '@aplomb/domain/addresses/endpoints';
+import type { Point } from '@aplomb/domain/addresses/place';
 import type { GeoProjection } from 'd3-geo';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { colors, fonts, mapColors } from '@/constants/theme';
 import { type Camera, projectionOf, type Size, toScreen } from './camera';
-import { placeLabels, pointsOf } from './labels';
+import { placeLabels } from './labels';
+import { linesOf } from './polylines';
 
 // Shapes are projected once, at this zoom; panning and zooming then only transform them.
 const DRAWN_AT_ZOOM = 12;
@@ -13,19 +15,21 @@ const PEOPLE_PER_KM2 = 9000;
 const MAIN_WIDER = 2.1;
 
 function originOf({ land }: BaseMap): Camera {
-  const [lng = 0, lat = 0] = land[0] ?? [];
-  return { lat, lng, zoom: DRAWN_AT_ZOOM };
+  const [firstOutline = ''] = land.split(' ', 1);
+  return { lat: 0, lng: 0, ...linesOf(firstOutline)[0]?.[0], zoom: DRAWN_AT_ZOOM };
 }
 
-function pathOf(lines: number[][], projection: GeoProjection): string {
-  return lines
-    .map(
-      (line) =>
-        `M${pointsOf(line, projection)
-          .map(([x, y]) => `${x.toFixed(2)} ${y.toFixed(2)}`)
-          .join('L')}`,
-    )
-    .join('');
+/** Land that is only the bounds' four corners has no coast: what lies beyond is land too. */
+function isInland({ land }: BaseMap): boolean {
+  return !land.includes(' ') && linesOf(land)[0]?.length === 4;
+}
+
+function pathOf(lines: Point[][], projection: GeoProjection): string {
+  const written = (point: Point): string =>
+    toScreen(projection, point)
+      .map((value) => value.toFixed(2))
+      .join(' ');
+  return lines.map((line) => `M${line.map(written).join('L')}`).join('');
 }
 
 const drawnWith = (base: BaseMap): GeoProjection =>
@@ -36,7 +40,7 @@ function Land({ base }: { base: BaseMap }): ReactNode {
   return (
     <>
       <Path
-        d={pathOf(base.land, projection)}
+        d={pathOf(linesOf(base.land), projection)}
         fill={mapColors.land}
         stroke={mapColors.border}
         strokeWidth={1}
@@ -63,7 +67,7 @@ function Land({ base }: { base: BaseMap }): ReactNode {
 }
 
 function Streets({ base, main }: { base: BaseMap; main: boolean }): ReactNode {
-  const lines = base.streets.flatMap((street) => (street.main === main ? street.lines : []));
+  const lines = linesOf(main ? base.mainStreets : base.sideStreets);
   return (
     <Path
       d={pathOf(lines, drawnWith(base))}
@@ -86,12 +90,10 @@ export function Ground({
   const projection = projectionOf(camera, size);
   const [x, y] = toScreen(projection, originOf(base));
   const scale = 2 ** (camera.zoom - DRAWN_AT_ZOOM);
-  // Land that is only the bounds' four corners has no coast: what lies beyond is land too.
-  const inland = base.land.length === 1 && base.land[0]?.length === 8;
   const streetWidth = Math.max(0.6, 0.95 * scale ** 0.8) / scale;
   return (
     <Svg aria-hidden {...size}>
-      <Rect {...size} fill={inland ? mapColors.land : mapColors.sea} />
+      <Rect {...size} fill={isInland(base) ? mapColors.land : mapColors.sea} />
       <G transform={`translate(${x} ${y}) scale(${scale})`}>
         <Land base={base} />
         <G stroke={mapColors.kerb} strokeWidth={MAIN_WIDER * streetWidth + 1.2 / scale}>

@@ -1,6 +1,7 @@
 import type { BaseMap } from '@aplomb/domain/addresses/endpoints';
-import type { GeoProjection } from 'd3-geo';
+import { geoIdentity, geoPath, type GeoProjection } from 'd3-geo';
 import { type Size, toScreen } from './camera';
+import { linesOf } from './polylines';
 
 export interface Label {
   text: string;
@@ -15,23 +16,39 @@ const STREET_NAMES_FROM_ZOOM = 14.5;
 const MOST_LABELS = 70;
 const CREDIT_HEIGHT = 24;
 
-export function pointsOf(line: number[], projection: GeoProjection): [number, number][] {
-  return Array.from({ length: line.length / 2 }, (_, index) =>
-    toScreen(projection, { lng: line[2 * index] ?? 0, lat: line[2 * index + 1] ?? 0 }),
-  );
+interface Stretch {
+  from: [number, number];
+  to: [number, number];
+  length: number;
+}
+
+/** The straight parts of a street, cut to the view. */
+function stretchesOf(lines: string, projection: GeoProjection, { width, height }: Size): Stretch[] {
+  const stretches: Stretch[] = [];
+  let from: Stretch['from'] = [0, 0];
+  const ignore = (): void => undefined;
+  const view = geoIdentity().clipExtent([
+    [0, 0],
+    [width, height],
+  ]);
+  geoPath(view, {
+    moveTo: (x, y) => (from = [x, y]),
+    lineTo: (x, y) => {
+      stretches.push({ from, to: [x, y], length: Math.hypot(x - from[0], y - from[1]) });
+      from = [x, y];
+    },
+    beginPath: ignore,
+    closePath: ignore,
+    arc: ignore,
+  })({
+    type: 'MultiLineString',
+    coordinates: linesOf(lines).map((line) => line.map((point) => toScreen(projection, point))),
+  });
+  return stretches;
 }
 
 /** Along the street's longest straight stretch. */
-function streetLabel(
-  { name, lines }: BaseMap['streets'][number],
-  projection: GeoProjection,
-): Label[] {
-  const stretches = lines.flatMap((line) =>
-    pointsOf(line, projection).map((to, index, points) => {
-      const from = points[index - 1] ?? to;
-      return { from, to, length: Math.hypot(to[0] - from[0], to[1] - from[1]) };
-    }),
-  );
+function streetLabel(name: string, stretches: Stretch[]): Label[] {
   const [longest] = stretches.sort((a, b) => b.length - a.length);
   if (!longest) return [];
   const { from, to } = longest;
@@ -76,7 +93,9 @@ export function placeLabels(
   const streets =
     zoom < STREET_NAMES_FROM_ZOOM
       ? []
-      : base.streets.slice(0, 300).flatMap((street) => streetLabel(street, projection));
+      : base.namedStreets.flatMap(({ name, lines }) =>
+          streetLabel(name, stretchesOf(lines, projection, { width, height })),
+        );
 
   const placed: Label[] = [];
   for (const label of [...towns, ...streets]) {

@@ -14,7 +14,8 @@ create table streets (
   extent box not null,
   size integer not null,
   numbers jsonb not null,
-  lines json not null,
+  -- Encoded polylines, parted by spaces. Null where there are too few houses to draw.
+  lines text,
   primary key (town_code, postcode, spelling)
 );
 create index on streets using gin (core gin_trgm_ops) with (fastupdate = off);

@@ -5,34 +5,56 @@ import { loadGazetteer } from './towns';
 
 const MOST_TOWNS = 400;
 const MOST_STREETS = 8000;
+const MOST_NAMED = 300;
 const MAIN_FROM_HOUSES = 110;
 /** A street shorter than this share of the bounds would be a speck. */
 const SPECK_SHARE = 0.004;
 const STREETS_UNDER_DEGREES = 0.8;
 
+type Streets = Omit<BaseMap, 'land' | 'towns'>;
+const noStreets: Streets = { mainStreets: '', sideStreets: '', namedStreets: [] };
+
+const selectStreets = `
+  with shown as (
+    select name, size, lines from streets
+    where extent && $1::box and width(extent) + height(extent) > width($1) * ${SPECK_SHARE}
+      and lines is not null
+    order by size desc limit ${MOST_STREETS}
+  )
+  select
+    coalesce(string_agg(lines, ' ') filter (where size >= ${MAIN_FROM_HOUSES}), '') as "mainStreets",
+    coalesce(string_agg(lines, ' ') filter (where size < ${MAIN_FROM_HOUSES}), '') as "sideStreets",
+    (
+      select coalesce(json_agg(named), '[]')
+      from (select name, lines from shown order by size desc limit ${MOST_NAMED}) as named
+    ) as "namedStreets"
+  from shown`;
+
 async function streetsWithin(
   pool: pg.Pool,
   { west, south, east, north }: Bounds,
-): Promise<BaseMap['streets']> {
-  if (east - west > STREETS_UNDER_DEGREES) return [];
-  const { rows } = await pool.query(
-    `select name, size >= ${MAIN_FROM_HOUSES} as main, lines from streets
-     where extent && $1::box and width(extent) + height(extent) > width($1) * ${SPECK_SHARE}
-     order by size desc limit ${MOST_STREETS}`,
-    [[west, south, east, north].join()],
-  );
-  return rows;
+): Promise<Streets> {
+  if (east - west > STREETS_UNDER_DEGREES) return noStreets;
+  const { rows } = await pool.query<Streets>(selectStreets, [[west, south, east, north].join()]);
+  return rows[0] ?? noStreets;
+}
+
+async function townsWithin({ west, south, east, north }: Bounds): Promise<BaseMap['towns']> {
+  const { towns, positions } = await loadGazetteer();
+  const ranks: number[] = [];
+  for (let rank = 0; rank < towns.length && ranks.length < MOST_TOWNS; rank++) {
+    const lng = positions[2 * rank] ?? 0;
+    const lat = positions[2 * rank + 1] ?? 0;
+    if (lng >= west && lng <= east && lat >= south && lat <= north) ranks.push(rank);
+  }
+  return ranks.flatMap((rank) => towns[rank] ?? []);
 }
 
 export async function readBaseMap(pool: pg.Pool, bounds: Bounds): Promise<BaseMap> {
-  const { west, south, east, north } = bounds;
-  const [{ towns }, land, streets] = await Promise.all([
-    loadGazetteer(),
-    landWithin(bounds),
+  const [streets, land, towns] = await Promise.all([
     streetsWithin(pool, bounds),
+    landWithin(bounds),
+    townsWithin(bounds),
   ]);
-  const inside = towns.filter(
-    ({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north,
-  );
-  return { land, streets, towns: inside.slice(0, MOST_TOWNS) };
+  return { land, towns, ...streets };
 }

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { distanceKm } from '@aplomb/domain/addresses/place';
+import polyline from '@googlemaps/polyline-codec';
 import { expect, test } from 'vitest';
 import { createFirm } from '../../../../test/support/firm';
 import { serverForSuite } from '../../../../test/support/suite';
@@ -88,13 +89,22 @@ test('importing again changes nothing, and a wrong file is refused whole', async
 });
 
 test('the base map has land, towns and the imported streets', async () => {
-  const { land, towns, streets } = await admin.get('/base-map?bounds=2.2,48.8,2.5,48.95');
-  expect(land).toHaveLength(1);
+  const { land, towns, ...streets } = await admin.get('/base-map?bounds=2.2,48.8,2.5,48.95');
+  expect(polyline.decode(land).sort()).toEqual([
+    [48.8, 2.2],
+    [48.8, 2.5],
+    [48.95, 2.2],
+    [48.95, 2.5],
+  ]);
   expect(towns[0].name).toBe('Paris');
-  expect(streets[0]).toEqual({
-    name: 'Rue Saint-Maur',
-    main: false,
-    lines: [[2.381, 48.859, 2.3815, 48.8599]],
+  const lines = polyline.encode([
+    [48.859, 2.381],
+    [48.8599, 2.3815],
+  ]);
+  expect(streets).toEqual({
+    mainStreets: '',
+    sideStreets: lines,
+    namedStreets: [{ name: 'Rue Saint-Maur', lines }],
   });
-  expect((await admin.get('/base-map?bounds=-6,45,-5,46')).land).toEqual([]);
+  expect((await admin.get('/base-map?bounds=-6,45,-5,46')).land).toBe('');
 });

@@ -1,20 +1,35 @@
-import { deserialize, serialize } from 'node:v8';
 import type { BaseMap, Bounds } from '@aplomb/domain/addresses/endpoints';
 import { found } from '@aplomb/domain/api/problem';
-import { geoIdentity, geoPath, geoStream } from 'd3-geo';
+import polyline from '@googlemaps/polyline-codec';
+import { geoIdentity, geoPath, type GeoStream } from 'd3-geo';
 import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
+import simplify from 'simplify-js';
 import { feature } from 'topojson-client';
 import { readBundled } from './bundledData';
 
 interface Landmass extends Bounds {
-  /** A Polygon, kept off the heap: the collector lets garbage grow to four times what is on it. */
-  packed: Buffer;
+  /** Longitudes and latitudes in turn, off the heap: garbage may grow to four times what is on it. */
+  rings: Float32Array[];
 }
 
-const FINE_COASTS_UNDER_DEGREES = 8;
-const atlases = new Map<string, Promise<Landmass[]>>();
+/** Each serves bounds up to a width, and drops the bends that would be under a pixel. In degrees. */
+const details = [
+  { upTo: 8, scale: '10m', bend: 0 },
+  { upTo: 40, scale: '50m', bend: 0.01 },
+  { upTo: 100, scale: '50m', bend: 0.04 },
+  { upTo: 360, scale: '50m', bend: 0.1 },
+];
+type Detail = (typeof details)[number];
 
-async function readAtlas(scale: string): Promise<Landmass[]> {
+const atlases = new Map<Detail, Promise<Landmass[]>>();
+
+/** Carries a ring that crosses the date line past 180°, or it would be drawn right across the map. */
+function unwrapped(ring: number[][]): { x: number; y: number }[] {
+  const crosses = ring.some(([lng = 0]) => lng > 170) && ring.some(([lng = 0]) => lng < -170);
+  return ring.map(([lng = 0, lat = 0]) => ({ x: crosses && lng < 0 ? lng + 360 : lng, y: lat }));
+}
+
+async function readAtlas({ scale, bend }: Detail): Promise<Landmass[]> {
   const topology = await readBundled<Parameters<typeof feature>[0]>(
     `world-atlas/countries-${scale}.json`,
   );
@@ -25,27 +40,33 @@ async function readAtlas(scale: string): Promise<Landmass[]> {
     .flatMap(({ geometry }) =>
       geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
     )
-    .map((coordinates) => {
-      const outline: Polygon = { type: 'Polygon', coordinates: coordinates.map(unwrapped) };
-      const [[west, south], [east, north]] = geoPath().bounds(outline);
-      return { packed: serialize(outline), west, south, east, north };
+    .flatMap((polygon) => {
+      const coordinates = polygon
+        .map((ring) => simplify(unwrapped(ring), bend).map(({ x, y }) => [x, y]))
+        .filter((ring) => ring.length > 3);
+      const [[west, south], [east, north]] = geoPath().bounds({ type: 'Polygon', coordinates });
+      const rings = coordinates.map((ring) => new Float32Array(ring.slice(1).flat()));
+      return rings.length > 0 ? { rings, west, south, east, north } : [];
     });
 }
 
-/** Carries a ring that crosses the date line past 180°, or it would be drawn right across the map. */
-function unwrapped(ring: number[][]): number[][] {
-  const crosses = ring.some(([lng = 0]) => lng > 170) && ring.some(([lng = 0]) => lng < -170);
-  return crosses ? ring.map(([lng = 0, lat = 0]) => [lng < 0 ? lng + 360 : lng, lat]) : ring;
+function trace({ rings }: Landmass, stream: GeoStream): void {
+  stream.polygonStart();
+  for (const ring of rings) {
+    stream.lineStart();
+    for (let at = 0; at < ring.length; at += 2) stream.point(ring[at] ?? 0, ring[at + 1] ?? 0);
+    stream.lineEnd();
+  }
+  stream.polygonEnd();
 }
 
 export async function landWithin({ west, south, east, north }: Bounds): Promise<BaseMap['land']> {
-  const scale = east - west < FINE_COASTS_UNDER_DEGREES ? '10m' : '50m';
-  const atlas = atlases.get(scale) ?? readAtlas(scale);
-  atlases.set(scale, atlas);
+  const detail = found(details.find(({ upTo }) => east - west <= upTo));
+  const atlas = atlases.get(detail) ?? readAtlas(detail);
+  atlases.set(detail, atlas);
 
-  const rings: number[][] = [];
+  const rings: number[][][] = [];
   const ignore = (): void => undefined;
-  const rounded = (degrees: number): number => Number(degrees.toFixed(4));
   // Flipped, because the clipper tells inside from outside as on a screen, where y runs down.
   const clipped = geoIdentity()
     .reflectY(true)
@@ -55,14 +76,14 @@ export async function landWithin({ west, south, east, north }: Bounds): Promise<
     ])
     .stream({
       lineStart: () => rings.push([]),
-      point: (x, y) => rings.at(-1)?.push(rounded(x), rounded(-y)),
+      point: (x, y) => rings.at(-1)?.push([-y, x]),
       lineEnd: ignore,
       polygonStart: ignore,
       polygonEnd: ignore,
     });
   for (const land of await atlas) {
     if (land.west < east && land.east > west && land.south < north && land.north > south)
-      geoStream(deserialize(land.packed), clipped);
+      trace(land, clipped);
   }
-  return rings;
+  return rings.map((ring) => polyline.encode(ring)).join(' ');
 }

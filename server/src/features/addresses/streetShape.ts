@@ -1,4 +1,5 @@
 import { distanceKm, type Point } from '@aplomb/domain/addresses/place';
+import polyline from '@googlemaps/polyline-codec';
 import simplify from 'simplify-js';
 
 const BREAK_KM = 0.3;
@@ -18,11 +19,11 @@ function joinUp(houses: Point[]): Point[][] {
 }
 
 /** A street's outline for the map: its houses joined in number order, along each side. */
-export function streetLines(houses: Map<string, Point>): number[][] {
+export function streetLines(houses: Map<string, Point>): string | null {
   const inOrder = [...houses]
     .map(([number, point]) => ({ ...point, number: parseInt(number) }))
     .sort((a, b) => a.number - b.number);
-  return [0, 1]
+  const lines = [0, 1]
     .flatMap((side) => joinUp(inOrder.filter(({ number }) => number % 2 === side)))
     .map((line) =>
       simplify(
@@ -30,5 +31,6 @@ export function streetLines(houses: Map<string, Point>): number[][] {
         BEND_DEGREES,
       ),
     )
-    .map((line) => line.flatMap(({ x, y }) => [x, y].map((degrees) => Number(degrees.toFixed(5)))));
+    .map((line) => polyline.encode(line.map(({ x, y }) => [y, x])));
+  return lines.join(' ') || null;
 }

@@ -18,6 +18,8 @@ export interface Commune {
 export interface Gazetteer {
   /** Largest first. */
   towns: Town[];
+  /** Their longitudes and latitudes in turn, side by side in memory, where a scan is quick. */
+  positions: Float32Array;
   byName: Map<string, Town[]>;
   byPostcode: Map<string, Commune[]>;
   /** Country codes by their names. */
@@ -48,7 +50,7 @@ function namesOf(place: GeoName): string[] {
 }
 
 async function readGazetteer(): Promise<Gazetteer> {
-  const gazetteer: Gazetteer = {
+  const gazetteer: Omit<Gazetteer, 'positions'> = {
     towns: [],
     byName: new Map(),
     byPostcode: new Map(),
@@ -95,7 +97,8 @@ async function readGazetteer(): Promise<Gazetteer> {
         country,
       );
   }
-  return gazetteer;
+  const positions = new Float32Array(gazetteer.towns.flatMap(({ lng, lat }) => [lng, lat]));
+  return { ...gazetteer, positions };
 }
 
 export function withoutDistrict(commune: string): string {
