@@ -13,19 +13,26 @@ create table notifications (
   once_key text,
   intervention_id uuid,
   customer_id uuid,
+  -- The member of staff whom it is for, and the one whom it names.
+  user_id uuid,
+  named_user_id uuid,
   created_at timestamptz(3) not null default current_moment(),
   sent_at timestamptz(3),
   primary key (company_id, id),
   unique (company_id, once_key),
   foreign key (company_id, intervention_id) references interventions,
-  foreign key (company_id, customer_id) references customers
+  foreign key (company_id, customer_id) references customers,
+  foreign key (company_id, user_id) references users,
+  foreign key (company_id, named_user_id) references users
 );
 create index on notifications (company_id, created_at, id);
 create index on notifications (company_id, status, created_at, id);
 create index on notifications (company_id, customer_id) where customer_id is not null;
+create index on notifications (company_id, user_id) where user_id is not null;
+create index on notifications (company_id, named_user_id) where named_user_id is not null;
 create index on notifications (company_id, intervention_id);
 call isolate('notifications');
-call audit('notifications', 'notification', '{content, attempts, once_key}');
+call audit('notifications', 'notification', '{content, attempts, once_key, user_id, named_user_id}');
 
 create table inbox_items (
   company_id uuid not null default current_company(),

@@ -77,7 +77,12 @@ async function emailResetLink(tenant: Tenant, userId: string): Promise<void> {
       'Ce lien sert une fois, pendant une heure.',
     ),
   });
-  await queueMessage(tenant, { recipient: user.email, template: 'password_reset', content });
+  await queueMessage(tenant, {
+    recipient: user.email,
+    userId: user.id,
+    template: 'password_reset',
+    content,
+  });
 }
 
 export async function forgotPassword(

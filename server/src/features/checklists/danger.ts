@@ -44,5 +44,6 @@ export async function alertOnDanger(
     priority: 'high',
     link: `/history/${job.id}`,
     interventionId: job.id,
+    namedUserId: acting.user.id,
   });
 }

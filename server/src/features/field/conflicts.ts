@@ -67,6 +67,7 @@ export function askOfficeToLook(
     body,
     link: `/history/${job.id}`,
     interventionId: job.id,
+    namedUserId: acting.user.id,
     onceKey,
   });
 }

@@ -31,5 +31,6 @@ export async function haltJob(
     priority: 'high',
     link: `/history/${job.id}`,
     interventionId,
+    namedUserId: acting.user.id,
   });
 }

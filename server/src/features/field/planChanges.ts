@@ -5,6 +5,7 @@ import type { TimelineEvent } from '@aplomb/domain/interventions/events';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
 import type { Diff } from '../../db/tables';
 import type { Acting, Tenant } from '../../db/tenant';
+import { eventChanges } from '../interventions/eventValues';
 
 declare module '../../db/tenant' {
   interface Acting {
@@ -18,13 +19,10 @@ export type PlanChange = Extract<TimelineEvent, { type: 'changed' | 'status' }>;
 
 export function planChangesOf({ db }: Tenant, interventionId: string): Promise<PlanChange[]> {
   return db
-    .selectFrom('interventionEvents as event')
-    .leftJoin('interventionEventValues as kept', (join) =>
-      join.on('kept.interventionId', '=', interventionId).onRef('kept.eventId', '=', 'event.id'),
-    )
-    .selectAll('event')
-    .select('kept.changes')
-    .where('event.interventionId', '=', interventionId)
+    .selectFrom('interventionEvents')
+    .selectAll()
+    .select(eventChanges)
+    .where('interventionId', '=', interventionId)
     .where('type', 'in', ['changed', 'status'])
     .orderBy('seq')
     .$castTo<PlanChange>()

@@ -7,6 +7,7 @@ import { readPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 import type { Acting } from '../../db/tenant';
 import { mayReadJob } from './access';
+import { eventChanges, eventNote } from './eventValues';
 
 // Technicians are shown what these three lists name, so a new kind of event starts as the office's.
 const fieldEvents: EventType[] = [
@@ -39,14 +40,13 @@ function selectEvents(
   { db, user }: Acting,
   id: string,
 ): SelectQueryBuilder<Tables, 'interventionEvents', TimelineEvent> {
-  const kept = sql`from intervention_event_values where intervention_id = ${id} and event_id = intervention_events.id`;
   const booked = sql`(coalesce(facts -> 'after', facts -> 'booking') ->> 'technicianId')::uuid`;
   const events = db
     .selectFrom('interventionEvents')
     .selectAll()
     .select([
-      sql`(select note ${kept})`.as('note'),
-      sql`(select changes ${kept})`.as('changes'),
+      eventNote,
+      eventChanges,
       sql`(select name from users where id = user_id)`.as('userName'),
       sql`(select name from users where id = (select ${booked}))`.as('technicianName'),
     ])

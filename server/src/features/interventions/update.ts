@@ -20,7 +20,6 @@ type Field = keyof Intervention;
 const shownAs: Partial<Record<Field, Field>> = {
   customerId: 'customerName',
   siteId: 'siteAddress',
-  technicianId: 'technicianName',
 };
 
 export function checkVersion(job: Intervention, version: number | undefined): void {
@@ -63,7 +62,9 @@ export async function editJob(
 
   const diffOf = (named: Field[]): Diff =>
     Object.fromEntries(named.map((field) => [field, { from: before[field], to: job[field] }]));
-  const shown = fields.map((field) => shownAs[field] ?? field);
+  const shown = fields
+    .filter((field) => field !== 'technicianId')
+    .map((field) => shownAs[field] ?? field);
   const formerSiteId = fields.includes('siteId') ? before.siteId : undefined;
   await recordEvent(tenant, job, {
     type: 'changed',

@@ -57,12 +57,13 @@ async function recordAttempt(
   await signal(tenant, 'messages', { office: true });
   if (!message?.interventionId || status === 'queued') return;
 
-  const { channel, template, recipient } = message;
+  const { channel, template, recipient, userId } = message;
   const job = await readJob(tenant, message.interventionId);
   await recordEvent(tenant, job, {
     type: 'message',
     facts: { channel, template, status },
-    note: error ?? (channel === 'push' ? null : recipient),
+    // A colleague's address, or a refusal that quotes it, stays in the message log.
+    note: userId ? null : (error ?? recipient),
   });
 }
 

@@ -13,6 +13,9 @@ export interface Message {
   onceKey?: string;
   interventionId?: string | null;
   customerId?: string | null;
+  /** The member of staff whom it is for, and the one whom it names: it goes when either is anonymised. */
+  userId?: string;
+  namedUserId?: string;
 }
 
 /** Returns the notification's id, or null if its `onceKey` was already used. */

@@ -13,6 +13,8 @@ export interface Notice {
   /** The screen that a tap opens. */
   link?: string;
   interventionId?: string;
+  /** The colleague whom it names. */
+  namedUserId?: string;
   /** Each person gets a notice with this key once. */
   onceKey?: string;
 }
@@ -25,7 +27,14 @@ export async function notifyStaff(
   to: string | Role[],
   notice: Notice,
 ): Promise<void> {
-  const { template, interventionId, onceKey, priority = 'normal', link = null } = notice;
+  const {
+    template,
+    interventionId,
+    namedUserId,
+    onceKey,
+    priority = 'normal',
+    link = null,
+  } = notice;
   const people = await tenant.db
     .selectFrom('users')
     .select(['id', 'language'])
@@ -39,6 +48,8 @@ export async function notifyStaff(
       recipient: person.id,
       template,
       interventionId,
+      userId: person.id,
+      namedUserId,
       onceKey: onceKey && `${onceKey}:${person.id}`,
       content: {
         channel: 'push',

@@ -5,7 +5,12 @@ import type { Row } from '../../db/tables';
 declare module '../../db/tables' {
   interface Tables {
     notifications: Row<
-      Notification & { content: string; onceKey: string | null },
+      Notification & {
+        content: string;
+        onceKey: string | null;
+        userId: string | null;
+        namedUserId: string | null;
+      },
       'status' | 'attempts' | 'createdAt'
     >;
     inboxItems: Row<InboxItem & { userId: string }, 'createdAt'>;

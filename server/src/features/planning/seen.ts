@@ -51,6 +51,7 @@ export const chaseUnseen: Task<{ id: string }> = {
       const message = {
         template: 'assignment_unseen',
         interventionId: id,
+        userId: technician.id,
         onceKey: `unseen:${id}:${job.version}`,
       };
 

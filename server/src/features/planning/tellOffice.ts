@@ -15,5 +15,6 @@ export const tellOfficeOfPostponement: EventListener = async (tenant, job, event
     body: inEachLanguage(() => dotted(job.customerName, job.postponeReason)),
     link: `/planning?job=${job.id}`,
     interventionId: job.id,
+    namedUserId: user.id,
   });
 };

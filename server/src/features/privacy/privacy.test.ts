@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { fileForm } from '../../../../test/support/caller';
@@ -8,7 +6,6 @@ import {
   addPhoto,
   addReport,
   arrive,
-  drawPhoto,
   moveTo,
   sign,
   workJob,
@@ -18,43 +15,13 @@ import { handsetOf } from '../../../../test/support/handset';
 import { follow } from '../../../../test/support/live';
 import { readPdf } from '../../../../test/support/pdf';
 import { serverForSuite } from '../../../../test/support/suite';
+import { tracesIn } from '../../../../test/support/traces';
 
 const server = await serverForSuite();
 const { admin, hire, book, addCustomer } = await createFirm(server);
 const technician = await hire();
-const { database, secrets, settings } = server.services;
-
-const storedFiles = () =>
-  readdirSync(settings.FILES_DIR, { recursive: true })
-    .map((name) => path.join(settings.FILES_DIR, name))
-    .filter((file) => statSync(file).isFile());
-
-/** Every table, sealed message and stored PDF in which the pattern is found. */
-async function placesHolding(pattern: RegExp) {
-  const places = new Set();
-  const rowsOf = async (query) => (await database.shared.query(query)).rows;
-  for (const { name } of await rowsOf(
-    `select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'graphile_worker')`,
-  )) {
-    if (
-      (await rowsOf(`select each_row::text as text from ${name} as each_row`)).some(({ text }) =>
-        pattern.test(text),
-      )
-    )
-      places.add(name);
-  }
-  for (const { content } of await rowsOf('select content from notifications')) {
-    if (pattern.test(await secrets.unseal(content))) places.add('a sealed message');
-  }
-  for (const bytes of storedFiles().map((file) => readFileSync(file))) {
-    if (
-      bytes.subarray(0, 4).toString() === '%PDF' &&
-      pattern.test((await readPdf(bytes)).text + bytes.toString())
-    )
-      places.add('a PDF');
-  }
-  return [...places];
-}
+const { database } = server.services;
+const { storedFiles, placesHolding } = tracesIn(server);
 
 async function customerWithAPast() {
   const customer = await addCustomer(
@@ -219,52 +186,6 @@ test('erasing its second customer leaves the first their danger, which can still
     comment: 'Told Odile Vasseur',
     closingNote: 'Clamp fitted',
   });
-});
-
-test('someone who has left can be anonymised, and their jobs stay', async () => {
-  const leaver = await hire({
-    name: 'Ulysse Wagonnet',
-    email: 'wagonnet@firm.example',
-    phone: '06 39 98 55 12',
-    homeAddress: '3 rue Wagonnet',
-  });
-  const job = await book(leaver, { priority: 'emergency' });
-  await server.settle();
-  await server.settle(2);
-  await expect(admin.post(`/users/${leaver.id}/anonymise`)).rejects.toThrow('still_active');
-
-  await admin.patch(`/users/${leaver.id}`, { active: false });
-  await admin.post(`/users/${leaver.id}/anonymise`);
-  expect(await placesHolding(/wagonnet|639985512/i)).toEqual([]);
-  expect(JSON.stringify(await admin.get(`/interventions/${job.id}/timeline`))).toContain(
-    'Former team member',
-  );
-});
-
-test('no certificate outlives its replacement, its removal or its holder’s anonymisation', async () => {
-  const { id: userId } = await hire();
-  const keys = await Promise.all([1, 2, 3].map(async () => admin.upload(await drawPhoto(40, 30))));
-  const qualify = (certificateKey) =>
-    admin.post('/welder-qualifications', {
-      userId,
-      process: 'Brazing',
-      standard: 'ISO 13585',
-      validUntil: '2030-01-01',
-      certificateKey,
-    });
-  const stored = async () => {
-    await server.settle(1);
-    return keys.filter((key) => storedFiles().some((file) => file.includes(key)));
-  };
-  await admin.delete(`/welder-qualifications/${(await qualify(keys[0])).id}`);
-  await admin.patch(`/welder-qualifications/${(await qualify(keys[1])).id}`, {
-    certificateKey: keys[2],
-  });
-  expect(await stored()).toEqual([keys[2]]);
-
-  await admin.patch(`/users/${userId}`, { active: false });
-  await admin.post(`/users/${userId}/anonymise`);
-  expect(await stored()).toEqual([]);
 });
 
 test('the company’s export pages through every table, holds no secret and is audited', async () => {

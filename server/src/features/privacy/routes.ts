@@ -9,7 +9,7 @@ import { route, slowRoute } from '../../http/route';
 import { awaitsInvoice } from '../billing/jobLink';
 import { readCustomer } from '../customers/queries';
 import type { Feature } from '../feature';
-import { anonymiseUser } from './anonymiseUser';
+import { anonymiseUser, deleteTraces } from './anonymiseUser';
 import { archive } from './archive';
 import { rowsAbout } from './customerRows';
 import { eraseCustomer } from './eraseCustomer';
@@ -54,4 +54,5 @@ export const privacy: Feature = {
       }),
     ),
   ],
+  tasks: [deleteTraces],
 };

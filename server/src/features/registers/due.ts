@@ -16,6 +16,8 @@ interface DueEntry extends Expiry {
   register: keyof typeof subjects;
   label: string;
   lastDay: string;
+  /** A qualification's holder. */
+  userId?: string;
 }
 
 export async function dueEntries(tenant: Tenant): Promise<DueEntry[]> {
@@ -61,6 +63,7 @@ export const warnOfExpiries: Task = {
             (language) => `${subjects[entry.register][language]} · ${expiryWords(entry)[language]}`,
           ),
           body: both(entry.label, entry.label),
+          namedUserId: entry.userId,
           link: `/registers?register=${entry.register}&entry=${entry.id}`,
         });
       }

@@ -43,7 +43,13 @@ export async function sendInvitation(acting: Acting, { id }: { id: string }): Pr
       `Ce lien est valable ${VALID_DAYS} jours.`,
     ),
   });
-  await queueMessage(acting, { recipient: user.email, template: 'invitation', content });
+  await queueMessage(acting, {
+    recipient: user.email,
+    userId: id,
+    namedUserId: host.id,
+    template: 'invitation',
+    content,
+  });
   return { ...user, invitationExpiresAt, inviteUrl };
 }
 
