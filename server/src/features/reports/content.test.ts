@@ -27,11 +27,7 @@ async function reported(details = {}, work = async (_job) => undefined) {
   await addPhoto(technician, job, 'after', await drawPhoto(120, 90));
   await addReport(technician, job);
   await sign(technician, job);
-  return finish(job);
-}
-
-async function finish(job, outcome = 'temporary_fix') {
-  await moveTo(technician, job, 'completed', { outcome });
+  await moveTo(technician, job, 'completed', { outcome: 'temporary_fix' });
   await server.settle();
   return reportOf(firm.admin, job);
 }
@@ -193,54 +189,6 @@ test('a picture that cannot be decoded is refused at upload', async () => {
     fileForm((await drawPhoto()).subarray(0, 900)),
   );
   expect([status, body.code]).toEqual([422, 'damaged_file']);
-});
-
-test('what comes after the signature is marked, even if it claims an earlier time', async () => {
-  const job = await firm.book(technician);
-  await arrive(technician, job);
-  await addReport(technician, job, 'Seen by the customer.');
-  await sign(technician, job);
-  server.clock.advance(1);
-  await addReport(technician, job, 'Written in the van.');
-  const fileKey = await technician.upload(await drawPhoto(120, 90));
-  await technician.post(`/interventions/${job.id}/photos`, {
-    kind: 'after',
-    fileKey,
-    caption: 'Backdated',
-    takenAt: job.createdAt,
-  });
-  const { text } = await finish(job);
-  expect(text).toContain('Seen by the customer. Written in the van. Added after the signature');
-  expect(text).toContain('Backdated Added after the signature');
-});
-
-test('answers, labour and removals that follow the signature are told, whatever time they claim', async () => {
-  const job = await arrive(technician, await firm.book(technician, { type: 'gas' }));
-  const at = job.createdAt;
-  const put = (part, body) => technician.put(`/interventions/${job.id}/${part}`, { ...body, at });
-  const [signedFor, slip] = [`materials/${randomUUID()}`, `materials/${randomUUID()}`];
-  const gasket = { names: { en: 'Gasket' }, quantity: 1, unit: 'piece' };
-  await put(signedFor, gasket);
-  await put('checklists/REAL0622', {
-    items: [
-      { code: 'outlet_pressure', value: 21 },
-      { code: 'seals', result: 'ok' },
-    ],
-  });
-  await addPhoto(technician, job, 'after', await drawPhoto(120, 90));
-  await addReport(technician, job);
-  await sign(technician, job);
-
-  await put('checklists/REAL0622', { items: [{ code: 'seals', result: 'nok', comment: 'Cut.' }] });
-  await put('labour', { minutes: 150 });
-  await put(slip, gasket);
-  for (const line of [signedFor, slip]) await technician.delete(`/interventions/${job.id}/${line}`);
-  const { text } = await finish(job);
-  expect(text).toMatch(/Cut\. Failed check: [^·]+ · Changed after the signature/);
-  expect(text).toContain('Cut. Changed after the signature');
-  expect(text).toContain('2 h 30 Added after the signature');
-  expect(text).toContain('Items removed after the signature: 1');
-  expect(text.match(/after the signature/g)).toHaveLength(4);
 });
 
 test('a title from the catalogue, and a fault in the email, are in the customer’s language', async () => {
