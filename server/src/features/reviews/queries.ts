@@ -1,4 +1,5 @@
 import type { Page, Paging } from '@aplomb/domain/api/paging';
+import { found } from '@aplomb/domain/api/problem';
 import {
   type JobReview,
   type NamedScore,
@@ -8,7 +9,7 @@ import {
   reviewState,
   type ReviewSummary,
 } from '@aplomb/domain/reviews/review';
-import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
 import type { Tenant } from '../../db/tenant';
@@ -45,44 +46,37 @@ export function listReviews(
   );
 }
 
-const count = sql<number>`count(*)`.as('count');
-
-function scoresBy(
-  reviews: Given,
-  key: keyof Review,
-  name: keyof Review = key,
-): Promise<NamedScore[]> {
-  return reviews
-    .select([
-      sql.ref<string>(key).as('key'),
-      sql.ref<string>(name).as('name'),
-      count,
-      sql<number>`avg(rating)::float`.as('average'),
-    ])
-    .where(key, 'is not', null)
-    .groupBy([key, name])
-    .orderBy('count', 'desc')
-    .orderBy('name')
-    .limit(MAX_SCORES)
-    .execute();
+function scoresBy(key: keyof Review, name: keyof Review = key): RawBuilder<NamedScore[]> {
+  return sql`(
+    select coalesce(json_agg(score), '[]') from (
+      select ${sql.ref(key)} as key, ${sql.ref(name)} as name, count(*), avg(rating)::float as average
+      from rated where ${sql.ref(key)} is not null
+      group by 1, 2 order by count desc, name limit ${MAX_SCORES}
+    ) as score
+  )`;
 }
 
 export async function summariseReviews(
   tenant: Tenant,
   filters: ReviewFilters,
 ): Promise<ReviewSummary> {
-  const reviews = submitted(tenant, filters);
-  const tally = await reviews.select(['rating', count]).groupBy('rating').execute();
-  const total = tally.reduce((sum, row) => sum + row.count, 0);
-  const stars = tally.reduce((sum, row) => sum + row.count * row.rating, 0);
-  return {
-    count: total,
-    average: total > 0 ? stars / total : null,
-    byRating: ratings.map((rating) => tally.find((row) => row.rating === rating)?.count ?? 0),
-    byTechnician: await scoresBy(reviews, 'technicianId', 'technicianName'),
-    byCustomer: await scoresBy(reviews, 'customerId', 'customerName'),
-    byTrade: await scoresBy(reviews, 'type'),
-  };
+  const rated = submitted(tenant, filters).select([
+    'rating',
+    'type',
+    'technicianId',
+    'technicianName',
+    'customerId',
+    'customerName',
+  ]);
+  const tally = ratings.map((rating) => sql`count(*) filter (where rating = ${rating})`);
+  const { rows } = await sql<ReviewSummary>`
+    with rated as materialized (${rated})
+    select count(*), avg(rating)::float as average, json_build_array(${sql.join(tally)}) as by_rating,
+      ${scoresBy('technicianId', 'technicianName')} as by_technician,
+      ${scoresBy('customerId', 'customerName')} as by_customer,
+      ${scoresBy('type')} as by_trade
+    from rated`.execute(tenant.db);
+  return found(rows[0]);
 }
 
 export function reviewAskedFor(
