@@ -32,3 +32,22 @@ test('an admin changes the letterhead, and the preview follows before it is save
     hiddenSections: ['materials'],
   });
 });
+
+test('the browser’s Back asks before losing a change, and staying keeps the address', async ({
+  firm,
+  open,
+}) => {
+  const page = await open(firm.admin, '/settings');
+  await button(page, /^Letterhead and report/).click();
+  await page.getByRole('radio', { name: 'Teal' }).click();
+
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL('/settings/report');
+  await expect(page.getByRole('radio', { name: 'Teal' })).toBeChecked();
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('radio', { name: 'Teal' })).toBeHidden();
+  await expect(page).toHaveURL('/settings');
+});

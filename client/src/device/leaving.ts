@@ -6,3 +6,8 @@ export function useGoBack(): () => void {
 
 /** A phone has no tab to close or reload. */
 export function useAskBeforeClosing(_unsaved: boolean): void {}
+
+/** Nor has it an address. */
+export function useAddressReturn(): () => void {
+  return () => undefined;
+}

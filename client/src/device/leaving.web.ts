@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useNavigation, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 /** The router forgets the pages of a group that it has left, so only the browser can return to one. */
@@ -14,4 +14,12 @@ export function useAskBeforeClosing(unsaved: boolean): void {
     addEventListener('beforeunload', ask);
     return () => removeEventListener('beforeunload', ask);
   }, [unsaved]);
+}
+
+/** The browser's Back changes the address before anything can ask. Staying must change it again. */
+export function useAddressReturn(): () => void {
+  const pathname = usePathname();
+  return () => {
+    if (location.pathname !== pathname) history.forward();
+  };
 }

@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { mayDiscard } from '@/components/shared/form/FormSheet';
 import { dismissToast, toast, useFeedback } from '@/context/feedback';
 import { useSession } from '@/context/session';
-import { useAskBeforeClosing } from '@/device/leaving';
+import { useAddressReturn, useAskBeforeClosing } from '@/device/leaving';
 import { i18n } from '@/i18n';
 import type { EntryForm } from './useEntryForm';
 
@@ -24,11 +24,13 @@ export function useLeaveGuard<Values extends FieldValues>(
   const navigation = useNavigation();
   const params = useLocalSearchParams();
   const discarded = useRef(false);
+  const returnToAddress = useAddressReturn();
   useAskBeforeClosing(dirty);
   usePreventRemove(dirty, ({ data }) => {
     void mayDiscard({ dirty }).then((agreed) => {
       discarded.current = agreed;
       if (agreed) navigation.dispatch(data.action);
+      else returnToAddress();
     });
   });
 
