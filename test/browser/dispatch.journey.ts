@@ -1,7 +1,7 @@
 import { addMinutes } from '@aplomb/domain/time/calendar';
 import { phone } from '../support/chromium';
 import { oberkampf } from '../support/fakeGeocoder';
-import { arrive, moveTo, workJob } from '../support/fieldWork';
+import { addReport, arrive, halt, moveTo, workJob } from '../support/fieldWork';
 import { at, block, day } from './calendar';
 import { button, expect, test } from './fixtures';
 import { tabTo } from './keyboard';
@@ -180,4 +180,31 @@ test('the live map clusters jobs, and shows who is located and who is not', asyn
   await button(page, '2 jobs here').click();
   await button(page, /^Leaking tap/).click();
   await expect(button(page, 'Open the job')).toBeVisible();
+});
+
+test('the calendar marks a stopped job, and work that awaits review until it is reviewed', async ({
+  firm,
+  open,
+}) => {
+  const [malik, awa] = [
+    await firm.hire({ name: 'Malik Sorel' }),
+    await firm.hire({ name: 'Awa Diallo' }),
+  ];
+  const stopped = await arrive(
+    malik,
+    await firm.book(malik, { title: 'No water', plannedStart: at('09:00') }),
+  );
+  const crossed = await firm.book(malik, { title: 'Cold radiator', plannedStart: at('11:00') });
+  const page = await open(firm.admin, `/planning?day=${day}`);
+  await expect(block(page, 'No water')).toContainText('In progress');
+
+  await halt(malik, stopped, 'The cellar is locked');
+  await expect(block(page, 'No water')).toContainText('Stopped');
+
+  await firm.admin.patch(`/interventions/${crossed.id}`, { technicianId: awa.id });
+  await addReport(malik, crossed);
+  await expect(block(page, 'Cold radiator')).toContainText('To review');
+  const [conflict] = (await firm.admin.get(`/interventions/${crossed.id}/conflicts`)).items;
+  await firm.admin.post(`/conflicts/${conflict.id}/review`, { decision: 'keep_plan' });
+  await expect(block(page, 'Cold radiator')).toContainText('Scheduled');
 });

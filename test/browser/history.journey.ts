@@ -1,5 +1,5 @@
 import { phone } from '../support/chromium';
-import { addPhoto, addReport, arrive, moveTo, sign, workJob } from '../support/fieldWork';
+import { addPhoto, addReport, arrive, halt, moveTo, sign, workJob } from '../support/fieldWork';
 import { readPdf } from '../support/pdf';
 import { button, expect, test } from './fixtures';
 import { tabTo } from './keyboard';
@@ -88,13 +88,7 @@ test('a job postponed twice, reassigned, completed, reopened and completed again
   await button(page, 'Reopen').click();
   const timeline = page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
   await expect(timeline.filter({ hasText: 'reopened' })).toBeVisible();
-  const action = { type: 'halt', interventionId: job.id, reason: 'No water' };
-  await malik.post('/field/actions', {
-    id: crypto.randomUUID(),
-    authorId: malik.id,
-    at: inDays(0),
-    action,
-  });
+  await halt(malik, job, 'No water');
   await expect(page.getByText('Malik Sorel cannot go on: No water')).toBeVisible();
   await moveTo(malik, job, 'completed');
   await expect(page.getByText('Malik Sorel cannot go on: No water')).toBeHidden();

@@ -75,3 +75,12 @@ export async function workJob(
   await sign(technician, job);
   return moveTo(technician, job, 'completed', { outcome });
 }
+
+export function halt(person: Caller & { id: string }, job: { id: string }, reason: string) {
+  return person.post('/field/actions', {
+    id: crypto.randomUUID(),
+    authorId: person.id,
+    at: new Date().toISOString(),
+    action: { type: 'halt', interventionId: job.id, reason },
+  });
+}

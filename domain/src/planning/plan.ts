@@ -4,7 +4,7 @@ import { says } from '../api/validation';
 import { intervention } from '../interventions/intervention';
 import { workBreak } from '../presence/breaks';
 import { user } from '../team/user';
-import { both } from '../text/localized';
+import { both, type Localized } from '../text/localized';
 import { addMinutes, type Span } from '../time/calendar';
 
 /** Someone who can be booked. */
@@ -37,8 +37,19 @@ export const booking = intervention
     durationMin: true,
     version: true,
   })
-  .extend({ technicianId: out.id, plannedStart: out.instant, seen: z.boolean() });
+  .extend({
+    technicianId: out.id,
+    plannedStart: out.instant,
+    seen: z.boolean(),
+    /** Why the office must look: its technician cannot go on, or work crossed an office change. */
+    trouble: z.enum(['halted', 'conflict']).nullable(),
+  });
 export type PlannedJob = z.infer<typeof booking>;
+
+export const troubleNames: Record<NonNullable<PlannedJob['trouble']>, Localized> = {
+  halted: both('Stopped', 'Interrompue'),
+  conflict: both('To review', 'À vérifier'),
+};
 
 export const absenceKinds = ['leave', 'sickness', 'training', 'other'] as const;
 const absenceKind = z.enum(absenceKinds);

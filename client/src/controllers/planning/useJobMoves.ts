@@ -87,7 +87,7 @@ export function useJobMoves(): JobMoves {
   const move = async (moves: Move[]): Promise<void> => {
     const next = moves.map(({ job, slot }): PlannedJob => {
       const status = waitsToBePlanned(job.status) ? 'scheduled' : job.status;
-      return { ...job, ...slot, seen: false, status };
+      return { trouble: null, ...job, ...slot, seen: false, status };
     });
     setHoped((others) => [
       ...others.filter(({ id }) => !next.some((job) => job.id === id)),

@@ -20,5 +20,6 @@ create table conflicts (
 );
 create index on conflicts (company_id, intervention_id);
 create index on conflicts (company_id, technician_id) where acknowledged_at is null;
+create index on conflicts (company_id) where reviewed_at is null;
 call isolate('conflicts');
 call audit('conflicts', 'conflict', '{unseen_event_ids}');

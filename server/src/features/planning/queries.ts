@@ -6,6 +6,7 @@ import { addMinutes, type Span } from '@aplomb/domain/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
+import { haltedAt } from '../field/halt';
 import { selectJobs } from '../interventions/queries';
 import { breaksWithin } from '../presence/queries';
 
@@ -16,6 +17,11 @@ export function plannedWithin({ start, end }: Span): RawBuilder<boolean> {
     and planned_start + duration_min * interval '1 minute' > ${start})`;
 }
 
+const trouble = sql<PlannedJob['trouble']>`case
+  when status = 'in_progress' and ${haltedAt.expression} is not null then 'halted'
+  when id in (select intervention_id from conflicts where reviewed_at is null) then 'conflict'
+end`;
+
 async function plannedJobs({ db }: Tenant, condition: RawBuilder<unknown>): Promise<PlannedJob[]> {
   // A week is thousands of rows, and one JSON value parses several times faster than they do.
   const { rows } = await sql<{ jobs: PlannedJob[] | null }>`
@@ -23,7 +29,8 @@ async function plannedJobs({ db }: Tenant, condition: RawBuilder<unknown>): Prom
       select id, title, type, priority, status, version, seen_at is not null as seen,
         duration_min as "durationMin", technician_id as "technicianId",
         to_char(planned_start, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedStart",
-        (select name from customers where id = customer_id) as "customerName"
+        (select name from customers where id = customer_id) as "customerName",
+        ${trouble} as trouble
       from interventions
       where ${condition}
       order by planned_start, id

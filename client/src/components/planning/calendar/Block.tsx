@@ -1,7 +1,8 @@
 import { priorityNames, statusNames } from '@aplomb/domain/interventions/names';
-import type { PlannedJob } from '@aplomb/domain/planning/plan';
+import { type PlannedJob, troubleNames } from '@aplomb/domain/planning/plan';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Siren from 'lucide-react-native/icons/siren';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { statusTones } from '@/components/interventions/StatusPill';
@@ -38,9 +39,10 @@ export function Block({
 }: BlockProps): ReactNode {
   const held = useDrag((drag) => drag.grip?.job.id === job.id);
   const urgent = job.priority === 'emergency' && job.status !== 'completed';
-  const { fill, ink } = tones[statusTones[job.status]];
+  const { fill, ink } = tones[job.trouble ? 'red' : statusTones[job.status]];
   const time = formats.time(job.plannedStart);
-  const status = formats.say(statusNames[job.status]);
+  const status = formats.say(job.trouble ? troubleNames[job.trouble] : statusNames[job.status]);
+  const Alarm = job.trouble ? TriangleAlert : urgent && Siren;
   const roomy = height >= 48;
 
   const label = [
@@ -74,8 +76,8 @@ export function Block({
       ]}
     >
       <View style={styles.line}>
-        {urgent ? (
-          <Siren size={13} color={colors.danger} />
+        {Alarm ? (
+          <Alarm size={13} color={colors.danger} />
         ) : (
           roomy && <TradeIcon type={job.type} size={13} color={ink} />
         )}

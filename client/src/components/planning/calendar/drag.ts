@@ -10,7 +10,7 @@ export interface Spot {
 export type Slot = Pick<PlannedJob, 'technicianId' | 'plannedStart' | 'durationMin'>;
 
 /** A job from the calendar or from the tray. */
-export type MovableJob = Pick<Intervention, Exclude<keyof PlannedJob, 'seen'>>;
+export type MovableJob = Pick<Intervention, Exclude<keyof PlannedJob, 'seen' | 'trouble'>>;
 
 export interface Grip {
   job: MovableJob;
