@@ -167,7 +167,14 @@ export async function replay(admin: Acting, scene: Scene, pictures: Pictures): P
   const { db, now } = afterwards;
   await db
     .insertInto('reviews')
-    .values({ interventionId, rating, comment, openUntil: now, submittedAt: now })
+    .values({
+      interventionId,
+      technicianId: job.technicianId,
+      rating,
+      comment,
+      openUntil: now,
+      submittedAt: now,
+    })
     .execute();
   await recordEvent(afterwards, job, { type: 'reviewed', facts: { rating }, note: comment });
 }

@@ -25,9 +25,9 @@ function submitted({ db }: Tenant, filters: ReviewFilters & { interventionId?: s
     .selectFrom('reviews')
     .innerJoin('interventions', 'interventions.id', 'reviews.interventionId')
     .innerJoin('customers', 'customers.id', 'interventions.customerId')
-    .leftJoin('users', 'users.id', 'interventions.technicianId')
+    .leftJoin('users', 'users.id', 'reviews.technicianId')
     .select(['reviews.id', 'interventionId', 'reviews.rating', 'comment', 'submittedAt'])
-    .select(['number', 'title', 'type', 'customerId', 'technicianId'])
+    .select(['number', 'title', 'type', 'customerId', 'reviews.technicianId'])
     .select(['customers.name as customerName', 'users.name as technicianName'])
     .where('submittedAt', 'is not', null)
     .$narrowType<{ rating: NotNull; submittedAt: NotNull }>();

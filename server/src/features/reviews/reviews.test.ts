@@ -61,6 +61,21 @@ test('a job given to another customer closes the first one’s link, and the sec
   expect(items.map(({ note }) => note)).toContain('Nobody came here.');
 });
 
+test('a review stays with whoever was rated, when a colleague is sent to put the job right', async () => {
+  const other = await createFirm(server);
+  const [theo, awa] = [await other.hire({ name: 'Théo Vidal' }), await other.hire()];
+  const job = await workJob(theo, await other.book(theo));
+  await server.settle();
+  await visit(linkTo(await reportOf(other.admin, job), 'review'), { rating: '1' });
+  await moveTo(other.admin, job, 'in_progress');
+  await other.admin.patch(`/interventions/${job.id}`, { technicianId: awa.id });
+
+  expect((await other.admin.get('/reviews/summary')).byTechnician).toEqual([
+    { key: theo.id, name: 'Théo Vidal', count: 1, average: 1 },
+  ]);
+  expect((await other.admin.get(`/reviews?technicianId=${awa.id}`)).items).toEqual([]);
+});
+
 test('the page is in the customer’s language and the firm’s colour', async () => {
   await admin.patch('/letterhead', { accent: '#0F766E' });
   const { html } = await visit((await invited({ language: 'fr' })).link);

@@ -16,7 +16,7 @@ export async function submitReview(
   const job = await holdJob(tenant, interventionId);
   const saved = await tenant.db
     .updateTable('reviews')
-    .set({ rating, comment, submittedAt: tenant.now })
+    .set({ rating, comment, technicianId: job.technicianId, submittedAt: tenant.now })
     .where('interventionId', '=', interventionId)
     .where('submittedAt', 'is', null)
     .returning('id')

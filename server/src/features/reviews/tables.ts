@@ -4,6 +4,7 @@ export interface ReviewColumns {
   id: string;
   interventionId: string;
   openUntil: string;
+  technicianId: string | null;
   rating: number | null;
   comment: string;
   submittedAt: string | null;
