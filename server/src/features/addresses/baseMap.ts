@@ -14,29 +14,28 @@ const STREETS_UNDER_DEGREES = 0.8;
 type Streets = Omit<BaseMap, 'land' | 'towns'>;
 const noStreets: Streets = { mainStreets: '', sideStreets: '', namedStreets: [] };
 
-const selectStreets = `
-  with shown as (
-    select name, size, lines from streets
-    where extent && $1::box and width(extent) + height(extent) > width($1) * ${SPECK_SHARE}
-      and lines is not null
-    order by size desc limit ${MOST_STREETS}
-  )
+const largestFirst = `from streets
+  where extent && $1::box and width(extent) + height(extent) > width($1) * ${SPECK_SHARE}
+    and lines is not null
+  order by size desc`;
+const selectNamed = `select name, lines ${largestFirst} limit ${MOST_NAMED}`;
+const selectDrawn = `
   select
-    coalesce(string_agg(lines, ' ') filter (where size >= ${MAIN_FROM_HOUSES}), '') as "mainStreets",
-    coalesce(string_agg(lines, ' ') filter (where size < ${MAIN_FROM_HOUSES}), '') as "sideStreets",
-    (
-      select coalesce(json_agg(named), '[]')
-      from (select name, lines from shown order by size desc limit ${MOST_NAMED}) as named
-    ) as "namedStreets"
-  from shown`;
+    coalesce(string_agg(lines, ' ') filter (where main), '') as "mainStreets",
+    coalesce(string_agg(lines, ' ') filter (where not main), '') as "sideStreets"
+  from (select size >= ${MAIN_FROM_HOUSES} as main, lines ${largestFirst} limit ${MOST_STREETS}) as drawn`;
 
 async function streetsWithin(
   pool: pg.Pool,
   { west, south, east, north }: Bounds,
 ): Promise<Streets> {
   if (east - west > STREETS_UNDER_DEGREES) return noStreets;
-  const { rows } = await pool.query<Streets>(selectStreets, [[west, south, east, north].join()]);
-  return rows[0] ?? noStreets;
+  const box = [west, south, east, north].join();
+  const [drawn, named] = await Promise.all([
+    pool.query(selectDrawn, [box]),
+    pool.query(selectNamed, [box]),
+  ]);
+  return { ...drawn.rows[0], namedStreets: named.rows };
 }
 
 async function townsWithin({ west, south, east, north }: Bounds): Promise<BaseMap['towns']> {

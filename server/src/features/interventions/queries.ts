@@ -1,6 +1,6 @@
 import { found, problems } from '@aplomb/domain/api/problem';
 import type { Intervention } from '@aplomb/domain/interventions/intervention';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/connection';
 import type { Tables } from '../../db/tables';
 import type { Tenant } from '../../db/tenant';
@@ -9,13 +9,15 @@ import type { JobColumns } from './tables';
 export type JobQuery<Item = Intervention> = SelectQueryBuilder<Tables, 'interventions', Item>;
 
 // Subqueries rather than joins: they run only for the rows that a page keeps.
-export const jobNames = [
-  sql<string>`(select name from customers where id = interventions.customer_id)`.as('customerName'),
-  sql<string>`(select address from sites where id = interventions.site_id)`.as('siteAddress'),
-  sql<string | null>`(select name from users where id = interventions.technician_id)`.as(
-    'technicianName',
-  ),
-] as const;
+export const customerName: AliasedRawBuilder<string, 'customerName'> =
+  sql<string>`(select name from customers where id = interventions.customer_id)`.as('customerName');
+export const technicianName: AliasedRawBuilder<string | null, 'technicianName'> = sql<
+  string | null
+>`(select name from users where id = interventions.technician_id)`.as('technicianName');
+const siteAddress = sql<string>`(select address from sites where id = interventions.site_id)`.as(
+  'siteAddress',
+);
+export const jobNames = [customerName, siteAddress, technicianName] as const;
 
 export function selectJobs(db: Db): JobQuery {
   return db.selectFrom('interventions').selectAll('interventions').select(jobNames);

@@ -26,9 +26,10 @@ export async function recordsOf<Job extends Intervention>(
   const captures = await capturesOf(tenant, jobs);
   const tradeWork = await tradeWorkOf(tenant, jobs);
   return jobs.map((job) => ({
-    ...job,
     customer: found(customers.find(({ id }) => id === job.customerId)),
     site: found(sites.find(({ id }) => id === job.siteId)),
+    // Not first: V8 is ten times slower at adding fields to an object that a spread began.
+    ...job,
     ...captures(job),
     ...tradeWork(job),
   }));
