@@ -2,8 +2,9 @@ const spelledOut: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ł: '
 
 /** The form in which texts are compared: no case, accents or ligatures. */
 export function fold(text: string): string {
-  return text
-    .toLowerCase()
+  const lowered = text.toLowerCase();
+  if (!/[^ -~]/.test(lowered)) return lowered;
+  return lowered
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .replace(/[œæßłøđ]/g, (letter) => spelledOut[letter] ?? letter);

@@ -1,18 +1,14 @@
 import { can } from '@aplomb/domain/access/roles';
-import type { Page, Paging } from '@aplomb/domain/api/paging';
-import { excerptOf, readingsOf } from '@aplomb/domain/history/search';
+import { DEFAULT_PAGE_SIZE, type Page, type Paging } from '@aplomb/domain/api/paging';
+import { readingsOf } from '@aplomb/domain/history/search';
 import type { ListedJob, Selection } from '@aplomb/domain/history/selection';
-import { sql } from 'kysely';
 import type { Db } from '../../db/connection';
 import { readPage } from '../../db/paging';
 import type { Acting } from '../../db/tenant';
 import { type JobQuery, selectJobs } from '../interventions/queries';
+import { addExcerpts } from './excerpts';
 import { matching } from './search';
 import { type Condition, selected } from './selection';
-
-const passages = sql<
-  string[]
->`(select to_json(passages) from job_search where intervention_id = interventions.id)`;
 
 export function listedJobs(db: Db, condition: Condition): JobQuery<ListedJob> {
   return selectJobs(db).where(condition).$castTo<ListedJob>();
@@ -27,18 +23,17 @@ export function newestFirst<Item extends ListedJob>(
 
 export async function listJobs(
   acting: Acting,
-  { q, ...input }: Selection & Paging,
+  { q, limit = DEFAULT_PAGE_SIZE, cursor, ...filters }: Selection & Paging,
 ): Promise<Page<ListedJob>> {
   const terms = readingsOf(q ?? '', acting.company.country).flat();
-  const jobs = listedJobs(acting.db, await selected(acting, input)).$if(terms.length > 0, (query) =>
-    query.select(passages.as('passages')),
-  );
-  const { newest, all } = await matching(acting, q);
-  let page = newest && (await newestFirst(jobs.where(newest), input));
-  if (!page?.nextCursor) page = await newestFirst(jobs.where(all), input);
-  for (const job of page.items) {
-    if (job.passages) job.excerpt = excerptOf(job.passages, terms);
-    if (!can(acting.user, 'bill')) job.invoiced = undefined;
-  }
+  const jobs = listedJobs(acting.db, await selected(acting, filters));
+  // Filters and earlier pages use some of the matches up.
+  const thinned = cursor || Object.keys(filters).length > 0;
+  const { newest, all } = await matching(acting, q, thinned ? 3 * limit : limit + 1);
+  let page = newest && (await newestFirst(jobs.where(newest), { limit, cursor }));
+  if (!page?.nextCursor) page = await newestFirst(jobs.where(all), { limit, cursor });
+
+  if (terms.length > 0) await addExcerpts(acting.db, page.items, terms);
+  if (!can(acting.user, 'bill')) for (const job of page.items) job.invoiced = undefined;
   return page;
 }

@@ -5,7 +5,6 @@ import type { Tenant } from '../../db/tenant';
 import { isFound, lookUpWords } from '../../db/wordSearch';
 
 const WEEK_MIN = 7 * 24 * 60;
-const NEWEST = 100;
 const jobWords = { table: 'job_search', key: 'intervention_id', rank: 'listed_at' };
 
 /** Conditions on `interventions`. */
@@ -15,15 +14,19 @@ interface Matches {
   newest?: RawBuilder<boolean>;
 }
 
-export async function matching({ db, company, now }: Tenant, typed?: string): Promise<Matches> {
+export async function matching(
+  { db, company, now }: Tenant,
+  typed?: string,
+  newestCount = Infinity,
+): Promise<Matches> {
   if (!typed) return { all: sql`true` };
   const { wanted, ids } = await lookUpWords(db, jobWords, readingsOf(typed, company.country));
   const all = isFound('interventions.id', jobWords, { wanted, ids });
-  if (ids && ids.length <= NEWEST) return { all };
+  if (ids && ids.length <= newestCount) return { all };
   if (ids)
     return {
       all,
-      newest: isFound('interventions.id', jobWords, { wanted, ids: ids.slice(0, NEWEST) }),
+      newest: isFound('interventions.id', jobWords, { wanted, ids: ids.slice(0, newestCount) }),
     };
 
   // The jobs to come head the list and have no report yet, so most searches must pass them all.
