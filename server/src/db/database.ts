@@ -11,6 +11,8 @@ export interface Database {
 }
 
 const IDLE_MS = 10 * 60_000;
+// Compiling a query, or starting workers for it, takes longer than nearly any of ours.
+const OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0';
 
 /** From `2027-01-07 14:05:00.12+00`. Going through a Date takes a tenth of a list's time. */
 function isoInstant(utc: string): string {
@@ -31,7 +33,9 @@ function openPool(url: string, log: Logger, role?: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url.replace(given, ''),
     types,
-    options: `${theirs} -c timezone=UTC -c datestyle=ISO -c jit=off ${role ? `-c role=${role}` : ''}`,
+    // Queries that are asked for together leave together, without waiting for each other's answers.
+    pipeline: Boolean(role),
+    options: `${theirs} ${OPTIONS} ${role ? `-c role=${role}` : ''}`,
     connectionTimeoutMillis: 20_000,
     // A connection's plans end with it, so it outlasts the pauses of a small office.
     idleTimeoutMillis: IDLE_MS,

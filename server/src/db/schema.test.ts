@@ -34,6 +34,16 @@ test('every foreign key includes the company', async () => {
   expect(keys.filter(({ key }) => !key.startsWith('FOREIGN KEY (company_id'))).toEqual([]);
 });
 
+test('the rows of a customer, a site or a job are found by an index, in every table', async () => {
+  const unindexed = await rowsOf(`
+    select relname, attname from pg_class join pg_attribute on attrelid = pg_class.oid
+    where relrowsecurity and attname in ('customer_id', 'site_id', 'intervention_id') and not exists (
+      select from pg_index where indrelid = attrelid and indkey[1] = attnum
+        and coalesce(pg_get_expr(indpred, indrelid) = format('(%s IS NOT NULL)', attname), true)
+    )`);
+  expect(unindexed).toEqual([]);
+});
+
 test('outside a company’s transaction, a request’s connection sees nothing', async () => {
   await createFirm(server);
   expect((await tenants.query('select from users')).rowCount).toBe(0);

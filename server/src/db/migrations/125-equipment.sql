@@ -56,6 +56,7 @@ create table defects (
   foreign key (company_id, intervention_id) references interventions,
   foreign key (company_id, closing_job_id) references interventions
 );
-create index on defects (company_id, site_id);
+create index on defects (company_id, site_id, opened_at, id);
+create index on defects (company_id, opened_at, id);
 call isolate('defects');
 call audit('defects', 'defect');

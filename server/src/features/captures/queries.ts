@@ -11,24 +11,26 @@ export async function capturesOf(
   jobs: Intervention[],
 ): Promise<(job: Intervention) => Captures> {
   const ids = anyOf(jobs.map(({ id }) => id));
-  const photos = await db
-    .selectFrom('photos')
-    .selectAll()
-    .where('interventionId', '=', ids)
-    .orderBy('takenAt')
-    .execute();
-  const entries = await db
-    .selectFrom('reportEntries')
-    .selectAll()
-    .where('interventionId', '=', ids)
-    .orderBy('createdAt')
-    .execute();
-  const signatures = await db
-    .selectFrom('signatures')
-    .selectAll()
-    .where('interventionId', '=', ids)
-    .orderBy('signedAt', 'desc')
-    .execute();
+  const [photos, entries, signatures] = await Promise.all([
+    db
+      .selectFrom('photos')
+      .selectAll()
+      .where('interventionId', '=', ids)
+      .orderBy('takenAt')
+      .execute(),
+    db
+      .selectFrom('reportEntries')
+      .selectAll()
+      .where('interventionId', '=', ids)
+      .orderBy('createdAt')
+      .execute(),
+    db
+      .selectFrom('signatures')
+      .selectAll()
+      .where('interventionId', '=', ids)
+      .orderBy('signedAt', 'desc')
+      .execute(),
+  ]);
 
   return (job) => {
     const isIts = ({ interventionId }: { interventionId: string }): boolean =>

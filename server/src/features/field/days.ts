@@ -1,6 +1,6 @@
 import type { Conflict, PlanField } from '@aplomb/domain/field/conflict';
 import { DAYS_AHEAD, type FieldDays, type FieldJob } from '@aplomb/domain/field/days';
-import { addDays, dayOf, daySpan } from '@aplomb/domain/time/calendar';
+import { addDays, atTime, dayOf, daySpan } from '@aplomb/domain/time/calendar';
 import { type RawBuilder, sql } from 'kysely';
 import type { Acting } from '../../db/tenant';
 import { readableBy } from '../interventions/access';
@@ -28,7 +28,7 @@ function lastVisitTo(acting: Acting, site: RawBuilder<unknown>): RawBuilder<Fiel
 async function ownJobs(acting: Acting, today: string, lastDay: string): Promise<FieldJob[]> {
   const { db, user, company } = acting;
   const coming = daySpan(today, company.timeZone, lastDay);
-  const earliest = daySpan(addDays(today, -OVERDUE_DAYS), company.timeZone).start;
+  const earliest = atTime(addDays(today, -OVERDUE_DAYS), '00:00', company.timeZone);
   const own = selectJobs(db).select(haltedAt).where('technicianId', '=', user.id);
   const planned = own
     .where('plannedStart', '>=', earliest)

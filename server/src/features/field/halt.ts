@@ -9,7 +9,8 @@ import { notifyStaff, OFFICE } from '../notifications/staff';
 export const haltedAt: AliasedRawBuilder<string | null, 'haltedAt'> = sql<string | null>`(
   select case when type = 'halted' and user_id = interventions.technician_id then at end
   from intervention_events
-  where intervention_id = interventions.id and type in ('halted', 'status')
+  where interventions.status in ('en_route', 'in_progress')
+    and intervention_id = interventions.id and type in ('halted', 'status')
   order by seq desc limit 1
 )`.as('haltedAt');
 

@@ -13,17 +13,19 @@ export async function recordsOf<Job extends Intervention>(
   jobs: Job[],
 ): Promise<(Job & JobRecord)[]> {
   const { db } = tenant;
-  const customers = await db
-    .selectFrom('customers')
-    .selectAll()
-    .where('id', '=', anyOf(jobs.map((job) => job.customerId)))
-    .execute();
-  const sites = await db
-    .selectFrom('sites')
-    .selectAll()
-    .where('id', '=', anyOf(jobs.map((job) => job.siteId)))
-    .execute();
-  const captures = await capturesOf(tenant, jobs);
+  const [customers, sites, captures] = await Promise.all([
+    db
+      .selectFrom('customers')
+      .selectAll()
+      .where('id', '=', anyOf(jobs.map((job) => job.customerId)))
+      .execute(),
+    db
+      .selectFrom('sites')
+      .selectAll()
+      .where('id', '=', anyOf(jobs.map((job) => job.siteId)))
+      .execute(),
+    capturesOf(tenant, jobs),
+  ]);
   const tradeWork = await tradeWorkOf(tenant, jobs);
   return jobs.map((job) => ({
     customer: found(customers.find(({ id }) => id === job.customerId)),

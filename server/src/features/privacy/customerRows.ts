@@ -4,13 +4,14 @@ import type { RowChoice } from './archive';
 /** These are about the staff, even where they name a job. */
 const ofTheStaff = ['audit_values', 'inbox_items', 'location_fixes'];
 
+// Ids are listed first: after an `or`, `in` would read the whole table.
 export function atSitesOf(customerId: string): RawBuilder<boolean> {
-  return sql`site_id in (select id from sites where customer_id = ${customerId})`;
+  return sql`site_id = any(array(select id from sites where customer_id = ${customerId}))`;
 }
 
 /** A job may have been another customer's, whose name, findings and messages are not this one's to read. */
 export function rowsAbout(id: string): RowChoice {
-  const onTheirJobs = sql`intervention_id in (select id from interventions where customer_id = ${id})`;
+  const onTheirJobs = sql`intervention_id = any(array(select id from interventions where customer_id = ${id}))`;
   const particular: Record<string, RawBuilder<unknown>> = {
     customers: sql`id = ${id}`,
     files: sql`(customer_id = ${id} or ${onTheirJobs}) and not exists (
