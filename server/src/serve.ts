@@ -1,13 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
 import { openLiveHub } from './features/live/hub';
+import { serverFor } from './http/server';
 import { startWorker } from './queue/worker';
 import type { Services } from './services/services';
-
-/** Longer than a proxy's usual minute, or it would reuse a connection just as we close it. */
-const KEEP_ALIVE_MS = 65_000;
 
 interface Options {
   /** Answers whatever the API and the public pages do not. */
@@ -27,10 +25,7 @@ export async function serve(
   { webApp, host, backgroundWork = true }: Options,
 ): Promise<Running> {
   const hub = await openLiveHub(services);
-  const http = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(services, hub).use(webApp),
-  );
+  const http = serverFor(createApp(services, hub).use(webApp));
   await once(http.listen(services.settings.PORT, host), 'listening');
   // Read ahead, so that the first address typed does not wait for it.
   if (backgroundWork) void services.geocoder.search('', { country: '' });

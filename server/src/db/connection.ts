@@ -1,11 +1,6 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  type KyselyPlugin,
-  PostgresDialect,
-  type PostgresPoolClient,
-} from 'kysely';
+import { Kysely, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { rowMaker, SnakeCaseDialect } from './columnNames';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -24,13 +19,6 @@ function statementName(text: string, values: unknown[]): string | undefined {
   return statementNames.get(text);
 }
 
-const camelCase = new CamelCasePlugin();
-const snakeCaseQueries: KyselyPlugin = {
-  transformQuery: (query) => camelCase.transformQuery(query),
-  transformResult: async ({ result }) => result,
-};
-
-/** Names the columns once a result. Kysely's plugin would rebuild each row, key by key. */
 async function run(
   client: pg.PoolClient,
   text: string,
@@ -43,17 +31,8 @@ async function run(
     name,
     rowMode: 'array',
   });
-  const keys = fields.map((field) =>
-    field.name.replace(/_./g, (pair) => pair.slice(1).toUpperCase()),
-  );
-  const blank: Record<string, unknown> = Object.fromEntries(keys.map((key) => [key, null]));
-  const toRow = (cells: unknown[]): object => {
-    const row = { ...blank };
-    keys.forEach((key, index) => (row[key] = cells[index]));
-    return row;
-  };
   // Taken out, since pg's result lingers until a full collection, and every row read would with it.
-  return { command, rowCount, oid, fields, rows: rows.splice(0).map(toRow) };
+  return { command, rowCount, oid, fields, rows: rows.splice(0).map(rowMaker(fields)) };
 }
 
 /** A query builder that stays on one connection, and so inside its transaction. */
@@ -66,10 +45,9 @@ export function builderOn(client: pg.PoolClient): Db {
     release: () => undefined,
   } as unknown as PostgresPoolClient;
   const builder = new Kysely<Tables>({
-    dialect: new PostgresDialect({
+    dialect: new SnakeCaseDialect({
       pool: { connect: async () => held, end: async () => undefined },
     }),
-    plugins: [snakeCaseQueries],
   });
   builders.set(client, builder);
   return builder;

@@ -58,9 +58,9 @@ export async function inCompany<Result>(
   const client = await services.database.tenants.connect();
   try {
     const now = services.clock.now();
-    const entered = await begin(client, scope, now);
+    const { company, user } = await begin(client, scope, now);
     const language = scope.language ?? 'en';
-    const result = await work({ ...entered, db: builderOn(client), services, now, language });
+    const result = await work({ db: builderOn(client), services, company, user, now, language });
     await client.query('commit');
     client.release();
     return result;
@@ -78,8 +78,8 @@ export function asUser<Result>(
   scope: Scope,
   work: (acting: Acting) => Promise<Result>,
 ): Promise<Result> {
-  return inCompany(services, scope, ({ user, ...tenant }) => {
-    if (!user) throw problems.signedOut();
-    return work({ ...tenant, user });
+  return inCompany(services, scope, (tenant) => {
+    if (!tenant.user) throw problems.signedOut();
+    return work({ ...tenant, user: tenant.user });
   });
 }

@@ -9,6 +9,9 @@ export function requestLog(logger: Logger): RequestHandler {
     logger,
     quietReqLogger: true,
     quietResLogger: true,
+    // Even a quiet logger would write each request out, only to drop it.
+    wrapSerializers: false,
+    serializers: { req: () => undefined },
     genReqId: (_request, response) => {
       const id = randomUUID();
       response.setHeader('x-request-id', id);

@@ -41,15 +41,19 @@ type Handler<Context, E extends Endpoint> = (
 export async function openVisit(endpoint: Endpoint, exchange: Exchange): Promise<Visit> {
   const { services, request, response } = exchange;
   const { permission, maxUploadBytes = 0 } = endpoint;
-  const claims = await readToken(services, request);
+  const { companyId, userId, sessionId } = await readToken(services, request);
+  const scope = { companyId, userId, sessionId, language: languageOf(request) };
   const transact: Transact = (work) =>
-    asUser(services, { ...claims, language: languageOf(request) }, (acting) => {
+    asUser(services, scope, (acting) => {
       if (permission !== 'public' && !can(acting.user, permission)) throw problems.forbidden();
       return work(acting);
     });
   return {
-    ...exchange,
-    ...claims,
+    services,
+    request,
+    response,
+    companyId,
+    sessionId,
     transact,
     commit: (work) => transact((acting) => onlyOnce(acting, request, () => work(acting))),
     upload: () => readUpload(request, response, maxUploadBytes),
