@@ -32,25 +32,24 @@ async function finishSignIn(server: Reachable, step) {
 
 export type Person = Awaited<ReturnType<typeof finishSignIn>>;
 
+export const newFirm = (company = {}) => ({
+  name: 'Claire Roux',
+  email: freshEmail('admin'),
+  password: PASSWORD,
+  company: {
+    name: 'Ateliers Roux',
+    country: 'FR',
+    vatNumber: 'FR00000000000',
+    timeZone: 'Europe/Paris',
+    language: 'en',
+    ...company,
+  },
+});
+
 /** A new company with a signed-in admin, made through the public API. */
 export async function createFirm(server: Reachable, company = {}) {
   const nobody = callerFor(server.url);
-  const admin = await finishSignIn(
-    server,
-    await nobody.post('/auth/signup', {
-      name: 'Claire Roux',
-      email: freshEmail('admin'),
-      password: PASSWORD,
-      company: {
-        name: 'Ateliers Roux',
-        country: 'FR',
-        vatNumber: 'FR00000000000',
-        timeZone: 'Europe/Paris',
-        language: 'en',
-        ...company,
-      },
-    }),
-  );
+  const admin = await finishSignIn(server, await nobody.post('/auth/signup', newFirm(company)));
 
   async function hire({ name = 'Inès Carré', role = 'technician', ...rest } = {}) {
     const { inviteUrl } = await admin.post('/users', {
