@@ -109,3 +109,11 @@ test('the audit log has words for every entity and column that it records', () =
     });
   expect(unworded).toEqual([]);
 });
+
+test('a log’s ids are version 7, and begin with the time', async () => {
+  const [{ id, ms }] = await rowsOf(
+    'select ordered_uuid() as id, (extract(epoch from now()) * 1000)::bigint as ms',
+  );
+  expect(id).toMatch(/^.{8}-.{4}-7.{3}-[89ab]/);
+  expect(parseInt(id.replace('-', '').slice(0, 12), 16)).toBeCloseTo(ms, -5);
+});

@@ -30,6 +30,13 @@ begin
   );
 end $$;
 
+-- A version 7 id begins with the time, so a log's new rows all go to the same few index pages.
+create function ordered_uuid() returns uuid language sql
+return (
+  lpad(to_hex((extract(epoch from clock_timestamp()) * 1000)::bigint), 12, '0')
+  || '7' || substr(gen_random_uuid()::text, 16)
+)::uuid;
+
 create table companies (
   id uuid primary key default current_company(),
   company_id uuid not null generated always as (id) stored unique,

@@ -1,6 +1,6 @@
 create table audit_events (
   company_id uuid not null default current_company(),
-  id uuid not null default gen_random_uuid(),
+  id uuid not null default ordered_uuid(),
   seq bigint generated always as identity,
   user_id uuid default current_actor(),
   action text not null,
@@ -38,7 +38,7 @@ declare
   subject jsonb := coalesce(after, before);
   keeps_values boolean := current_setting('app.erasing', true) is distinct from 'on';
   company uuid := subject ->> 'company_id';
-  event uuid := gen_random_uuid();
+  event uuid := ordered_uuid();
   diff jsonb;
 begin
   if keeps_values then
