@@ -2,6 +2,7 @@ import type { Role } from '@aplomb/domain/access/roles';
 import { problems } from '@aplomb/domain/api/problem';
 import type { Company } from '@aplomb/domain/company/company';
 import type { Language } from '@aplomb/domain/text/localized';
+import { sql } from 'kysely';
 import pg from 'pg';
 import type { Services } from '../services/services';
 import { builderOn, type Db } from './connection';
@@ -82,4 +83,9 @@ export function asUser<Result>(
     if (!tenant.user) throw problems.signedOut();
     return work({ ...tenant, user: tenant.user });
   });
+}
+
+/** For sums over all of a firm's records, the only reads that repay starting PostgreSQL's workers. */
+export async function allowParallelReads({ db }: Tenant): Promise<void> {
+  await sql`set local max_parallel_workers_per_gather = 2`.execute(db);
 }

@@ -12,7 +12,7 @@ import {
 import { type NotNull, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
-import type { Tenant } from '../../db/tenant';
+import { allowParallelReads, type Tenant } from '../../db/tenant';
 import { readJob } from '../interventions/queries';
 import type { ReviewColumns } from './tables';
 
@@ -60,6 +60,7 @@ export async function summariseReviews(
   tenant: Tenant,
   filters: ReviewFilters,
 ): Promise<ReviewSummary> {
+  await allowParallelReads(tenant);
   const rated = submitted(tenant, filters).select([
     'rating',
     'type',
