@@ -48,6 +48,13 @@ export async function call<E extends Endpoint>(
   return response.data;
 }
 
+export async function fetchBytes<E extends Endpoint>(
+  endpoint: E,
+  input: Sent<E>,
+): Promise<ArrayBuffer> {
+  return (await call(endpoint, input, { responseType: 'arraybuffer', timeout: 0 })) as ArrayBuffer;
+}
+
 /** A file as a form carries it: its bytes in a browser, its place on disk on a phone. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 

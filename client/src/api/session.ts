@@ -1,6 +1,7 @@
 import { accessEndpoints, type Session } from '@aplomb/domain/access/endpoints';
 import { useSessionState } from '@/context/session';
 import { keepToken } from '@/device/credentials';
+import { forgetDocuments } from '@/device/documents';
 import { onStoredElsewhere } from '@/device/shelf';
 import { clearCache } from '@/offline/cache';
 import { choose, reloadChoices } from '@/offline/choices';
@@ -12,6 +13,7 @@ const signedInId = (): string | undefined => useSessionState.getState().session?
 async function forget(userId: string | undefined): Promise<void> {
   if (!userId) return;
   choose(userId, { tappedJobIds: [] });
+  forgetDocuments();
   await clearCache(userId);
 }
 

@@ -8,6 +8,7 @@ import { followLive } from '@/api/live';
 import { queryClient } from '@/api/queries';
 import { followOtherTabs, refreshSession } from '@/api/session';
 import { followInbox } from '@/controllers/notifications/announce';
+import { forgetDocuments } from '@/device/documents';
 import { deviceLanguage, i18n } from '@/i18n';
 import { FieldWork } from './FieldWork';
 import { useSessionState } from './session';
@@ -32,6 +33,7 @@ export function Providers({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => (userId ? followInbox(userId) : undefined), [userId]);
   useEffect(() => followOtherTabs(), []);
+  useEffect(() => forgetDocuments(), []);
 
   useEffect(() => {
     const watch = addNetworkStateListener(({ isConnected }) =>

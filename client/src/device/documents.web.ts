@@ -5,6 +5,9 @@ import type { PickedFile } from './documents';
 
 export const hasShareSheet = false;
 
+/** A browser's downloads are the person's own, and Aplomb keeps no copy. */
+export function forgetDocuments(): void {}
+
 export async function saveDownload<E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,
