@@ -156,7 +156,7 @@ test('work done offline on a reassigned job is accepted, and its follow-up is qu
   await expect(button(page, /^Burst pipe.*Quote · Draft$/)).toBeVisible();
 });
 
-test('the live map clusters jobs, and shows who is located and who is not', async ({
+test('the live map clusters jobs and people, and shows who is located and who is not', async ({
   server,
   open,
 }) => {
@@ -164,19 +164,21 @@ test('the live map clusters jobs, and shows who is located and who is not', asyn
   const [ines, malik] = [await firm.hire(), await firm.hire({ name: 'Malik Sorel' })];
   const siteAt = async (lat) => (await firm.addCustomer({}, { ...pin, lat })).site.id;
   const job = await firm.book(ines, { siteId: await siteAt(48.86) });
-  await firm.book(malik, { title: 'Leaking tap', siteId: await siteAt(48.8604) });
-  await moveTo(ines, job, 'en_route');
-  await ines.post('/location-fixes', {
-    interventionId: job.id,
-    ...pin,
-    lat: 48.84,
-    accuracyM: 10,
-    at: server.clock.now(),
-  });
+  const next = await firm.book(malik, { title: 'Leaking tap', siteId: await siteAt(48.8604) });
+  const setOff = async (person, { id }, lat) => {
+    await moveTo(person, { id }, 'en_route');
+    await person.post('/location-fixes', { interventionId: id, ...pin, lat, accuracyM: 10 });
+  };
+  await setOff(ines, job, 48.84);
 
   const page = await open(firm.admin, '/map');
   await expect(button(page, 'Inès Carré, just now')).toBeVisible();
   await expect(button(page, /^Malik Sorel/)).toContainText('Position unavailable');
+  await expect(page.getByText('Vincennes')).toBeVisible();
+  await setOff(malik, next, 48.8404);
+  await button(page, '2 technicians here').click();
+  await expect(button(page, 'Malik Sorel, just now')).toBeVisible();
+  await button(page, 'Show everything').click();
   await button(page, '2 jobs here').click();
   await button(page, /^Leaking tap/).click();
   await expect(button(page, 'Open the job')).toBeVisible();

@@ -7,7 +7,8 @@ export const map = {
   zoomIn: ['Zoom in', 'Zoomer'],
   zoomOut: ['Zoom out', 'Dézoomer'],
   showAll: ['Show everything', 'Tout afficher'],
-  cluster: ['{{count}} jobs here', '{{count}} interventions ici'],
+  jobsHere: ['{{count}} jobs here', '{{count}} interventions ici'],
+  peopleHere: ['{{count}} technicians here', '{{count}} techniciens ici'],
   credit: [
     'Base Adresse Nationale · Etalab · GeoNames · Natural Earth',
     'Base Adresse Nationale · Etalab · GeoNames · Natural Earth',

@@ -1,15 +1,13 @@
-import { addressEndpoints } from '@aplomb/domain/addresses/endpoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRemote } from '@/api/queries';
 import { Tap } from '@/components/shared/Tap';
 import { Text } from '@/components/shared/Text';
 import { radii } from '@/constants/theme';
-import { useSettled } from '@/context/useSettled';
 import { ownsTouches, wheelEvents } from '@/device/pointer';
-import { boundsAround, projectionOf, type SurfaceProps, toScreen, zoomed } from './camera';
+import { projectionOf, type SurfaceProps, toScreen, zoomed } from './camera';
 import { Ground } from './Ground';
+import { useBaseMap } from './useBaseMap';
 import { useMapTouches } from './useMapTouches';
 
 const MARKER_BOX = { width: 260, height: 120 };
@@ -17,12 +15,7 @@ const MARKER_BOX = { width: 260, height: 120 };
 /** Our own map, drawn from the server's address data. It needs no key and no tile service. */
 export function DrawnMap({ size, camera, markers, onCamera, onPressAt }: SurfaceProps): ReactNode {
   const { t } = useTranslation('map');
-  const bounds = useSettled(Object.values(boundsAround(camera, size)).join(), 150);
-  const base = useRemote(
-    addressEndpoints.baseMap,
-    { bounds },
-    { keepPrevious: true, unchanging: true },
-  ).data;
+  const base = useBaseMap(camera, size);
   const projection = projectionOf(camera, size);
   const touches = useMapTouches({ size, camera, onCamera, onPressAt });
 

@@ -13,10 +13,12 @@ import { googleMapsKey } from '@/device/mapsKey';
 import { type Camera, cameraFitting, type Marker, type Size, zoomed } from './camera';
 import { clustered } from './clustering';
 import { DrawnMap } from './DrawnMap';
+import { useBaseMap } from './useBaseMap';
 
 const GoogleMap = lazy(() => import('@/device/GoogleMap'));
 
 const STREET_ZOOM = 14;
+const TOWN_ZOOM = 12;
 
 interface MapViewProps {
   markers: Marker[];
@@ -42,7 +44,11 @@ function Surface({
   const { t } = useTranslation('map');
   const apiKey = googleMapsKey(useSession().server);
   const [moved, setMoved] = useState<Camera | null>(null);
-  const camera = moved ?? cameraFitting(frame, size, closeUp ? STREET_ZOOM : undefined);
+  const fitted = cameraFitting(frame, size, closeUp ? STREET_ZOOM : undefined);
+  const isClose = !apiKey && fitted.zoom > TOWN_ZOOM;
+  // With no street to draw, a close view would be blank, so it opens among the towns.
+  const isBlank = useBaseMap(isClose ? fitted : null, size)?.namedStreets.length === 0;
+  const camera = moved ?? (isClose && isBlank ? { ...fitted, zoom: TOWN_ZOOM } : fitted);
 
   const surface = {
     size,

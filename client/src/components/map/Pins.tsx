@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/shared/Avatar';
@@ -57,6 +58,17 @@ export function PersonPin({ name, when }: PersonPinProps): ReactNode {
   );
 }
 
+export function PeoplePin({ count }: { count: number }): ReactNode {
+  return (
+    <View style={[styles.pin, styles.person, styles.people]}>
+      <Users size={16} color={colors.white} />
+      <Text weight="bold" color="white">
+        {count}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   pin: {
     alignItems: 'center',
@@ -75,6 +87,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     backgroundColor: colors.night,
   },
+  people: { minHeight: 36, paddingLeft: 10, backgroundColor: colors.indigo },
   smallPerson: { marginBottom: 60, alignItems: 'center' },
   tag: {
     marginTop: -6,

@@ -18,8 +18,8 @@ export interface Marker extends Point {
   label: string;
   /** Drawn centred on the point. */
   face: ReactElement;
-  /** Merges with its neighbours when they crowd. */
-  clusters?: boolean;
+  /** Its kind, if it may merge with others of that kind when they crowd. */
+  mergesWith?: 'jobs' | 'people';
   onPress?(): void;
 }
 

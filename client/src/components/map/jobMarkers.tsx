@@ -14,7 +14,7 @@ export function jobMarkers(
   selectedId: string | undefined,
   select: (id: string) => void,
 ): Marker[] {
-  return jobs.flatMap((job) => {
+  return jobs.flatMap((job): Marker[] => {
     const point = pointAt(job.lat, job.lng);
     if (!point) return [];
     const urgent = job.priority === 'emergency' && job.status !== 'completed';
@@ -25,8 +25,7 @@ export function jobMarkers(
       </Pin>
     );
     const label = `${job.title}, ${job.customerName}, ${statusNames[job.status][language]}`;
-    return [
-      { ...point, id: job.id, label, face, clusters: !selected, onPress: () => select(job.id) },
-    ];
+    const mergesWith = selected ? undefined : 'jobs';
+    return [{ ...point, id: job.id, label, face, mergesWith, onPress: () => select(job.id) }];
   });
 }

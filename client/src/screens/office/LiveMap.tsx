@@ -49,6 +49,7 @@ export function LiveMap(): ReactNode {
         ) : (
           <SmallPersonPin name={name} when={time(fix.at)} />
         ),
+        mergesWith: id === selectedId ? undefined : 'people',
         onPress: () => select(id),
       },
     ];
