@@ -12,13 +12,18 @@ const recording = Buffer.concat([
   Buffer.alloc(16_000, 128),
 ]);
 
-const keptOnDevice = (page) =>
-  page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const cache = await done(indexedDB.open('aplomb-cache'));
-    return String(await done(cache.transaction('values').objectStore('values').getAll()));
-  });
+const keptOnDevice = (page, database: string, store: string) =>
+  page.evaluate(
+    async ({ database, store }) => {
+      const done = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      // Opening one that the app has yet to make would make it, with no store.
+      if (!(await indexedDB.databases()).some(({ name }) => name === database)) return [];
+      const opened = await done(indexedDB.open(database));
+      return (await done(opened.transaction(store).objectStore(store).getAll())).map(String);
+    },
+    { database, store },
+  );
 
 test('by keyboard, one word of a report finds an old job, its recording, photos and PDF', async ({
   firm,
@@ -119,7 +124,7 @@ test('a job postponed twice, reassigned, completed, reopened and completed again
   await expect(page.getByText('Leads to')).toBeVisible();
 });
 
-test('a technician reads and searches the site’s earlier visits offline', async ({
+test('a technician has the site’s earlier visits and their photos offline, until it is erased', async ({
   firm,
   open,
 }) => {
@@ -132,9 +137,27 @@ test('a technician reads and searches the site’s earlier visits offline', asyn
   await page.getByRole('link', { name: /Last visit/ }).click();
   await expect(page.getByRole('link', { name: /Water heater/ })).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await expect.poll(() => keptOnDevice(page)).toContain('/visits');
+  const keptPhotos = () => keptOnDevice(page, 'aplomb-files', 'files');
+  await expect.poll(keptPhotos).toHaveLength(1);
+  await expect
+    .poll(async () => String(await keptOnDevice(page, 'aplomb-cache', 'values')))
+    .toContain('/visits');
   await page.context().setOffline(true);
   await page.reload();
   await page.getByRole('searchbox').fill('stopc');
   await expect(page.getByTestId('match')).toHaveText('stopcock');
+
+  const lastPhotosWidth = () =>
+    page
+      .getByRole('img', { name: /^After photo/ })
+      .last()
+      .evaluate((image: HTMLImageElement) => image.naturalWidth);
+  await expect.poll(lastPhotosWidth).toBe(420);
+  await button(page, /^After photo/).click();
+  await expect(button(page, 'Close')).toBeVisible();
+  await expect.poll(lastPhotosWidth).toBe(420);
+
+  await firm.admin.delete(`/customers/${job.customerId}`);
+  await page.context().setOffline(false);
+  await expect.poll(keptPhotos).toHaveLength(0);
 });

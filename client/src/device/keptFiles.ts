@@ -11,6 +11,16 @@ export async function keepFile(name: string, uri: string): Promise<void> {
   kept(name).write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' });
 }
 
+export async function keepBytes(name: string, bytes: ArrayBuffer): Promise<void> {
+  folder().create({ idempotent: true });
+  kept(name).write(new Uint8Array(bytes));
+}
+
+export async function keptFileNames(): Promise<string[]> {
+  const files = folder().exists ? folder().list() : [];
+  return files.map(({ name }) => name);
+}
+
 export async function removeFile(name: string): Promise<void> {
   if (kept(name).exists) kept(name).delete();
 }

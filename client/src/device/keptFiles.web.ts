@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { FilePart } from '@/api/http';
 
 const files = createStore('aplomb-files', 'files');
@@ -6,6 +6,14 @@ const addresses = new Map<string, string>();
 
 export async function keepFile(name: string, uri: string): Promise<void> {
   await set(name, await (await fetch(uri)).blob(), files);
+}
+
+export function keepBytes(name: string, bytes: ArrayBuffer): Promise<void> {
+  return set(name, new Blob([bytes]), files);
+}
+
+export function keptFileNames(): Promise<string[]> {
+  return keys<string>(files);
 }
 
 export async function removeFile(name: string): Promise<void> {

@@ -1,3 +1,4 @@
+import type { FieldJob } from '@aplomb/domain/field/days';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, type Query } from '@tanstack/react-query';
 import {
@@ -9,7 +10,8 @@ import { create } from 'zustand';
 import { queryClient } from '@/api/queries';
 import { largeStorage } from '@/device/shelf';
 import { fieldKitOf } from './fieldKit';
-import { keptQueries } from './keptQueries';
+import { keepPictures } from './keptPictures';
+import { keptPhotoKeys, keptQueries } from './keptQueries';
 
 const KEPT_FRESH_MS = 5 * 60_000;
 
@@ -83,9 +85,10 @@ export function openCache(userId: string): Promise<void> {
 }
 
 export async function fetchKeptQueries(userId: string): Promise<void> {
-  for (const query of keptQueries(fieldKitOf(userId).heldDays()?.jobs ?? [])) {
+  const jobs = (): FieldJob[] => fieldKitOf(userId).heldDays()?.jobs ?? [];
+  for (const query of keptQueries(jobs()))
     await queryClient.prefetchQuery({ ...query, staleTime: KEPT_FRESH_MS, gcTime: Infinity });
-  }
+  await keepPictures(keptPhotoKeys(jobs())).catch(() => useCacheState.setState({ full: true }));
 }
 
 /** Leaves nothing of a person on the device but their unsent work. */
@@ -94,5 +97,6 @@ export async function clearCache(userId: string): Promise<void> {
   opened = null;
   queryClient.clear();
   await persister.removeClient();
+  await keepPictures([]);
   await fieldKitOf(userId).outbox.remove(({ delivered }) => Boolean(delivered));
 }
