@@ -19,9 +19,10 @@ try {
   const running = await serve(services, { webApp });
   services.log.info(`Aplomb is at ${services.settings.PUBLIC_URL}`);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void running.stop().then(() => process.exit(0)));
-  }
+  // The listeners stay: npm passes on a signal that this process may have had already.
+  await new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
+  await running.stop();
+  process.exit(0);
 } catch (error) {
   console.error(`Aplomb cannot start.\n${error instanceof Error ? error.message : error}`);
   process.exit(1);
