@@ -11,7 +11,7 @@ import { s3Store } from './services/s3Store';
 import { deriveSecrets } from './services/secrets';
 import type { Services } from './services/services';
 import { smsGateway } from './services/smsSender';
-import type { Settings } from './settings';
+import { blame, type Settings } from './settings';
 
 /** The real services for these settings, except for those that the caller hands in. */
 export async function assembleServices(
@@ -19,7 +19,7 @@ export async function assembleServices(
   handedIn: Partial<Services> = {},
 ): Promise<Services> {
   const log = pino({ level: settings.LOG_LEVEL });
-  const database = await openDatabase(settings.DATABASE_URL, log);
+  const database = await openDatabase(settings.DATABASE_URL, log).catch(blame('DATABASE_URL'));
   const services: Services = {
     settings,
     log,

@@ -5,7 +5,9 @@ import { createApp } from './app';
 import { openLiveHub } from './features/live/hub';
 import { serverFor } from './http/server';
 import { startWorker } from './queue/worker';
+import { checkFileStore } from './services/checkFileStore';
 import type { Services } from './services/services';
+import { blame } from './settings';
 
 interface Options {
   /** Answers whatever the API and the public pages do not. */
@@ -24,9 +26,10 @@ export async function serve(
   services: Services,
   { webApp, host, backgroundWork = true }: Options,
 ): Promise<Running> {
+  await checkFileStore(services);
   const hub = await openLiveHub(services);
   const http = serverFor(createApp(services, hub).use(webApp));
-  await once(http.listen(services.settings.PORT, host), 'listening');
+  await once(http.listen(services.settings.PORT, host), 'listening').catch(blame('PORT'));
   // Read ahead, so that the first address typed does not wait for it.
   if (backgroundWork) void services.geocoder.search('', { country: '' });
   const worker = backgroundWork ? await startWorker(services) : null;

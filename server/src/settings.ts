@@ -3,6 +3,13 @@ import { z } from 'zod';
 const webAddress = (example: string): z.ZodURL =>
   z.url({ protocol: /^https?$/, error: `must be an address like ${example}` });
 
+const proxies = z
+  .string()
+  .regex(
+    /^((loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:/]+)( *, *|$))+$/i,
+    'must be the number of proxies in front, or their addresses',
+  );
+
 const variables = z.object({
   DATABASE_URL: z
     .string('must be set, like postgres://aplomb:secret@localhost/aplomb')
@@ -24,7 +31,7 @@ const variables = z.object({
   GOOGLE_MAPS_API_KEY: z.string().optional(),
   // Google's markers need a map id; this one is Google's own, with the standard look.
   GOOGLE_MAP_ID: z.string().default('DEMO_MAP_ID'),
-  TRUST_PROXY: z.union([z.coerce.number(), z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z.union([z.coerce.number(), z.stringbool(), proxies]).default(false),
   OPEN_SIGNUP: z.stringbool('must be true or false').default(false),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
@@ -58,4 +65,12 @@ export function readSettings(environment: Record<string, string | undefined>): S
     );
   const publicUrl = data.PUBLIC_URL ?? `http://localhost:${data.PORT}`;
   return { ...data, PUBLIC_URL: publicUrl.replace(/\/+$/, '') };
+}
+
+/** For a setting that reads well but does not work: throws its failure again, under its name. */
+export function blame(setting: string): (cause: NodeJS.ErrnoException) => never {
+  return (cause) => {
+    // A host that refuses at each of its addresses gives a code, and no message.
+    throw new Error(`${setting}: ${cause.message || cause.code}`, { cause });
+  };
 }
