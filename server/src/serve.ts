@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
 import { openLiveHub } from './features/live/hub';
-import { serverFor } from './http/server';
+import { drain, serverFor } from './http/server';
 import { startWorker } from './queue/worker';
 import { checkFileStore } from './services/checkFileStore';
 import type { Services } from './services/services';
@@ -36,11 +36,7 @@ export async function serve(
   return {
     http,
     stop: async () => {
-      const closed = once(http.close(), 'close');
-      await hub.close();
-      const sweep = setInterval(() => http.closeIdleConnections(), 50);
-      await Promise.all([closed, worker?.stop()]);
-      clearInterval(sweep);
+      await Promise.all([drain(http), hub.close(), worker?.stop()]);
       await Promise.all([services.renderer.close(), services.database.close()]);
     },
   };

@@ -10,6 +10,13 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** Without these, a connection that a firewall drops in silence would be waited on for hours. */
+export const connectionChecks: pg.ClientConfig = {
+  connectionTimeoutMillis: 20_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 60_000,
+};
+
 const IDLE_MS = 10 * 60_000;
 // Compiling a query, or starting workers for it, takes longer than nearly any of ours.
 const OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off -c max_parallel_workers_per_gather=0';
@@ -36,11 +43,9 @@ function openPool(url: string, log: Logger, role?: string): pg.Pool {
     // Queries that are asked for together leave together, without waiting for each other's answers.
     pipeline: Boolean(role),
     options: `${theirs} ${OPTIONS} ${role ? `-c role=${role}` : ''}`,
-    connectionTimeoutMillis: 20_000,
     // A connection's plans end with it, so it outlasts the pauses of a small office.
     idleTimeoutMillis: IDLE_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 60_000,
+    ...connectionChecks,
   });
   // An unheard error event would end the process; the query that was running fails by itself.
   const report = (error: Error): void =>

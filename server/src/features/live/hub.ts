@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
+import { connectionChecks } from '../../db/database';
 import type { Services } from '../../services/services';
 import { LIVE_CHANNEL, type Signal } from './signal';
 
@@ -15,9 +16,10 @@ export async function openLiveHub({ settings, log }: Services): Promise<LiveHub>
   const followers = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
+  let closed = false;
 
   const listen = async (): Promise<void> => {
-    client = new pg.Client({ connectionString: settings.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({ connectionString: settings.DATABASE_URL, ...connectionChecks });
     client.on('error', () => log.warn('Live events interrupted'));
     client.once('end', reconnect);
     client.on('notification', ({ payload = '' }) => {
@@ -36,10 +38,12 @@ export async function openLiveHub({ settings, log }: Services): Promise<LiveHub>
   await listen();
   return {
     follow: (companyId, hear, end) => {
+      if (closed) setImmediate(end);
       followers.on(companyId, hear).on('end', end);
       return () => followers.off(companyId, hear).off('end', end);
     },
     close: async () => {
+      closed = true;
       clearTimeout(retry);
       followers.emit('end');
       await client.off('end', reconnect).end();
