@@ -3,7 +3,7 @@ import { rename, rm, symlink } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { requireDatabaseServer } from '../../dev/databases';
+import { onServer, requireDatabaseServer } from '../../dev/databases';
 import { createFirm } from '../support/firm';
 import { startProcess } from '../support/processes';
 import { surroundings } from '../support/surroundings';
@@ -26,9 +26,11 @@ await requireDatabaseServer();
 const around = await surroundings();
 const { DATABASE_URL, SMTP_URL, FILES_DIR } = around.environment;
 const { S3_ENDPOINT } = process.env;
-const gateway = createServer((request, response) =>
-  request.resume().on('end', () => response.end()),
-);
+const textKeys = [];
+const gateway = createServer((request, response) => {
+  textKeys.push(request.headers['idempotency-key']);
+  request.resume().on('end', () => response.end());
+});
 await once(gateway.listen(0, '127.0.0.1'), 'listening');
 const [mail, texts] = [
   await relayTo(SMTP_URL),
@@ -70,17 +72,20 @@ const isRendering = async () =>
       `select from graphile_worker.jobs where task_identifier = 'build_report' and locked_at is not null`,
     )
   ).rowCount;
+const midPdf = () => until('a report is being built', isRendering, 5);
+const cutConnections = () =>
+  database.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
+  );
+const admit = (anyone: boolean) =>
+  onServer(`alter database ${database.database} allow_connections ${anyone}`);
+const postgres = { cut: () => admit(false).then(cutConnections), mend: () => admit(true) };
 const faults = {
   'Killing a copy mid-write': () => killAndRestart(0),
-  'Killing both copies mid-PDF': () =>
-    until('a report is being built', isRendering, 5).then(() =>
-      Promise.all([0, 1].map(killAndRestart)),
-    ),
-  'Cutting every database connection': () =>
-    database.query(
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()',
-    ),
-  'Taking the file store away': () => takeAway(10, files),
+  'Killing both copies mid-PDF': () => midPdf().then(() => Promise.all([0, 1].map(killAndRestart))),
+  'Cutting every database connection': cutConnections,
+  'Taking the database away mid-PDF': () => midPdf().then(() => takeAway(60, postgres)),
+  'Taking the file store away mid-PDF': () => midPdf().then(() => takeAway(45, files)),
   'Taking SMTP and the text gateway away': () => takeAway(45, mail, texts),
 };
 
@@ -107,7 +112,7 @@ try {
     ),
   ]);
   console.log(`${tally.retries} requests had to be sent again.`);
-  await verifyNothingLost(admin, done.flat(), around.sent.emails);
+  await verifyNothingLost(admin, done.flat(), around.sent.emails, textKeys);
   const exits = await Promise.all(copies.map((copy) => copy.stop()));
   if (exits.some((code) => code !== 0)) throw new Error(`The copies ended with ${exits}.`);
   console.log('Both copies lived through it all and shut down cleanly. The fault run passed.');

@@ -36,7 +36,7 @@ export async function verifyCopiesShareState([first, second]: string[], firm) {
   console.log('The copies share their rate limits.');
 }
 
-export async function verifyNothingLost(admin, done, emails) {
+export async function verifyNothingLost(admin, done, emails, textKeys) {
   const drained = async () => (await everyItem(admin, '/notifications?status=queued')).length === 0;
   for (const { job } of done) {
     const read = () => admin.get(`/interventions/${job.id}`);
@@ -87,5 +87,11 @@ export async function verifyNothingLost(admin, done, emails) {
   }
   console.log(
     `Every customer got one report; ${reports.length - done.length} cut off in flight went again under the same Message-ID.`,
+  );
+
+  const texts = await everyItem(admin, '/notifications?channel=sms');
+  assert.deepEqual(new Set(textKeys), new Set(texts.map(({ id }) => id)));
+  console.log(
+    `All ${texts.length} texts left; ${textKeys.length - texts.length} went again under the same key.`,
   );
 }

@@ -58,6 +58,9 @@ export async function startServer({
         [clock.now(), aheadMin],
       );
       await runOnce(workerOptions(services));
+      // The queue returns before it has recorded its last task's end.
+      const held = 'select from graphile_worker.jobs where locked_at is not null';
+      while ((await services.database.shared.query(held)).rowCount) continue;
     },
     async stop() {
       await running.stop();

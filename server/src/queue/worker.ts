@@ -29,10 +29,9 @@ function taskList(services: Services, running: Set<Job>): TaskList {
     list[task.name] = async (envelope, { job }) => {
       const { companyId, payload } = envelope as { companyId: string; payload: unknown };
       const transact: Run['transact'] = (work) => inCompany(services, { companyId }, work);
-      const isLastAttempt = job.attempts >= job.max_attempts;
       running.add(job);
       try {
-        await task.run({ services, companyId, isLastAttempt, transact }, payload);
+        await task.run({ services, companyId, attempt: job.attempts, transact }, payload);
       } catch (error) {
         services.log.warn({ task: task.name, fault: withoutValues(error) }, 'Task failed');
         throw error;

@@ -97,14 +97,14 @@ create index on stored_replies (company_id) where has_details;
 call isolate('stored_replies');
 
 create function enqueue_task(
-  task text, payload jsonb, run_at timestamptz, max_attempts integer, task_key text
+  task text, payload jsonb, run_at timestamptz, priority integer, task_key text
 ) returns void language plpgsql security definer set search_path = public, pg_temp as $$
 begin
   perform graphile_worker.add_job(
     task,
     json_build_object('companyId', current_company(), 'payload', payload),
     run_at => run_at,
-    max_attempts => max_attempts,
+    priority => priority,
     job_key => current_company() || ':' || task || ':' || task_key
   );
 end $$;

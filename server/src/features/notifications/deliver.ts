@@ -1,6 +1,7 @@
 import type { Notification } from '@aplomb/domain/notifications/notification';
+import retry from 'p-retry';
 import type { Tenant } from '../../db/tenant';
-import type { Run, Task } from '../../queue/task';
+import { enqueue, reasonOf, type Run, type Task } from '../../queue/task';
 import { readBytes } from '../files/storage';
 import { recordEvent } from '../interventions/events';
 import { readJob } from '../interventions/queries';
@@ -8,13 +9,16 @@ import { signal } from '../live/signal';
 import type { Content } from './content';
 
 const RETRIES = 3;
+/** A second apart. */
+const RECORDING_RETRIES = 120;
 
 async function send(
   run: Run,
   { id, recipient, interventionId }: Notification,
-  content: Content,
+  sealed: string,
 ): Promise<void> {
-  const { mailer, sms, push } = run.services;
+  const { mailer, sms, push, secrets } = run.services;
+  const content = JSON.parse(await secrets.unseal(sealed)) as Content;
   switch (content.channel) {
     case 'push': {
       const context = { id, companyId: run.companyId, link: content.link, interventionId };
@@ -22,7 +26,7 @@ async function send(
     }
     case 'sms':
       if (!sms) throw new Error('No text gateway is set up (SMS_GATEWAY_URL).');
-      return sms.send(recipient, content.body);
+      return sms.send(recipient, content.body, id);
     case 'email': {
       if (!mailer) throw new Error('No mail server is set up (SMTP_URL).');
       const attachments = await Promise.all(
@@ -69,24 +73,31 @@ async function recordAttempt(
 
 export const deliverMessage: Task<{ id: string }> = {
   name: 'deliver_message',
-  maxAttempts: 1 + RETRIES,
   run: async (run, { id }) => {
     const message = await run.transact(({ db }) =>
       db.selectFrom('notifications').selectAll().where('id', '=', id).executeTakeFirst(),
     );
     if (message?.status !== 'queued') return;
 
-    const content = JSON.parse(await run.services.secrets.unseal(message.content)) as Content;
-    const failure = await send(run, message, content).then(
-      () => null,
-      (error: Error) => error.message || error.name,
-    );
-    if (!failure) return run.transact((tenant) => recordAttempt(tenant, id, 'sent', null));
+    const failure = await send(run, message, message.content).then(() => null, reasonOf);
+    if (!failure) {
+      // Waits for the database here, since another run of the task would send the message again.
+      const record = (): Promise<void> =>
+        run.transact((tenant) => recordAttempt(tenant, id, 'sent', null));
+      return retry(record, { retries: RECORDING_RETRIES, factor: 1 });
+    }
 
-    await run.transact((tenant) =>
-      recordAttempt(tenant, id, run.isLastAttempt ? 'failed' : 'queued', failure),
-    );
+    const status = run.attempt > RETRIES ? 'failed' : 'queued';
+    await run.transact((tenant) => recordAttempt(tenant, id, status, failure));
     // The reason may quote the recipient, so it stays out of the queue and the logs.
-    if (!run.isLastAttempt) throw new Error('The message was not delivered.');
+    if (status === 'queued') throw new Error('The message was not delivered.');
   },
 };
+
+/** A silent mail server or gateway holds each try for a while, so pushes and reports go first. */
+export function orderDelivery(
+  tenant: Tenant,
+  { id, channel }: Pick<Notification, 'id' | 'channel'>,
+): Promise<void> {
+  return enqueue(tenant, deliverMessage, { id }, { givesWay: channel !== 'push' });
+}

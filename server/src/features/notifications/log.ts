@@ -5,8 +5,7 @@ import type { messageEndpoints } from '@aplomb/domain/notifications/endpoints';
 import type { Notification } from '@aplomb/domain/notifications/notification';
 import { readPage } from '../../db/paging';
 import type { Tenant } from '../../db/tenant';
-import { enqueue } from '../../queue/task';
-import { deliverMessage } from './deliver';
+import { orderDelivery } from './deliver';
 
 export function listMessages(
   { db }: Tenant,
@@ -30,7 +29,7 @@ export async function retryMessage(tenant: Tenant, { id }: { id: string }): Prom
       .executeTakeFirst(),
   );
   if (message.status !== 'failed') return message;
-  await enqueue(tenant, deliverMessage, { id });
+  await orderDelivery(tenant, message);
   return db
     .updateTable('notifications')
     .set({ status: 'queued' })

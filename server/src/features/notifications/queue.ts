@@ -1,8 +1,7 @@
 import type { Tenant } from '../../db/tenant';
-import { enqueue } from '../../queue/task';
 import { signal } from '../live/signal';
 import { type Content, summarise } from './content';
-import { deliverMessage } from './deliver';
+import { orderDelivery } from './deliver';
 
 export interface Message {
   /** An email address, a phone number or, for a push, a user's id. */
@@ -28,11 +27,11 @@ export async function queueMessage(
     .insertInto('notifications')
     .values({ ...message, channel: content.channel, summary: summarise(content), content: sealed })
     .onConflict((conflict) => conflict.columns(['companyId', 'onceKey']).doNothing())
-    .returning('id')
+    .returning(['id', 'channel'])
     .executeTakeFirst();
   if (!queued) return null;
 
-  await enqueue(tenant, deliverMessage, queued);
+  await orderDelivery(tenant, queued);
   await signal(tenant, 'messages', { office: true });
   return queued.id;
 }

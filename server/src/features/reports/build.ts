@@ -2,7 +2,7 @@ import { Problem } from '@aplomb/domain/api/problem';
 import { dotted } from '@aplomb/domain/text/dotted';
 import { both, inEachLanguage } from '@aplomb/domain/text/localized';
 import type { Tenant } from '../../db/tenant';
-import type { Run, Task } from '../../queue/task';
+import { reasonOf, type Run, type Task } from '../../queue/task';
 import { removeBytes, storeBytes } from '../files/storage';
 import type { FileFacts } from '../files/tables';
 import { recordEvent } from '../interventions/events';
@@ -12,6 +12,8 @@ import { emailReport } from './email';
 import { type Edition, reportPictures, reportPrintout } from './printout';
 import { holdReport, versionsOf } from './queries';
 
+const QUIET_ATTEMPTS = 3;
+
 interface Order {
   id: string;
   email: boolean;
@@ -20,7 +22,7 @@ interface Order {
 /** Null when there is nothing left to build. */
 async function prepare(tenant: Tenant, id: string): Promise<Edition | null> {
   const { report, job } = await holdReport(tenant, id);
-  if (report.status !== 'building') return null;
+  if (report.status === 'built') return null;
   const replaces = (await versionsOf(tenant, job.id)).find(
     ({ version }) => version < report.version,
   );
@@ -40,7 +42,7 @@ async function keep(
 ): Promise<boolean> {
   const { db } = tenant;
   const { report, job } = await holdReport(tenant, id);
-  if (!pdf || report.status !== 'building') return false;
+  if (!pdf || report.status === 'built') return false;
 
   const interventionId = job.id;
   await db
@@ -52,7 +54,12 @@ async function keep(
       .insertInto('files')
       .values({ ...fieldCopy, interventionId, audience: 'job' })
       .execute();
-  const built = { status: 'built', pdfKey: pdf.id, fieldCopyKey: fieldCopy?.id ?? null } as const;
+  const built = {
+    status: 'built',
+    error: null,
+    pdfKey: pdf.id,
+    fieldCopyKey: fieldCopy?.id ?? null,
+  } as const;
   await db.updateTable('reports').set(built).where('id', '=', id).execute();
 
   const [latest] = await versionsOf(tenant, job.id);
@@ -93,7 +100,8 @@ async function build(run: Run, order: Order): Promise<void> {
   }
 }
 
-async function giveUp(tenant: Tenant, id: string, error: string): Promise<void> {
+/** The office is told once, and the tries go on: a file store that is away will be back. */
+async function showFailure(tenant: Tenant, id: string, error: string): Promise<void> {
   const { report, job } = await holdReport(tenant, id);
   if (report.status !== 'building') return;
   await tenant.db
@@ -117,7 +125,6 @@ async function giveUp(tenant: Tenant, id: string, error: string): Promise<void> 
 
 export const buildReport: Task<Order> = {
   name: 'build_report',
-  maxAttempts: 4,
   run: async (run, order) => {
     try {
       await build(run, order);
@@ -125,10 +132,9 @@ export const buildReport: Task<Order> = {
       const erasedMeanwhile =
         error instanceof Problem && ['erased', 'not_found'].includes(error.code);
       if (erasedMeanwhile) return;
-      if (!run.isLastAttempt) throw error;
-      // A file error ends with a path on the server, which is not the firm's to see.
-      const reason = (error as Error).message.replace(/, \w+ '.*'$/, '');
-      await run.transact((tenant) => giveUp(tenant, order.id, reason));
+      if (run.attempt > QUIET_ATTEMPTS)
+        await run.transact((tenant) => showFailure(tenant, order.id, reasonOf(error as Error)));
+      throw error;
     }
   },
 };

@@ -139,6 +139,20 @@ test('a build that keeps failing tells the office why, and can be tried again', 
   expect(reportEmails(server, customer.email)).toHaveLength(1);
 });
 
+test('a failed report is built by itself once the file store is back', async () => {
+  const { job, customer } = await booked();
+  await workJob(technician, job);
+  const store = vi.spyOn(server.services.files, 'get').mockRejectedValue(new Error('Away'));
+  await exhaustRetries(job);
+  await server.settle(5);
+  store.mockRestore();
+  await server.settle(30);
+  expect(await versions(job)).toMatchObject([{ status: 'built', error: null }]);
+  expect(reportEmails(server, customer.email)).toHaveLength(1);
+  const { items } = await admin.get('/inbox');
+  expect(items.filter(({ link }) => link.endsWith(job.id))).toHaveLength(1);
+});
+
 test('a report over 10 MB goes as a private link that expires', async () => {
   const { job, customer } = await booked();
   // See-through pictures are kept without loss, so three of noise pass the limit.
