@@ -60,3 +60,20 @@ test('Acceptance check 12: an instrument due in 10 days is flagged amber', async
   await expect(flag.locator('..')).toHaveCSS('background-color', 'rgb(254, 243, 199)');
   await expect(page.getByRole('link', { name: 'Registers' })).toHaveText('Registers1');
 });
+
+test('a tab left open across an upgrade gets the new scripts on Try again', async ({
+  firm,
+  open,
+}) => {
+  const page = await open(null, '/sign-in', { serviceWorkers: 'block' });
+  await expect(button(page, 'Sign in')).toBeVisible();
+  let outdated = true;
+  page.on('request', (request) => (outdated &&= !request.isNavigationRequest()));
+  await page.route('**/*.js', (route) =>
+    outdated ? route.fulfill({ status: 404 }) : route.continue(),
+  );
+
+  await enterPassword(page, await firm.hire());
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+});
