@@ -27,6 +27,8 @@ create table notifications (
 );
 create index on notifications (company_id, created_at, id);
 create index on notifications (company_id, status, created_at, id);
+create index on notifications (company_id, channel, created_at, id);
+create index on notifications (company_id, template, created_at, id);
 create index on notifications (company_id, customer_id) where customer_id is not null;
 create index on notifications (company_id, user_id) where user_id is not null;
 create index on notifications (company_id, named_user_id) where named_user_id is not null;

@@ -66,6 +66,7 @@ create table documents (
 create index on documents (company_id, listed_at, id);
 create index on documents (company_id, kind, listed_at, id);
 create index on documents (company_id, kind, status, listed_at, id);
+create index on documents (company_id, status, listed_at, id) where status <> 'paid';
 create index on documents (company_id, due_on) include (total_inc_vat)
 where kind = 'invoice' and status in ('issued', 'sent');
 create index on documents (company_id, paid_on) where status = 'paid';

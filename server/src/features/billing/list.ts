@@ -22,8 +22,8 @@ function standsAs(
   const today = dayOf(now, company.timeZone);
   if (status === 'awaited') return awaited;
   if (status === 'overdue') return sql`${awaited} and due_on < ${today}`;
-  if (status === 'expired') return sql`${awaited} and valid_until < ${today}`;
-  return sql`status = ${status}`;
+  if (status === 'expired') return sql`kind = 'quote' and ${awaited} and valid_until < ${today}`;
+  return sql`status = ${sql.lit(status)}`;
 }
 
 async function matching({ db }: Tenant, typed: string): Promise<RawBuilder<boolean>> {
@@ -40,9 +40,11 @@ async function matching({ db }: Tenant, typed: string): Promise<RawBuilder<boole
 
 export async function listDocuments(
   tenant: Tenant,
-  { q, status, limit, cursor, ...exact }: DocumentFilters & Paging,
+  { q, kind, status, limit, cursor, ...exact }: DocumentFilters & Paging,
 ): Promise<Page<ListedDocument>> {
   let documents = selectDocuments(tenant).where((eb) => eb.and(exact));
+  // Written into the statement, like the status, so that a rare one gets a plan of its own.
+  if (kind) documents = documents.where('kind', '=', sql.lit(kind));
   if (status) documents = documents.where(standsAs(status, tenant));
   if (q) documents = documents.where(await matching(tenant, q));
   const page = await readPage(documents, { limit, cursor }, ['listedAt', 'id'], 'desc');
