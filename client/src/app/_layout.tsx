@@ -3,12 +3,10 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
-import { Platform } from 'react-native';
 import { Button } from '@/components/shared/Button';
 import { FeedbackLayer } from '@/components/shared/FeedbackLayer';
 import { DeadEnd } from '@/components/shell/DeadEnd';
@@ -41,11 +39,9 @@ export default function Root(): ReactNode {
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const t = i18n.getFixedT(null, 'shell');
-  // After an upgrade, the scripts that an open tab knows of are gone from the server.
-  const tryAgain = Platform.OS === 'web' ? () => reloadAppAsync() : retry;
   return (
     <DeadEnd icon={TriangleAlert} title={t('crashed')} hint={t('crashedHint')}>
-      <Button label={i18n.t('retry')} onPress={tryAgain} />
+      <Button label={i18n.t('retry')} onPress={retry} />
     </DeadEnd>
   );
 }
