@@ -61,8 +61,8 @@ export function PersonPin({ name, when }: PersonPinProps): ReactNode {
 export function PeoplePin({ count }: { count: number }): ReactNode {
   return (
     <View style={[styles.pin, styles.person, styles.people]}>
-      <Users size={16} color={colors.white} />
-      <Text weight="bold" color="white">
+      <Users size={12} color={colors.white} />
+      <Text variant="small" weight="bold" color="white">
         {count}
       </Text>
     </View>
@@ -87,7 +87,14 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     backgroundColor: colors.night,
   },
-  people: { minHeight: 36, paddingLeft: 10, backgroundColor: colors.indigo },
+  people: {
+    gap: 2,
+    padding: 1,
+    paddingLeft: 5,
+    paddingRight: 5,
+    borderWidth: 2,
+    backgroundColor: colors.indigo,
+  },
   smallPerson: { marginBottom: 60, alignItems: 'center' },
   tag: {
     marginTop: -6,
